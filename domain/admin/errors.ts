@@ -1,0 +1,3 @@
+import type { ErrorCatalog } from '../common/errors';
+
+export const ADMIN_ERRORS = {} as const satisfies ErrorCatalog;

@@ -1,0 +1,3 @@
+import type { ErrorCatalog } from '../common/errors';
+
+export const REPORTS_ERRORS = {} as const satisfies ErrorCatalog;
