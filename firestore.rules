@@ -1,0 +1,146 @@
+rules_version = '2';
+
+// A request that no rule below allows is denied. Cloud Functions bypass these rules.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function getDocument(collection, id) {
+      return get(/databases/$(database)/documents/$(collection)/$(id)).data;
+    }
+
+    function getCaller() {
+      return getDocument('users', request.auth.uid);
+    }
+
+    function isActive() {
+      return request.auth != null && getCaller().active;
+    }
+
+    function isOwner(userId) {
+      return isActive() && request.auth.uid == userId;
+    }
+
+    function hasAnyRole(user, roles) {
+      return user.role in roles || user.extraRoles.hasAny(roles);
+    }
+
+    function hasMailRole(user) {
+      return hasAnyRole(user, ['admin', 'clerk', 'manager', 'processor']);
+    }
+
+    function isActiveAtSite(siteId) {
+      return isActive() && siteId in getCaller().siteIds;
+    }
+
+    function listManagedUnitIds(user) {
+      return hasAnyRole(user, ['manager']) ? user.managedUnitIds : [];
+    }
+
+    function isDeputyFor(user, principalId) {
+      return principalId in user.deputyFor
+        && user.deputyFor[principalId].startsAt <= request.time.toMillis()
+        && request.time.toMillis() < user.deputyFor[principalId].endsAt;
+    }
+
+    // Mirrors isApprover in domain/approvals/Approval.ts, except for its site check.
+    function isApprover(user, approverKey, allowsDeputy) {
+      return hasMailRole(user) && (
+        approverKey == user.id
+        || (approverKey == 'admins' && hasAnyRole(user, ['admin']))
+        || (allowsDeputy && isDeputyFor(user, approverKey))
+      );
+    }
+
+    match /sites/{siteId} {
+      allow read: if isActive();
+    }
+
+    match /units/{unitId} {
+      allow read: if isActive();
+    }
+
+    match /settings/organisation {
+      allow get: if isActive();
+    }
+
+    match /users/{userId} {
+      // An inactive user reads their own profile, so the app can say why it is locked.
+      allow get: if request.auth != null && request.auth.uid == userId;
+      allow read: if isActive() && hasMailRole(getCaller());
+    }
+
+    match /preferences/{userId} {
+      allow get: if isOwner(userId);
+      allow create, update: if isOwner(userId)
+        && request.resource.data.keys().hasOnly(['language', 'themeMode', 'isDigestEnabled'])
+        && request.resource.data.language in ['en', 'fr']
+        && request.resource.data.themeMode in ['system', 'light', 'dark']
+        && request.resource.data.isDigestEnabled is bool;
+    }
+
+    match /jobs/{jobId} {
+      allow read: if isOwner(resource.data.createdBy);
+    }
+
+    // The next three functions mirror domain/mail/access.ts.
+    function listReaderKeys(user) {
+      return listManagedUnitIds(user)
+        .concat(hasAnyRole(user, ['admin']) ? ['admins'] : [])
+        .concat(hasAnyRole(user, ['clerk']) ? ['registry'] : [])
+        .concat(hasAnyRole(user, ['manager', 'processor']) ? [user.id] : [])
+        .concat(hasAnyRole(user, ['processor']) && user.unitId != null ? ['members:' + user.unitId] : []);
+    }
+
+    function listWaitingKeys(user) {
+      return listManagedUnitIds(user)
+        .concat(hasMailRole(user) ? [user.id] : [])
+        .concat(hasAnyRole(user, ['admin']) ? ['admins'] : [])
+        .concat(hasAnyRole(user, ['clerk']) ? ['registry'] : []);
+    }
+
+    function listRouterKeys(user) {
+      return listManagedUnitIds(user)
+        .concat(hasMailRole(user) ? [user.id] : [])
+        .concat(hasAnyRole(user, ['admin']) ? ['admins:' + user.id] : []);
+    }
+
+    // Restricted content is served only by the readMail function, which logs the view.
+    function canReadMailContent(item) {
+      return isActiveAtSite(item.siteId)
+        && item.confidentiality == 'normal'
+        && (
+          item.readers.hasAny(listReaderKeys(getCaller()))
+          || (item.approverKey != null && isApprover(getCaller(), item.approverKey, true))
+        );
+    }
+
+    match /mailItems/{mailId} {
+      allow get: if canReadMailContent(resource.data);
+    }
+
+    match /mailSummaries/{mailId} {
+      allow read: if isActiveAtSite(resource.data.siteId)
+        && resource.data.readers.hasAny(listReaderKeys(getCaller()));
+      allow read: if isActiveAtSite(resource.data.siteId)
+        && resource.data.waitingFor.hasAny(listWaitingKeys(getCaller()));
+      allow read: if isActiveAtSite(resource.data.siteId)
+        && resource.data.routedBy.hasAny(listRouterKeys(getCaller()));
+    }
+
+    match /routingEvents/{eventId} {
+      allow read: if canReadMailContent(getDocument('mailItems', resource.data.mailId));
+    }
+
+    match /attachments/{attachmentId} {
+      allow read: if resource.data.parentType == 'mail'
+        && canReadMailContent(getDocument('mailItems', resource.data.parentId));
+    }
+
+    match /approvals/{subjectId} {
+      allow read: if isActiveAtSite(resource.data.siteId)
+        && isApprover(getCaller(), resource.data.approverKey, false);
+      allow read: if isActiveAtSite(resource.data.siteId)
+        && resource.data.isRestricted == false
+        && isApprover(getCaller(), resource.data.approverKey, true);
+    }
+  }
+}

@@ -1,0 +1,3 @@
+import type { Endpoint } from '../runtime/Endpoint';
+
+export const reportsEndpoints: Endpoint[] = [];
