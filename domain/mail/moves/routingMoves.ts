@@ -1,3 +1,4 @@
+import { DomainError } from '../../common/DomainError';
 import type { User } from '../../organisation/User';
 import { canReceiveMail } from '../access';
 import { changeMail, type EventDraft } from '../MailChange';
