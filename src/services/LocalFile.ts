@@ -1,0 +1,12 @@
+/** A file in the app's own storage. */
+export interface LocalFile {
+  /**
+   * A `FileSystem` URI, such as `durable:/queue/scan.jpg`. It is safe to
+   * persist. To render the file, call `FileSystem.getDisplayUri`.
+   */
+  uri: string;
+  /** The name shown to users, which may differ from the last segment of `uri`. */
+  fileName: string;
+  mime: string;
+  sizeBytes: number;
+}
