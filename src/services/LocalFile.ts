@@ -9,4 +9,6 @@ export interface LocalFile {
   fileName: string;
   mime: string;
   sizeBytes: number;
+  /** For a PDF joined from camera pages: a temporary JPEG of its first page. */
+  previewUri?: string;
 }
