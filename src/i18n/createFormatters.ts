@@ -1,0 +1,50 @@
+import { format } from 'date-fns/format';
+import { enGB } from 'date-fns/locale/en-GB';
+import { fr } from 'date-fns/locale/fr';
+import { toLocalDate, type CalendarDate } from '../../domain/common/calendar';
+import type { Language } from '../../domain/common/Preferences';
+
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+const CONVENTIONS = {
+  en: { locale: enGB, kilobyteSymbol: 'KB', megabyteSymbol: 'MB' },
+  fr: { locale: fr, kilobyteSymbol: 'Ko', megabyteSymbol: 'Mo' },
+} as const;
+
+/** A calendar date, or an instant that is shown in the device's time zone. */
+type DateValue = CalendarDate | number;
+
+export function createFormatters(language: Language) {
+  const { locale, kilobyteSymbol, megabyteSymbol } = CONVENTIONS[language];
+
+  const createDateFormatter = (pattern: string) => (value: DateValue) =>
+    format(typeof value === 'string' ? toLocalDate(value) : value, pattern, {
+      locale,
+    });
+
+  const formatNumber = (value: number, maximumFractionDigits = 2) =>
+    value.toLocaleString(locale.code, { maximumFractionDigits });
+
+  return {
+    formatDate: createDateFormatter('d MMM yyyy'),
+    formatShortDate: createDateFormatter('d MMM'),
+    formatLongDate: createDateFormatter('d MMMM yyyy'),
+    formatMonth: createDateFormatter('MMMM yyyy'),
+    formatWeekday: createDateFormatter('EEE'),
+    formatTime: createDateFormatter('HH:mm'),
+    formatDateTime: createDateFormatter('d MMM yyyy, HH:mm'),
+    formatNumber,
+    formatPercent: (ratio: number) =>
+      ratio.toLocaleString(locale.code, { style: 'percent' }),
+    /** `amount` is in major units, and `currency` is an ISO 4217 code. */
+    formatMoney: (amount: number, currency: string) =>
+      amount.toLocaleString(locale.code, { style: 'currency', currency }),
+    formatFileSize: (sizeBytes: number) =>
+      sizeBytes < MEGABYTE
+        ? `${formatNumber(Math.ceil(sizeBytes / KILOBYTE))}\u00a0${kilobyteSymbol}`
+        : `${formatNumber(sizeBytes / MEGABYTE, 1)}\u00a0${megabyteSymbol}`,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;

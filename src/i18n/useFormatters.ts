@@ -1,0 +1,8 @@
+import { useMemo } from 'react';
+import { createFormatters, type Formatters } from './createFormatters';
+import { useLanguage } from './useLanguage';
+
+export function useFormatters(): Formatters {
+  const language = useLanguage();
+  return useMemo(() => createFormatters(language), [language]);
+}
