@@ -1,0 +1,80 @@
+import {
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  query,
+  type Firestore,
+  type Query,
+} from 'firebase/firestore';
+import { toDomainError } from '../api/toDomainError';
+import type { ListQuery } from './ListQuery';
+import type { Observer } from './Observer';
+import {
+  buildQueries,
+  createRowSource,
+  toRowEntry,
+} from './paging/firestoreQueries';
+import { createComparator, mergeEntries } from './paging/ordering';
+import { PagedList, type LoadedRows } from './paging/PagedList';
+
+async function runQueries<Row, Result>(
+  queries: Query<Row>[],
+  maxCount: number,
+  runQuery: (limitedQuery: Query<Row>) => Promise<Result>,
+): Promise<Result[]> {
+  try {
+    return await Promise.all(
+      queries.map(baseQuery => runQuery(query(baseQuery, limit(maxCount)))),
+    );
+  } catch (error) {
+    throw toDomainError(error);
+  }
+}
+
+/** Reads the first `maxCount` rows once. */
+export async function listRows<Row>(
+  firestore: Firestore,
+  listQuery: ListQuery<Row>,
+  maxCount: number,
+): Promise<Row[]> {
+  const queries = buildQueries(firestore, listQuery);
+  const snapshots = await runQueries(queries, maxCount, getDocsFromServer);
+  return mergeEntries(
+    snapshots.flatMap(snapshot => snapshot.docs.map(toRowEntry)),
+    createComparator<Row>(listQuery.orderBy),
+  )
+    .slice(0, maxCount)
+    .map(entry => entry.row);
+}
+
+/**
+ * Counts rows up to `maxCount`, for one billed read a query and thousand rows.
+ * A row that matches two `anyOf` branches counts twice.
+ */
+export async function countRows<Row>(
+  firestore: Firestore,
+  listQuery: ListQuery<Row>,
+  maxCount: number,
+): Promise<number> {
+  const queries = buildQueries(firestore, listQuery, { avoidsOverlap: true });
+  const snapshots = await runQueries(queries, maxCount, getCountFromServer);
+  const total = snapshots.reduce(
+    (count, snapshot) => count + snapshot.data().count,
+    0,
+  );
+  return Math.min(total, maxCount);
+}
+
+/** Starts a live list. The caller must close it. */
+export function watchRows<Row>(
+  firestore: Firestore,
+  listQuery: ListQuery<Row>,
+  pageSize: number,
+  observer: Observer<LoadedRows<Row>>,
+): PagedList<Row> {
+  const sources = buildQueries(firestore, listQuery).map(baseQuery =>
+    createRowSource<Row>(baseQuery, listQuery.orderBy),
+  );
+  const compare = createComparator<Row>(listQuery.orderBy);
+  return new PagedList({ sources, compare, pageSize }, observer);
+}

@@ -1,0 +1,76 @@
+import {
+  removeDuplicates,
+  splitIntoChunks,
+} from '../../../domain/common/arrays';
+import type { DisjunctiveFilter, Filter, ListQuery } from '../ListQuery';
+
+export const MAX_DISJUNCTION_COUNT = 30;
+/** Firestore's limit on filters plus sort orders, counted in disjunctive normal form. */
+export const MAX_COMPONENT_COUNT = 100;
+
+export interface PlanOptions {
+  /** Splits an `array-contains-any` filter only if it can't fit one query, since a row may match two of its parts. */
+  avoidsOverlap?: boolean;
+}
+
+function isDisjunctive<Row>(
+  filter: Filter<Row>,
+): filter is DisjunctiveFilter<Row> {
+  return Array.isArray(filter[2]);
+}
+
+function getDisjunctionLimit(filterCount: number, sortOrderCount: number) {
+  // Firestore adds a sort order on the document id.
+  const filterLimit = MAX_COMPONENT_COUNT - sortOrderCount - 1;
+  return Math.min(MAX_DISJUNCTION_COUNT, Math.floor(filterLimit / filterCount));
+}
+
+/** Tries every chunk size for each disjunctive filter, and keeps the split with the fewest queries. */
+function splitFilters<Row>(
+  [filter, ...otherFilters]: readonly Filter<Row>[],
+  disjunctionLimit: number,
+  options: PlanOptions,
+): Filter<Row>[][] {
+  if (!filter) {
+    return [[]];
+  }
+  if (!isDisjunctive(filter)) {
+    return splitFilters(otherFilters, disjunctionLimit, options).map(tail => [
+      filter,
+      ...tail,
+    ]);
+  }
+  const [field, operator] = filter;
+  const values = removeDuplicates(filter[2]);
+  if (values.length === 0) {
+    return [];
+  }
+  const maxSize = Math.min(values.length, disjunctionLimit);
+  const minSize =
+    options.avoidsOverlap && operator === 'array-contains-any' ? maxSize : 1;
+  const plans: Filter<Row>[][][] = [];
+  for (let size = maxSize; size >= minSize; size -= 1) {
+    const tailLimit = Math.floor(disjunctionLimit / size);
+    const tails = splitFilters(otherFilters, tailLimit, options);
+    plans.push(
+      splitIntoChunks(values, size).flatMap(chunk =>
+        tails.map((tail): Filter<Row>[] => [[field, operator, chunk], ...tail]),
+      ),
+    );
+  }
+  return plans.reduce((best, plan) =>
+    plan.length < best.length ? plan : best,
+  );
+}
+
+/** The filters of each Firestore query that `listQuery` needs. Empty when no row can match. */
+export function planQueries<Row>(
+  { filters, anyOf = [[]], orderBy }: ListQuery<Row>,
+  options: PlanOptions = {},
+): Filter<Row>[][] {
+  return anyOf.flatMap(branch => {
+    const branchFilters = [...filters, ...branch];
+    const limit = getDisjunctionLimit(branchFilters.length, orderBy.length);
+    return splitFilters<Row>(branchFilters, limit, options);
+  });
+}
