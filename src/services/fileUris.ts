@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { getExtension } from './fileNames';
 
 // URIs are relative to a storage root because iOS changes the absolute path
 // of an app's container on each update.
@@ -21,6 +22,6 @@ export const TEMPORARY_DIRECTORY_URI = getCacheUri('temporary');
 
 /** Returns an unused URI with the extension of `fileName`. */
 export function createTemporaryUri(fileName: string): string {
-  const extension = /\.[a-z0-9]{1,8}$/i.exec(fileName)?.[0] ?? '';
-  return `${TEMPORARY_DIRECTORY_URI}/${createUuid()}${extension.toLowerCase()}`;
+  const extension = getExtension(fileName) || 'bin';
+  return `${TEMPORARY_DIRECTORY_URI}/${createUuid()}.${extension}`;
 }
