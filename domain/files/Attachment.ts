@@ -1,4 +1,5 @@
 import { defineCollection } from '../common/collection';
+import type { StoredFile } from './StoredFile';
 
 /** `letter` is the PDF that left, and `originalMessage` an e-mail as it arrived. Neither counts towards the file limit. */
 export type AttachmentPurpose = 'document' | 'letter' | 'originalMessage';
@@ -8,14 +9,8 @@ export interface AttachmentParent {
   parentId: string;
 }
 
-export interface Attachment extends AttachmentParent {
-  id: string;
+export interface Attachment extends StoredFile, AttachmentParent {
   purpose: AttachmentPurpose;
-  fileName: string;
-  mime: string;
-  sizeBytes: number;
-  sha256: string;
-  storageKey: string;
   ocrText: string | null;
   uploadedBy: string;
   uploadedAt: number;
