@@ -32,7 +32,7 @@ export type EventDraft = Pick<RoutingEvent, 'action'> &
 
 export function buildEvent(
   origin: ChangeOrigin,
-  item: MailItem,
+  item: Pick<MailItem, 'id' | 'version'>,
   eventId: string,
   draft: EventDraft,
 ): RoutingEvent {

@@ -7,7 +7,7 @@ import {
   MAX_ATTACHMENT_COUNT,
   stagedUploadsSchema,
 } from '../files/StagedUpload';
-import type { DispatchState, MailItem, MailStatus } from './MailItem';
+import type { Channel, DispatchState, MailItem, MailStatus } from './MailItem';
 import { bulkMoveSchema, moveSchema } from './Move';
 import type { RoutingEvent } from './RoutingEvent';
 import { letterContentSchema, registrationSchema } from './schemas';
@@ -38,6 +38,7 @@ export interface MailState {
   reference: string;
   version: number;
   status: MailStatus;
+  channel: Channel;
   dispatchState: DispatchState | null;
   /** The mail server's own words when an e-mail was not sent. */
   providerMessage: string | null;

@@ -1,0 +1,85 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
+import type { Attachment } from '../../../domain/files/Attachment';
+import { deleteMailContract } from '../../../domain/mail/contracts';
+import {
+  CANCELLED_REFERENCES,
+  MAIL_ITEMS,
+  type CancelledReference,
+  type MailItem,
+} from '../../../domain/mail/MailItem';
+import { MAIL_SUMMARIES } from '../../../domain/mail/MailSummary';
+import { authorizeMove } from '../../../domain/mail/permissions';
+import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
+import { getDocumentRef } from '../runtime/collections';
+import { defineCallable } from '../runtime/Endpoint';
+import { runCommand } from '../runtime/runCommand';
+import type { CallContext } from '../runtime/Services';
+import {
+  listMailAttachments,
+  stageRemovedAttachments,
+} from './mailAttachments';
+import { prefetchMailItem } from './mailStore';
+
+function buildCancelledReference(
+  { caller, now }: CallContext,
+  item: MailItem,
+): CancelledReference {
+  const {
+    id,
+    reference,
+    year,
+    sequence,
+    registerSiteId,
+    direction,
+    createdAt,
+  } = item;
+  return {
+    id,
+    reference,
+    year,
+    sequence,
+    registerSiteId,
+    direction,
+    createdAt,
+    cancelledBy: caller.id,
+    cancelledByName: caller.displayName,
+    cancelledAt: now,
+  };
+}
+
+/** The item's events stay: they hold no content, and they include the log of restricted views. */
+export const deleteMail = defineCallable(
+  deleteMailContract,
+  { roles: ['clerk'], prefetch: prefetchMailItem },
+  async (callContext, { commandId, mailId, version }) => {
+    let attachments: Attachment[] = [];
+    await runCommand(callContext, commandId, async context => {
+      const { firestore, reader } = context;
+      const item = await reader.get(MAIL_ITEMS, mailId);
+      authorizeMove(
+        context.caller,
+        item,
+        { action: 'delete', version },
+        context.now,
+      );
+      attachments = await listMailAttachments(context, mailId);
+      return {
+        stage(batch: WriteBatch) {
+          batch.delete(
+            getDocumentRef(firestore, MAIL_ITEMS, mailId),
+            reader.getPrecondition(MAIL_ITEMS, mailId),
+          );
+          batch.delete(getDocumentRef(firestore, MAIL_SUMMARIES, mailId));
+          batch.create(
+            getDocumentRef(firestore, CANCELLED_REFERENCES, mailId),
+            buildCancelledReference(context, item),
+          );
+          stageRemovedAttachments(context, batch, attachments);
+          return null;
+        },
+      };
+    });
+    await removeAttachmentFiles(callContext, attachments);
+    return null;
+  },
+);

@@ -1,0 +1,134 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+import pLimit from 'p-limit';
+import {
+  DomainError,
+  toErrorDetails,
+} from '../../../domain/common/DomainError';
+import type { Attachment } from '../../../domain/files/Attachment';
+import {
+  moveMailContract,
+  moveManyMailContract,
+  type BulkMoveResult,
+  type MailState,
+} from '../../../domain/mail/contracts';
+import type { Move } from '../../../domain/mail/Move';
+import { applyMove } from '../../../domain/mail/moves/applyMove';
+import { authorizeMove } from '../../../domain/mail/permissions';
+import { UNITS } from '../../../domain/organisation/Unit';
+import { MAIL_ROLES, USERS } from '../../../domain/organisation/User';
+import { acceptUploads } from '../files/acceptUploads';
+import type { DocumentReader } from '../runtime/DocumentReader';
+import { defineCallable } from '../runtime/Endpoint';
+import { deriveId, runCommand } from '../runtime/runCommand';
+import type { CallContext } from '../runtime/Services';
+import { stageNewAttachments } from './mailAttachments';
+import { loadMailPair, prefetchMailItem, toMailState } from './mailStore';
+import { sendIfReady } from './sendMail';
+import { stageMailChanges } from './stageMailChanges';
+
+const BULK_CONCURRENCY = 10;
+
+interface MoveCommand {
+  commandId: string;
+  mailId: string;
+  version: number;
+  move: Move;
+}
+
+async function acceptMoveUploads(
+  context: CallContext,
+  { mailId, move }: MoveCommand,
+): Promise<Attachment[]> {
+  const parent = { parentType: 'mail', parentId: mailId } as const;
+  if (move.action === 'attachLetterPdf') {
+    return acceptUploads(context, parent, [move.upload], 'letter');
+  }
+  return move.action === 'correct'
+    ? acceptUploads(context, parent, move.uploads)
+    : [];
+}
+
+function executeMove(
+  callContext: CallContext,
+  command: MoveCommand,
+): Promise<MailState> {
+  const { commandId, mailId, version, move } = command;
+  return runCommand(callContext, commandId, async context => {
+    const pair = await loadMailPair(context, mailId);
+    const rule = authorizeMove(
+      context.caller,
+      pair.item,
+      { action: move.action, version },
+      context.now,
+    );
+    const newAttachments = await acceptMoveUploads(context, command);
+    const changes = await applyMove(
+      { ...context, ...pair, newAttachments },
+      move,
+      rule,
+    );
+    return {
+      stage(batch: WriteBatch) {
+        stageMailChanges(context, batch, changes);
+        stageNewAttachments(context, batch, newAttachments);
+        return toMailState(changes[0].after);
+      },
+    };
+  });
+}
+
+function prefetchMove(reader: DocumentReader, command: MoveCommand): void {
+  prefetchMailItem(reader, command);
+  if ('userId' in command.move) {
+    reader.prefetch(USERS, command.move.userId);
+  }
+  if ('unitId' in command.move) {
+    reader.prefetch(UNITS, command.move.unitId);
+  }
+}
+
+export const moveMail = defineCallable(
+  moveMailContract,
+  { roles: MAIL_ROLES, profile: 'transfer', prefetch: prefetchMove },
+  async (context, command) =>
+    sendIfReady(
+      context,
+      command.commandId,
+      await executeMove(context, command),
+    ),
+);
+
+async function executeBulkItem(
+  context: CallContext,
+  command: MoveCommand,
+): Promise<BulkMoveResult> {
+  try {
+    await executeMove(context, command);
+    return { mailId: command.mailId, error: null };
+  } catch (error) {
+    if (!(error instanceof DomainError)) {
+      logger.error(`Bulk move failed: mailId=${command.mailId}`, error);
+    }
+    return { mailId: command.mailId, error: toErrorDetails(error) };
+  }
+}
+
+/** Each item is a command of its own, so one refusal doesn't stop the others. */
+export const moveManyMail = defineCallable(
+  moveManyMailContract,
+  { roles: MAIL_ROLES },
+  (context, { commandId, items, move }) => {
+    const limitConcurrency = pLimit(BULK_CONCURRENCY);
+    const commands = items.map(item => ({
+      ...item,
+      move,
+      commandId: deriveId(context, commandId, item.mailId),
+    }));
+    return Promise.all(
+      commands.map(command =>
+        limitConcurrency(executeBulkItem, context, command),
+      ),
+    );
+  },
+);

@@ -1,0 +1,59 @@
+import type { WriteBatch } from 'firebase-admin/firestore';
+import { pickChangedFields } from '../../../domain/common/objects';
+import { buildMailApprovalRow } from '../../../domain/mail/buildMailApprovalRow';
+import type { MailChange } from '../../../domain/mail/MailChange';
+import { MAIL_ITEMS } from '../../../domain/mail/MailItem';
+import {
+  buildMailSummary,
+  MAIL_SUMMARIES,
+} from '../../../domain/mail/MailSummary';
+import { ROUTING_EVENTS } from '../../../domain/mail/RoutingEvent';
+import { stagePendingApproval } from '../approvals/stagePendingApproval';
+import { getDocumentRef } from '../runtime/collections';
+import type { WorkContext } from '../runtime/Services';
+
+function stageMailChange(
+  { firestore, reader }: WorkContext,
+  batch: WriteBatch,
+  { before, after, events }: MailChange,
+): void {
+  const itemRef = getDocumentRef(firestore, MAIL_ITEMS, after.id);
+  if (before) {
+    batch.update(
+      itemRef,
+      pickChangedFields(before, after),
+      reader.getPrecondition(MAIL_ITEMS, after.id),
+    );
+  } else {
+    batch.create(itemRef, after);
+  }
+  for (const event of events) {
+    batch.create(getDocumentRef(firestore, ROUTING_EVENTS, event.id), event);
+  }
+  batch.set(
+    getDocumentRef(firestore, MAIL_SUMMARIES, after.id),
+    buildMailSummary(after),
+  );
+  if ((before?.approval ?? null) !== after.approval) {
+    stagePendingApproval(
+      firestore,
+      batch,
+      after.id,
+      buildMailApprovalRow(after),
+    );
+  }
+}
+
+/**
+ * Adds each item, its events and the documents derived from it to `batch`. An
+ * existing item must have been read through `context.reader`: the commit fails if it has changed since.
+ */
+export function stageMailChanges(
+  context: WorkContext,
+  batch: WriteBatch,
+  changes: MailChange[],
+): void {
+  for (const change of changes) {
+    stageMailChange(context, batch, change);
+  }
+}
