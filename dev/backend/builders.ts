@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { buildSearchable } from '../../domain/organisation/Searchable';
+import type { Site } from '../../domain/organisation/Site';
+import type { Unit } from '../../domain/organisation/Unit';
+import type { User } from '../../domain/organisation/User';
+
+export function buildSite(fields: Partial<Site> = {}): Site {
+  const { name = 'Headquarters' } = fields;
+  return {
+    id: randomUUID(),
+    name,
+    code: 'HQ1',
+    active: true,
+    timeZone: 'UTC',
+    currency: 'EUR',
+    language: 'en',
+    weekendDays: [0, 6],
+    holidays: [],
+    letterhead: {
+      organisationName: 'Northfield Council',
+      address: '1 Market Square\nNorthfield',
+      contactLine: 'registry@northfield.example',
+      footer: '',
+    },
+    ...buildSearchable(name),
+    ...fields,
+  };
+}
+
+/** A root unit of `site`, or a child of `parent`. */
+export function buildUnit(
+  site: Site,
+  fields: Partial<Unit> = {},
+  parent?: Unit,
+): Unit {
+  const { id = randomUUID(), name = 'General Affairs' } = fields;
+  return {
+    id,
+    siteId: site.id,
+    name,
+    parentUnitId: parent?.id ?? null,
+    path: [...(parent?.path ?? []), id],
+    managerUserId: null,
+    active: true,
+    canProcessorsSend: false,
+    approvalSteps: [],
+    ...buildSearchable(name),
+    ...fields,
+  };
+}
+
+/** An active member of `unit`, with access to its site. */
+export function buildUser(unit: Unit | null, fields: Partial<User> = {}): User {
+  const { id = randomUUID(), displayName = 'Sam Taylor' } = fields;
+  return {
+    id,
+    authSubject: id,
+    email: `${id}@northfield.example`,
+    displayName,
+    phone: null,
+    role: 'employee',
+    extraRoles: [],
+    unitId: unit?.id ?? null,
+    unitName: unit?.name ?? null,
+    siteIds: unit ? [unit.siteId] : [],
+    active: true,
+    managedUnitIds: [],
+    deputy: null,
+    deputyFor: {},
+    ...buildSearchable(displayName),
+    ...fields,
+  };
+}

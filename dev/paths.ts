@@ -1,0 +1,5 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+/** Build output and logs. Git ignores it. */
+export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, '.cache');

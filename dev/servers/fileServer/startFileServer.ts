@@ -1,0 +1,65 @@
+import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import cors from 'cors';
+import express, { type ErrorRequestHandler } from 'express';
+import { startHttpServer, type HttpServer } from '../startHttpServer';
+import { createBucketRouter, sendXml } from './createBucketRouter';
+import { DirectoryBucket } from './DirectoryBucket';
+import { S3Error } from './S3Error';
+import { verifySignature, type Credentials } from './verifySignature';
+
+export const BUCKET_NAME = 'chancery';
+
+export interface FileServer extends HttpServer {
+  bucket: DirectoryBucket;
+  credentials: Credentials;
+  /** Stops the server and deletes its files. */
+  close(): Promise<void>;
+}
+
+interface FileServerOptions {
+  port?: number;
+  /** The clock for link expiry and modification times. */
+  getNow?(): number;
+}
+
+const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
+  const { status, code, message } =
+    error instanceof S3Error
+      ? error
+      : new S3Error(error.status ?? 500, 'InternalError', error.message);
+  sendXml(response.status(status), { Error: { Code: code, Message: message } });
+};
+
+/** Serves one bucket over the S3 protocol, path style, from a temporary directory. */
+export async function startFileServer({
+  port,
+  getNow = Date.now,
+}: FileServerOptions = {}): Promise<FileServer> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'chancery-files-'));
+  const bucket = new DirectoryBucket(directory, getNow);
+  const credentials = {
+    accessKeyId: 'chancery',
+    secretAccessKey: randomBytes(20).toString('hex'),
+  };
+  const app = express()
+    .use(cors({ exposedHeaders: '*', maxAge: 600 }))
+    .use(async (request, _response, next) => {
+      request.body = await buffer(request);
+      verifySignature(request, request.body, credentials, getNow());
+      next();
+    })
+    .use(`/${BUCKET_NAME}`, createBucketRouter(bucket))
+    .use(sendError);
+  const server = await startHttpServer(app, port);
+
+  async function close(): Promise<void> {
+    await server.stop();
+    await rm(directory, { recursive: true, force: true });
+  }
+
+  return { ...server, bucket, credentials, close };
+}
