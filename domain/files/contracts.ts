@@ -88,3 +88,9 @@ export const getPageLinksContract = defineContract<PageLinks>()(
       .max(MAX_PAGES_PER_REQUEST),
   }),
 );
+
+/** Deletes one of the caller's staged files before the sweep does. */
+export const removeUploadContract = defineContract<null>()(
+  'removeUpload',
+  stagedUploadSchema.pick({ uploadId: true }),
+);
