@@ -48,3 +48,14 @@ export async function findNearestManager(
     ancestors.filter(isPresent).find(({ manager }) => isMatch(manager)) ?? null
   );
 }
+
+/** Returns `unitId` itself, or the unit that holds its work after any merges and retirements. */
+export async function resolveCurrentUnitId(
+  directory: Directory,
+  unitId: string,
+): Promise<string> {
+  const { successorUnitId } = await directory.getUnit(unitId);
+  return successorUnitId
+    ? resolveCurrentUnitId(directory, successorUnitId)
+    : unitId;
+}

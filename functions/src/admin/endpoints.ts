@@ -1,3 +1,5 @@
 import type { Endpoint } from '../runtime/Endpoint';
+import { deactivateUser, retireUnit, saveSettings, saveSite, saveUnit, saveUser } from './commands';
+import { reorganiseJob } from './reorganiseJob';
 
-export const adminEndpoints: Endpoint[] = [];
+export const adminEndpoints: Endpoint[] = [saveSite, saveUnit, saveUser, saveSettings, deactivateUser, retireUnit, reorganiseJob];

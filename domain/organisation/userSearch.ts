@@ -1,0 +1,32 @@
+import { buildPrefixTokens } from '../common/text';
+import { buildSearchable, type Searchable } from './Searchable';
+import { hasAnyRole, MAIL_ROLES, type User } from './User';
+
+/** Keeps a user with every site under Firestore's 40,000 index entries a document. */
+const MAX_SITE_PREFIX_COUNT = 40;
+
+type SearchedFields = Pick<User, 'displayName' | 'email' | 'role' | 'extraRoles' | 'siteIds' | 'active'>;
+
+/**
+ * Matches the active users with a mail role at one site. A query has only one
+ * `array-contains`, so the site is part of the token. An empty `prefix` matches them all.
+ */
+export function getSiteToken(siteId: string, prefix: string): string {
+  return `${siteId}:${prefix}`;
+}
+
+function listSiteTokens(user: SearchedFields): string[] {
+  if (!user.active || !hasAnyRole(user, MAIL_ROLES)) {
+    return [];
+  }
+  const [localPart] = user.email.split('@');
+  const prefixes = ['', ...buildPrefixTokens(`${user.displayName} ${localPart}`)];
+  return user.siteIds.flatMap(siteId =>
+    prefixes.slice(0, MAX_SITE_PREFIX_COUNT).map(prefix => getSiteToken(siteId, prefix)),
+  );
+}
+
+export function buildUserSearchable(user: SearchedFields): Searchable {
+  const { sortName, nameTokens } = buildSearchable(user.displayName, user.email);
+  return { sortName, nameTokens: [...nameTokens, ...listSiteTokens(user)] };
+}
