@@ -8,7 +8,7 @@ import {
 } from 'firebase/firestore';
 import { toDomainError } from '../api/toDomainError';
 import type { ListQuery } from './ListQuery';
-import type { Observer } from './Observer';
+import type { Observer, Unsubscribe } from './Observer';
 import {
   buildQueries,
   createRowSource,
@@ -65,16 +65,40 @@ export async function countRows<Row>(
   return Math.min(total, maxCount);
 }
 
-/** Starts a live list. The caller must close it. */
+function createSources<Row>(
+  firestore: Firestore,
+  listQuery: ListQuery<Row>,
+  onChange?: () => void,
+) {
+  return buildQueries(firestore, listQuery).map(baseQuery =>
+    createRowSource<Row>(baseQuery, listQuery.orderBy, onChange),
+  );
+}
+
+/** Starts a live list, which the caller must close. `onChange` reports changes to loaded rows, not new pages. */
 export function watchRows<Row>(
   firestore: Firestore,
   listQuery: ListQuery<Row>,
   pageSize: number,
-  observer: Observer<LoadedRows<Row>>,
+  observer: Observer<LoadedRows<Row>> & { onChange?(): void },
 ): PagedList<Row> {
-  const sources = buildQueries(firestore, listQuery).map(baseQuery =>
-    createRowSource<Row>(baseQuery, listQuery.orderBy),
-  );
+  const sources = createSources(firestore, listQuery, observer.onChange);
   const compare = createComparator<Row>(listQuery.orderBy);
   return new PagedList({ sources, compare, pageSize }, observer);
+}
+
+/** Calls `onChange` whenever the first row of one of the list's Firestore queries changes. */
+export function watchFirstRows<Row>(
+  firestore: Firestore,
+  listQuery: ListQuery<Row>,
+  onChange: () => void,
+): Unsubscribe {
+  const subscriptions = createSources(firestore, listQuery, onChange).map(
+    source =>
+      source(
+        { startAfter: null, endAt: null, limit: 1 },
+        { onData: () => undefined, onError: onChange },
+      ),
+  );
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

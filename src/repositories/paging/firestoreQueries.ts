@@ -58,18 +58,25 @@ function restrictToRange<Row>(
   return query(baseQuery, ...constraints.filter(isPresent));
 }
 
+/** `onChange` is called when rows change after a listener's first snapshot. */
 export function createRowSource<Row>(
   baseQuery: Query<Row>,
   sortOrders: readonly SortOrder<Row>[],
+  onChange?: () => void,
 ): RowSource<Row> {
   return (range, observer) => {
     // Applying only the changes keeps the identity of the other rows, so their views don't render again.
     const entries: RowEntry<Row>[] = [];
+    let hasEmitted = false;
     return onSnapshot(
       restrictToRange(baseQuery, sortOrders, range),
       { includeMetadataChanges: true },
       snapshot => {
-        for (const change of snapshot.docChanges()) {
+        const changes = snapshot.docChanges();
+        if (hasEmitted && changes.length > 0) {
+          onChange?.();
+        }
+        for (const change of changes) {
           if (change.type !== 'added') {
             entries.splice(change.oldIndex, 1);
           }
@@ -79,6 +86,7 @@ export function createRowSource<Row>(
         }
         // A snapshot from the SDK's cache may lack rows.
         if (!snapshot.metadata.fromCache) {
+          hasEmitted = true;
           observer.onData([...entries]);
         }
       },

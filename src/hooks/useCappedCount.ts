@@ -1,0 +1,43 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { COUNT_QUERY_KEY } from '../api/createQueryClient';
+import { useFirestore } from '../context/FirebaseContext';
+import type { ListQuery } from '../repositories/ListQuery';
+import { countRows, watchFirstRows } from '../repositories/listRows';
+import { useIsOnline } from './useIsOnline';
+import { useStableValue } from './useStableValue';
+
+/** Shown as "99+". */
+export const COUNT_CAP = 100;
+const RECOUNT_INTERVAL_MS = 60_000;
+
+/**
+ * Counts a list without reading its rows. Firestore can't listen to a count, so it
+ * is taken again when the list's first row changes, when the user's command succeeds,
+ * when an open list of the same collection changes, and each minute in the foreground.
+ */
+export function useCappedCount<Row>(
+  listQuery: ListQuery<Row> | null,
+): number | undefined {
+  const firestore = useFirestore();
+  const isOnline = useIsOnline();
+  const stableQuery = useStableValue(listQuery);
+  const { data: count, refetch } = useQuery({
+    queryKey: [COUNT_QUERY_KEY, stableQuery?.collection.name, stableQuery],
+    queryFn: stableQuery
+      ? () => countRows(firestore, stableQuery, COUNT_CAP)
+      : skipToken,
+    enabled: isOnline,
+    staleTime: RECOUNT_INTERVAL_MS,
+    refetchInterval: RECOUNT_INTERVAL_MS,
+    refetchOnWindowFocus: true,
+  });
+
+  useEffect(() => {
+    if (stableQuery) {
+      return watchFirstRows(firestore, stableQuery, () => refetch());
+    }
+  }, [firestore, stableQuery, refetch]);
+
+  return count;
+}

@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '../AreaRoutes';
+
+export type AuthDestinationParams = {
+  Account: undefined;
+};
+
+export const authRoutes: AreaRoutes = {};

@@ -1,0 +1,7 @@
+import type { AreaRoutes } from '../AreaRoutes';
+
+export type OfflineStackParams = {
+  Queue: undefined;
+};
+
+export const offlineRoutes: AreaRoutes = {};
