@@ -26,15 +26,11 @@ export function resolveLanguage(localeTag: string): Language {
   );
 }
 
-export function getDeviceLanguage(): Language {
-  return resolveLanguage(new Intl.DateTimeFormat().resolvedOptions().locale);
-}
-
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
   resources: { en, fr },
-  lng: getDeviceLanguage(),
+  lng: DEFAULT_PREFERENCES.language,
   fallbackLng: DEFAULT_PREFERENCES.language,
   defaultNS: 'common',
   // React Native renders text, never markup.

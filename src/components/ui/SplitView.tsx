@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { View, type DimensionValue } from 'react-native';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { useTheme } from '../../theme/ThemeProvider';
+import { useLayout } from '../../theme/useLayout';
+import { ConsumedInsets } from './ConsumedInsets';
+
+interface SplitViewProps {
+  /** Always shown. It stays mounted when the device rotates. */
+  primary: ReactNode;
+  /** Shown beside `primary` in a wide window only. */
+  secondary: ReactNode;
+  primaryWidth?: DimensionValue;
+}
+
+export function SplitView({
+  primary,
+  secondary,
+  primaryWidth,
+}: SplitViewProps) {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const { isWide } = useLayout();
+  return (
+    <View style={styles.split}>
+      <View
+        style={
+          isWide
+            ? [styles.dividedPane, { width: primaryWidth ?? sizes.listPane }]
+            : styles.pane
+        }
+      >
+        <ConsumedInsets right={isWide}>{primary}</ConsumedInsets>
+      </View>
+      {isWide && (
+        <View style={styles.pane}>
+          <ConsumedInsets left>{secondary}</ConsumedInsets>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, sizes }) => ({
+  split: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  pane: { flex: 1 },
+  dividedPane: { borderEndWidth: sizes.border, borderColor: colors.border },
+}));
