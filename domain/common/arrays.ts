@@ -18,3 +18,7 @@ export function isPresent<Value>(
 ): value is Value {
   return value !== null && value !== undefined;
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

@@ -131,6 +131,10 @@ export interface MailItem extends IssuedReference, MailOwnership, MailDetails {
 
   /** Access keys, derived by `buildReaders`. */
   readers: string[];
+  /** The next three are set by `indexMailChange`. */
+  searchTokens: string[];
+  searchExcerpt: string;
+  searchEntryId: string;
   closedAt: number | null;
   createdBy: string;
   createdByName: string;

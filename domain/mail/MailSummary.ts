@@ -21,6 +21,7 @@ type SharedField =
   | 'siteId'
   | 'timeZone'
   | 'ownerUnitId'
+  | 'unitPath'
   | 'assigneeId'
   | 'assigneeName'
   | 'paperLabel'
@@ -39,6 +40,8 @@ export interface MailSummary extends Pick<MailItem, SharedField> {
   /** The correspondent, or the sending unit. Null when restricted. */
   correspondentLabel: string | null;
   dispatchState: DispatchState | null;
+  /** The due date while the item is open, so that one range query finds overdue items. */
+  openDueDate: MailItem['dueDate'];
   /** Access keys of those who must act next. */
   waitingFor: string[];
 }
@@ -120,9 +123,11 @@ export function buildMailSummary(item: MailItem): MailSummary {
     confidentiality: item.confidentiality,
     status: item.status,
     dueDate: item.dueDate,
+    openDueDate: isOpen(item) ? item.dueDate : null,
     siteId: item.siteId,
     timeZone: item.timeZone,
     ownerUnitId: item.ownerUnitId,
+    unitPath: item.unitPath,
     assigneeId: item.assigneeId,
     assigneeName: item.assigneeName,
     paperLabel: item.paperLabel,

@@ -1,3 +1,5 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const SEARCH_ERRORS = {} as const satisfies ErrorCatalog;
+export const SEARCH_ERRORS = {
+  'search.tooManyWords': 'invalid',
+} as const satisfies ErrorCatalog;

@@ -2,6 +2,7 @@ import { adminEndpoints } from './admin/endpoints';
 import { approvalsEndpoints } from './approvals/endpoints';
 import { authEndpoints } from './auth/endpoints';
 import { correspondentsEndpoints } from './correspondents/endpoints';
+import { dashboardEndpoints } from './dashboard/endpoints';
 import { filesEndpoints } from './files/endpoints';
 import { formsEndpoints } from './forms/endpoints';
 import { intakeEndpoints } from './intake/endpoints';
@@ -18,6 +19,7 @@ export const ENDPOINTS: Endpoint[] = [
   ...approvalsEndpoints,
   ...authEndpoints,
   ...correspondentsEndpoints,
+  ...dashboardEndpoints,
   ...filesEndpoints,
   ...formsEndpoints,
   ...intakeEndpoints,

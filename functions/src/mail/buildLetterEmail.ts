@@ -1,20 +1,9 @@
-import type { Attachment } from '../../../domain/files/Attachment';
 import { composeEmail } from '../../../domain/letters/composeEmail';
 import type { MailItem } from '../../../domain/mail/MailItem';
-import type { Email, EmailAttachment } from '../email/Mailer';
+import type { Email } from '../email/Mailer';
+import { readStoredFile } from '../files/storedFiles';
 import type { Services } from '../runtime/Services';
 import { listMailAttachments } from './mailAttachments';
-
-async function loadEmailAttachment(
-  { objectStore }: Services,
-  { id, fileName, mime, storageKey }: Attachment,
-): Promise<EmailAttachment> {
-  const content = await objectStore.getObject(storageKey);
-  if (!content) {
-    throw new Error(`Stored file is missing for attachmentId=${id}`);
-  }
-  return { fileName, mime, content };
-}
 
 /** The same for every attempt, so that a bounce or an answer can be traced to the item. */
 export function getLetterMessageId(
@@ -43,7 +32,7 @@ export async function buildLetterEmail(
     to: { name: item.correspondentName, address: item.correspondentEmail },
     fromName: item.letter.letterhead.organisationName,
     attachments: await Promise.all(
-      documents.map(document => loadEmailAttachment(services, document)),
+      documents.map(document => readStoredFile(services, document)),
     ),
     messageId: getLetterMessageId(services, item.id),
     references: item.emailThread?.references,

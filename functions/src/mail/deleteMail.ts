@@ -7,7 +7,6 @@ import {
   type CancelledReference,
   type MailItem,
 } from '../../../domain/mail/MailItem';
-import { MAIL_SUMMARIES } from '../../../domain/mail/MailSummary';
 import { authorizeMove } from '../../../domain/mail/permissions';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
 import { getDocumentRef } from '../runtime/collections';
@@ -19,6 +18,7 @@ import {
   stageRemovedAttachments,
 } from './mailAttachments';
 import { prefetchMailItem } from './mailStore';
+import { stageMailDeletion } from './stageMailChanges';
 
 function buildCancelledReference(
   { caller, now }: CallContext,
@@ -65,11 +65,7 @@ export const deleteMail = defineCallable(
       attachments = await listMailAttachments(context, mailId);
       return {
         stage(batch: WriteBatch) {
-          batch.delete(
-            getDocumentRef(firestore, MAIL_ITEMS, mailId),
-            reader.getPrecondition(MAIL_ITEMS, mailId),
-          );
-          batch.delete(getDocumentRef(firestore, MAIL_SUMMARIES, mailId));
+          stageMailDeletion(context, batch, item);
           batch.create(
             getDocumentRef(firestore, CANCELLED_REFERENCES, mailId),
             buildCancelledReference(context, item),

@@ -17,12 +17,13 @@ import { applyMove } from '../../../domain/mail/moves/applyMove';
 import { authorizeMove } from '../../../domain/mail/permissions';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { MAIL_ROLES, USERS } from '../../../domain/organisation/User';
+import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { acceptUploads } from '../files/acceptUploads';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
-import { stageNewAttachments } from './mailAttachments';
+import { listMailAttachments, stageNewAttachments } from './mailAttachments';
 import { loadMailPair, prefetchMailItem, toMailState } from './mailStore';
 import { sendIfReady } from './sendMail';
 import { stageMailChanges } from './stageMailChanges';
@@ -63,16 +64,17 @@ function executeMove(
       context.now,
     );
     const newAttachments = await acceptMoveUploads(context, command);
-    const changes = await applyMove(
+    const [change, ...pairedChanges] = await applyMove(
       { ...context, ...pair, newAttachments },
       move,
       rule,
     );
+    const indexedChange = move.action === 'correct' ? indexMailChange(change, [...(await listMailAttachments(context, mailId)), ...newAttachments]) : change;
     return {
       stage(batch: WriteBatch) {
-        stageMailChanges(context, batch, changes);
+        stageMailChanges(context, batch, [indexedChange, ...pairedChanges]);
         stageNewAttachments(context, batch, newAttachments);
-        return toMailState(changes[0].after);
+        return toMailState(change.after);
       },
     };
   });

@@ -2,15 +2,17 @@ import type { WriteBatch } from 'firebase-admin/firestore';
 import { pickChangedFields } from '../../../domain/common/objects';
 import { buildMailApprovalRow } from '../../../domain/mail/buildMailApprovalRow';
 import type { MailChange } from '../../../domain/mail/MailChange';
-import { MAIL_ITEMS } from '../../../domain/mail/MailItem';
+import { MAIL_ITEMS, type MailItem } from '../../../domain/mail/MailItem';
 import {
   buildMailSummary,
   MAIL_SUMMARIES,
 } from '../../../domain/mail/MailSummary';
 import { ROUTING_EVENTS } from '../../../domain/mail/RoutingEvent';
 import { stagePendingApproval } from '../approvals/stagePendingApproval';
+import { stageStatistics } from '../dashboard/stageStatistics';
 import { getDocumentRef } from '../runtime/collections';
 import type { WorkContext } from '../runtime/Services';
+import { stageSearchEntry } from '../search/stageSearchEntry';
 
 function stageMailChange(
   { firestore, reader }: WorkContext,
@@ -34,6 +36,8 @@ function stageMailChange(
     getDocumentRef(firestore, MAIL_SUMMARIES, after.id),
     buildMailSummary(after),
   );
+  stageSearchEntry(firestore, batch, before, after);
+  stageStatistics(firestore, batch, before, after);
   if ((before?.approval ?? null) !== after.approval) {
     stagePendingApproval(
       firestore,
@@ -56,4 +60,12 @@ export function stageMailChanges(
   for (const change of changes) {
     stageMailChange(context, batch, change);
   }
+}
+
+/** Removes an item that was read through `context.reader`, and the documents derived from it. */
+export function stageMailDeletion({ firestore, reader }: WorkContext, batch: WriteBatch, item: MailItem): void {
+  batch.delete(getDocumentRef(firestore, MAIL_ITEMS, item.id), reader.getPrecondition(MAIL_ITEMS, item.id));
+  batch.delete(getDocumentRef(firestore, MAIL_SUMMARIES, item.id));
+  stageSearchEntry(firestore, batch, item, null);
+  stageStatistics(firestore, batch, item, null);
 }

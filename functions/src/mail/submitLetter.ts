@@ -18,6 +18,7 @@ import {
 } from '../../../domain/mail/prepareLetter';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { MAIL_ROLES } from '../../../domain/organisation/User';
+import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { acceptUploads } from '../files/acceptUploads';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
@@ -94,10 +95,10 @@ async function planNewLetter(
   return {
     series,
     stage(batch, issued) {
-      const changes = buildChanges(issued);
-      stageMailChanges(context, batch, changes);
+      const [change, ...pairedChanges] = buildChanges(issued);
+ stageMailChanges(context, batch, [indexMailChange(change, attachments), ...pairedChanges]);
       stageNewAttachments(context, batch, attachments);
-      return toMailState(changes[0].after);
+      return toMailState(change.after);
     },
   };
 }
@@ -127,16 +128,17 @@ async function planRevision(
       purpose === 'document' && !target.removedAttachmentIds.includes(id),
   );
   const removed = existing.filter(attachment => !kept.includes(attachment));
-  const changes = await reviseLetter(
+  const documents = [...kept, ...added];
+ const [change, ...pairedChanges] = await reviseLetter(
     { ...context, ...pair },
-    buildSubmission(command, [...kept, ...added]),
+    buildSubmission(command, documents),
   );
   return {
     stage(batch: WriteBatch) {
-      stageMailChanges(context, batch, changes);
+      stageMailChanges(context, batch, [indexMailChange(change, documents), ...pairedChanges]);
       stageRemovedAttachments(context, batch, removed);
       stageNewAttachments(context, batch, added);
-      return toMailState(changes[0].after);
+      return toMailState(change.after);
     },
   };
 }
