@@ -19,6 +19,9 @@ export function isPresent<Value>(
   return value !== null && value !== undefined;
 }
 
-export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }

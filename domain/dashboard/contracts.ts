@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../common/calendar';
 import { defineContract } from '../common/contract';
-import { calendarDateSchema, createOptionalSchema, idSchema } from '../common/schemas';
+import {
+  calendarDateSchema,
+  createOptionalSchema,
+  idSchema,
+} from '../common/schemas';
 import { MAIL_STATUSES, type MailStatus } from '../mail/MailItem';
 import type { MailSummary } from '../mail/MailSummary';
 import { pageCursorSchema, type ResultPage } from '../search/contracts';
@@ -12,7 +16,11 @@ const figureSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('status'), status: z.enum(MAIL_STATUSES) }),
   z.object({ kind: z.literal('overdue') }),
   z.object({ kind: z.literal('recentlyClosed') }),
-  z.object({ kind: z.literal('week'), direction: z.enum(['in', 'out']), startDate: calendarDateSchema }),
+  z.object({
+    kind: z.literal('week'),
+    direction: z.enum(['in', 'out']),
+    startDate: calendarDateSchema,
+  }),
 ]);
 
 const scopeSchema = z.object({
@@ -50,10 +58,17 @@ export interface Dashboard {
   weeks: WeekVolume[];
 }
 
-export const getDashboardContract = defineContract<Dashboard>()('getDashboard', z.object({ unitId: createOptionalSchema(idSchema) }));
+export const getDashboardContract = defineContract<Dashboard>()(
+  'getDashboard',
+  z.object({ unitId: createOptionalSchema(idSchema) }),
+);
 
 /** The items that a figure counts. */
 export const listFigureMailContract = defineContract<ResultPage<MailSummary>>()(
   'listFigureMail',
-  z.object({ figure: figureSchema, scope: scopeSchema, cursor: pageCursorSchema }),
+  z.object({
+    figure: figureSchema,
+    scope: scopeSchema,
+    cursor: pageCursorSchema,
+  }),
 );

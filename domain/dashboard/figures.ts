@@ -5,36 +5,68 @@ import type { MailSummary } from '../mail/MailSummary';
 import { managesAnyUnit } from '../mail/permissions';
 import { hasRole, isActiveAtSite, type User } from '../organisation/User';
 import type { Figure, FigureScope } from './contracts';
-import { getClosingWindowStart, getCounterKey, getItemCounters, parseCounterKey, type Counters, type Metric } from './UnitStatistics';
+import {
+  getClosingWindowStart,
+  getCounterKey,
+  getItemCounters,
+  parseCounterKey,
+  type Counters,
+  type Metric,
+} from './UnitStatistics';
 
-export type MailGroup = Pick<MailItem, 'siteId' | 'ownerUnitId' | 'unitPath' | 'confidentiality'>;
+export type MailGroup = Pick<
+  MailItem,
+  'siteId' | 'ownerUnitId' | 'unitPath' | 'confidentiality'
+>;
 
 /** True for the mail that `user` can read as admin or as manager of its unit. */
 export function isOverseenBy(user: User, group: MailGroup): boolean {
   const unitIds = isRestricted(group) ? [group.ownerUnitId] : group.unitPath;
-  return isActiveAtSite(user, group.siteId) && (hasRole(user, 'admin') || managesAnyUnit(user, unitIds));
+  return (
+    isActiveAtSite(user, group.siteId) &&
+    (hasRole(user, 'admin') || managesAnyUnit(user, unitIds))
+  );
 }
 
-export function isInScope(group: MailGroup, { unitId, includesSubUnits }: FigureScope): boolean {
+export function isInScope(
+  group: MailGroup,
+  { unitId, includesSubUnits }: FigureScope,
+): boolean {
   if (unitId === null) {
     return true;
   }
-  return includesSubUnits ? group.unitPath.includes(unitId) : group.ownerUnitId === unitId;
+  return includesSubUnits
+    ? group.unitPath.includes(unitId)
+    : group.ownerUnitId === unitId;
 }
 
-function sumDatedCounters(counters: Counters, metric: Metric, isIncluded: (date: CalendarDate) => boolean): number {
+function sumDatedCounters(
+  counters: Counters,
+  metric: Metric,
+  isIncluded: (date: CalendarDate) => boolean,
+): number {
   return Object.entries(counters).reduce((sum, [key, count]) => {
     const counter = parseCounterKey(key);
-    return counter.metric === metric && isIncluded(counter.value) ? sum + count : sum;
+    return counter.metric === metric && isIncluded(counter.value)
+      ? sum + count
+      : sum;
   }, 0);
 }
 
-export function sumClosingWindow(counters: Counters, metric: 'closed' | 'closingMs', today: CalendarDate): number {
+export function sumClosingWindow(
+  counters: Counters,
+  metric: 'closed' | 'closingMs',
+  today: CalendarDate,
+): number {
   const startDate = getClosingWindowStart(today);
   return sumDatedCounters(counters, metric, date => date >= startDate);
 }
 
-export function countFigure(counters: Counters, figure: Figure, today: CalendarDate): number {
+export function countFigure(
+  counters: Counters,
+  figure: Figure,
+  today: CalendarDate,
+): number {
   switch (figure.kind) {
     case 'status':
       return counters[getCounterKey('status', figure.status)] ?? 0;
@@ -47,6 +79,16 @@ export function countFigure(counters: Counters, figure: Figure, today: CalendarD
   }
 }
 
-export function isCountedByFigure(summary: MailSummary, figure: Figure, now: number): boolean {
-  return countFigure(getItemCounters(summary), figure, getDateInTimeZone(now, summary.timeZone)) > 0;
+export function isCountedByFigure(
+  summary: MailSummary,
+  figure: Figure,
+  now: number,
+): boolean {
+  return (
+    countFigure(
+      getItemCounters(summary),
+      figure,
+      getDateInTimeZone(now, summary.timeZone),
+    ) > 0
+  );
 }

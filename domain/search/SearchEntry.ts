@@ -6,7 +6,12 @@ import { listReaderKeys } from '../mail/access';
 import type { MailChange } from '../mail/MailChange';
 import { isRestricted, type MailItem } from '../mail/MailItem';
 import { buildMailSummary, type MailSummary } from '../mail/MailSummary';
-import { hasAnyRole, listPrincipalIds, MAIL_ROLES, type User } from '../organisation/User';
+import {
+  hasAnyRole,
+  listPrincipalIds,
+  MAIL_ROLES,
+  type User,
+} from '../organisation/User';
 import { buildSearchTokens } from './tokens';
 
 const MAX_EXCERPT_LENGTH = 6_000;
@@ -26,7 +31,10 @@ export interface SearchEntry extends SearchEntryState {
 }
 
 /** The part of an entry that a move can change. */
-export interface SearchEntryState extends Pick<MailItem, 'siteId' | 'direction' | 'status'> {
+export interface SearchEntryState extends Pick<
+  MailItem,
+  'siteId' | 'direction' | 'status'
+> {
   isArchived: boolean;
   readers: Flags;
   units: Flags;
@@ -45,22 +53,31 @@ function getDeputyKey(approverKey: string): string {
 
 /** The keys with which `user` matches `SearchEntry.readers`. Equivalent to `canReadMail`. */
 export function listSearchKeys(user: User, now: number): string[] {
-  const principalIds = hasAnyRole(user, MAIL_ROLES) ? listPrincipalIds(user, now) : [];
+  const principalIds = hasAnyRole(user, MAIL_ROLES)
+    ? listPrincipalIds(user, now)
+    : [];
   return [...listReaderKeys(user), ...principalIds.map(getDeputyKey)];
 }
 
 /** Entry ids start with this, so later dates sort first and a date range is an id range. */
 export function getEntryIdPrefix(receivedDate: CalendarDate): string {
-  return String(MAX_DATE_NUMBER - Number(receivedDate.replaceAll('-', ''))).padStart(8, '0');
+  return String(
+    MAX_DATE_NUMBER - Number(receivedDate.replaceAll('-', '')),
+  ).padStart(8, '0');
 }
 
 function buildEntryId(item: MailItem): string {
-  const prefix = getEntryIdPrefix(getDateInTimeZone(item.receivedAt, item.timeZone));
+  const prefix = getEntryIdPrefix(
+    getDateInTimeZone(item.receivedAt, item.timeZone),
+  );
   return `${prefix}-${MAX_INSTANT_NUMBER - item.receivedAt}-${item.id}`;
 }
 
 export function buildSearchEntryState(item: MailItem): SearchEntryState {
-  const deputyKeys = item.approverKey && !isRestricted(item) ? [getDeputyKey(item.approverKey)] : [];
+  const deputyKeys =
+    item.approverKey && !isRestricted(item)
+      ? [getDeputyKey(item.approverKey)]
+      : [];
   return {
     siteId: item.siteId,
     direction: item.direction,
@@ -73,13 +90,35 @@ export function buildSearchEntryState(item: MailItem): SearchEntryState {
 }
 
 export function buildSearchEntry(item: MailItem): SearchEntry {
-  return { ...buildSearchEntryState(item), tokens: toFlags(item.searchTokens), excerpt: item.searchExcerpt };
+  return {
+    ...buildSearchEntryState(item),
+    tokens: toFlags(item.searchTokens),
+    excerpt: item.searchExcerpt,
+  };
 }
 
 /** Recomputes the search fields of `change.after`. Needed when its details, body or `attachments` (all of them) change. */
-export function indexMailChange(change: MailChange, attachments: Pick<Attachment, 'ocrText'>[]): MailChange {
+export function indexMailChange(
+  change: MailChange,
+  attachments: Pick<Attachment, 'ocrText'>[],
+): MailChange {
   const item = change.after;
-  const attachmentText = attachments.map(({ ocrText }) => ocrText).filter(isPresent).join('\n');
-  const searchExcerpt = [item.externalRef, item.body, attachmentText].filter(Boolean).join(' · ').slice(0, MAX_EXCERPT_LENGTH).replace(/\s+/g, ' ');
-  return { ...change, after: { ...item, searchTokens: buildSearchTokens(item, attachmentText), searchExcerpt, searchEntryId: buildEntryId(item) } };
+  const attachmentText = attachments
+    .map(({ ocrText }) => ocrText)
+    .filter(isPresent)
+    .join('\n');
+  const searchExcerpt = [item.externalRef, item.body, attachmentText]
+    .filter(Boolean)
+    .join(' · ')
+    .slice(0, MAX_EXCERPT_LENGTH)
+    .replace(/\s+/g, ' ');
+  return {
+    ...change,
+    after: {
+      ...item,
+      searchTokens: buildSearchTokens(item, attachmentText),
+      searchExcerpt,
+      searchEntryId: buildEntryId(item),
+    },
+  };
 }

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { defineContract } from '../common/contract';
-import { calendarDateSchema, createLineSchema, createOptionalSchema, idSchema } from '../common/schemas';
+import {
+  calendarDateSchema,
+  createLineSchema,
+  createOptionalSchema,
+  idSchema,
+} from '../common/schemas';
 import { DIRECTIONS, MAIL_STATUSES } from '../mail/MailItem';
 import type { MailSummary } from '../mail/MailSummary';
 import { buildWordTokens } from './tokens';
@@ -14,7 +19,12 @@ export const pageCursorSchema = createOptionalSchema(z.string().max(1_000));
 export const searchCriteriaSchema = z
   .object({
     text: createLineSchema(MAX_QUERY_LENGTH)
-      .refine(text => buildWordTokens(text.slice(0, MAX_QUERY_LENGTH)).length <= MAX_QUERY_WORD_COUNT, 'search.tooManyWords')
+      .refine(
+        text =>
+          buildWordTokens(text.slice(0, MAX_QUERY_LENGTH)).length <=
+          MAX_QUERY_WORD_COUNT,
+        'search.tooManyWords',
+      )
       .default(''),
     /** Inclusive bounds on the date received, at the item's site. */
     fromDate: createOptionalSchema(calendarDateSchema),
@@ -26,7 +36,10 @@ export const searchCriteriaSchema = z
     /** Ignored when `status` is given. */
     includesArchived: z.boolean().default(false),
   })
-  .refine(({ fromDate, toDate }) => !fromDate || !toDate || fromDate <= toDate, { path: ['toDate'], error: 'common.endBeforeStart' });
+  .refine(
+    ({ fromDate, toDate }) => !fromDate || !toDate || fromDate <= toDate,
+    { path: ['toDate'], error: 'common.endBeforeStart' },
+  );
 
 export type SearchCriteria = z.output<typeof searchCriteriaSchema>;
 

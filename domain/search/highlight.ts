@@ -11,11 +11,16 @@ const SNIPPET_WORD_COUNT = 22;
 const WORD_PATTERN = /([\p{L}\p{N}\p{M}\p{Cf}]+)/u;
 
 function isMatchingWord(text: string, queryTokens: string[]): boolean {
-  return splitWords(text).some(word => queryTokens.some(token => word.startsWith(token)));
+  return splitWords(text).some(word =>
+    queryTokens.some(token => word.startsWith(token)),
+  );
 }
 
 /** Splits `text` into runs that, joined, give `text` again. A word matches if it starts with a query token. */
-export function highlightMatches(text: string, queryTokens: string[]): TextSegment[] {
+export function highlightMatches(
+  text: string,
+  queryTokens: string[],
+): TextSegment[] {
   const segments: TextSegment[] = [];
   for (const part of text.split(WORD_PATTERN).filter(Boolean)) {
     const isMatch = isMatchingWord(part, queryTokens);
@@ -30,7 +35,10 @@ export function highlightMatches(text: string, queryTokens: string[]): TextSegme
 }
 
 /** The words around the first match in `excerpt`, or null if it has none. */
-export function buildSnippet(excerpt: string, queryTokens: string[]): string | null {
+export function buildSnippet(
+  excerpt: string,
+  queryTokens: string[],
+): string | null {
   const words = queryTokens.length > 0 ? excerpt.split(' ') : [];
   const matchIndex = words.findIndex(word => isMatchingWord(word, queryTokens));
   if (matchIndex < 0) {
@@ -38,5 +46,11 @@ export function buildSnippet(excerpt: string, queryTokens: string[]): string | n
   }
   const startIndex = Math.max(0, matchIndex - SNIPPET_LEADING_WORD_COUNT);
   const endIndex = startIndex + SNIPPET_WORD_COUNT;
-  return [startIndex > 0 && '…', ...words.slice(startIndex, endIndex), endIndex < words.length && '…'].filter(Boolean).join(' ');
+  return [
+    startIndex > 0 && '…',
+    ...words.slice(startIndex, endIndex),
+    endIndex < words.length && '…',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/common/DomainError';
 import { JOBS, type Job } from '../../../domain/common/Job';
 import { getDocumentRef } from '../runtime/collections';
-import { isContentionError } from '../runtime/contention';
+import { ignoreContention } from '../runtime/contention';
 import type { Endpoint } from '../runtime/Endpoint';
 import { RESOURCE_PROFILES } from '../runtime/resourceProfiles';
 import { createWorkContext, type Services } from '../runtime/Services';
@@ -97,8 +97,6 @@ export async function runJob(
       );
     }
   } catch (error) {
-    if (!isContentionError(error)) {
-      throw error;
-    }
+    ignoreContention(error);
   }
 }

@@ -69,7 +69,13 @@ function executeMove(
       move,
       rule,
     );
-    const indexedChange = move.action === 'correct' ? indexMailChange(change, [...(await listMailAttachments(context, mailId)), ...newAttachments]) : change;
+    const indexedChange =
+      move.action === 'correct'
+        ? indexMailChange(change, [
+            ...(await listMailAttachments(context, mailId)),
+            ...newAttachments,
+          ])
+        : change;
     return {
       stage(batch: WriteBatch) {
         stageMailChanges(context, batch, [indexedChange, ...pairedChanges]);

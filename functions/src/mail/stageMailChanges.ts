@@ -63,8 +63,15 @@ export function stageMailChanges(
 }
 
 /** Removes an item that was read through `context.reader`, and the documents derived from it. */
-export function stageMailDeletion({ firestore, reader }: WorkContext, batch: WriteBatch, item: MailItem): void {
-  batch.delete(getDocumentRef(firestore, MAIL_ITEMS, item.id), reader.getPrecondition(MAIL_ITEMS, item.id));
+export function stageMailDeletion(
+  { firestore, reader }: WorkContext,
+  batch: WriteBatch,
+  item: MailItem,
+): void {
+  batch.delete(
+    getDocumentRef(firestore, MAIL_ITEMS, item.id),
+    reader.getPrecondition(MAIL_ITEMS, item.id),
+  );
   batch.delete(getDocumentRef(firestore, MAIL_SUMMARIES, item.id));
   stageSearchEntry(firestore, batch, item, null);
   stageStatistics(firestore, batch, item, null);

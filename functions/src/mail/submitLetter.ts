@@ -96,7 +96,10 @@ async function planNewLetter(
     series,
     stage(batch, issued) {
       const [change, ...pairedChanges] = buildChanges(issued);
- stageMailChanges(context, batch, [indexMailChange(change, attachments), ...pairedChanges]);
+      stageMailChanges(context, batch, [
+        indexMailChange(change, attachments),
+        ...pairedChanges,
+      ]);
       stageNewAttachments(context, batch, attachments);
       return toMailState(change.after);
     },
@@ -129,13 +132,16 @@ async function planRevision(
   );
   const removed = existing.filter(attachment => !kept.includes(attachment));
   const documents = [...kept, ...added];
- const [change, ...pairedChanges] = await reviseLetter(
+  const [change, ...pairedChanges] = await reviseLetter(
     { ...context, ...pair },
     buildSubmission(command, documents),
   );
   return {
     stage(batch: WriteBatch) {
-      stageMailChanges(context, batch, [indexMailChange(change, documents), ...pairedChanges]);
+      stageMailChanges(context, batch, [
+        indexMailChange(change, documents),
+        ...pairedChanges,
+      ]);
       stageRemovedAttachments(context, batch, removed);
       stageNewAttachments(context, batch, added);
       return toMailState(change.after);

@@ -25,6 +25,13 @@ export function isContentionError(error: unknown): boolean {
   );
 }
 
+/** Rethrows any error that isn't contention. */
+export function ignoreContention(error: unknown): void {
+  if (!isContentionError(error)) {
+    throw error;
+  }
+}
+
 /** Runs an optimistic read-then-commit. After contention it runs again, with an empty read cache. */
 export function retryOnContention<Context extends WorkContext, Result>(
   context: Context,

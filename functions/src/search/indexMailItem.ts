@@ -4,8 +4,14 @@ import { updateMailItem } from '../mail/mailStore';
 import type { WorkContext } from '../runtime/Services';
 
 /** Makes the committed `ocrText` of an item's attachments searchable. The item's version stays. */
-export async function indexMailItem(workContext: WorkContext, mailId: string): Promise<void> {
+export async function indexMailItem(
+  workContext: WorkContext,
+  mailId: string,
+): Promise<void> {
   await updateMailItem(workContext, mailId, async ({ item }, context) => [
-    indexMailChange({ before: item, after: item, events: [] }, await listMailAttachments(context, mailId)),
+    indexMailChange(
+      { before: item, after: item, events: [] },
+      await listMailAttachments(context, mailId),
+    ),
   ]);
 }

@@ -1,10 +1,19 @@
 import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
 import type { MailItem } from '../../../domain/mail/MailItem';
-import { buildSearchEntry, buildSearchEntryState, SEARCH_ENTRIES } from '../../../domain/search/SearchEntry';
+import {
+  buildSearchEntry,
+  buildSearchEntryState,
+  SEARCH_ENTRIES,
+} from '../../../domain/search/SearchEntry';
 import { getCollection } from '../runtime/collections';
 
 /** `before` is null for a new item, and `after` for a deleted one. Unchanged tokens aren't sent again. */
-export function stageSearchEntry(firestore: Firestore, batch: WriteBatch, before: MailItem | null, after: MailItem | null): void {
+export function stageSearchEntry(
+  firestore: Firestore,
+  batch: WriteBatch,
+  before: MailItem | null,
+  after: MailItem | null,
+): void {
   const entries = getCollection(firestore, SEARCH_ENTRIES);
   if (before && before.searchEntryId !== after?.searchEntryId) {
     batch.delete(entries.doc(before.searchEntryId));
@@ -16,6 +25,8 @@ export function stageSearchEntry(firestore: Firestore, batch: WriteBatch, before
   if (wasIndexedAgain) {
     batch.set(entries.doc(after.searchEntryId), buildSearchEntry(after));
   } else {
-    batch.update(entries.doc(after.searchEntryId), { ...buildSearchEntryState(after) });
+    batch.update(entries.doc(after.searchEntryId), {
+      ...buildSearchEntryState(after),
+    });
   }
 }
