@@ -1,5 +1,9 @@
 import { DomainError } from '../common/DomainError';
-import { findNearestManager, type Directory } from '../organisation/Directory';
+import {
+  findNearestManager,
+  resolveCurrentUnitId,
+  type Directory,
+} from '../organisation/Directory';
 import {
   hasAnyRole,
   isActiveAtSite,
@@ -86,14 +90,18 @@ async function findStepApprover(
   step: ApprovalStep,
   earlierSteps: ResolvedStep[],
 ): Promise<Approver | null> {
-  const { directory, unitId } = query;
+  const { directory } = query;
+  const namedUnitId = step.kind === 'unitManager' ? step.unitId : null;
+  const unitId = await resolveCurrentUnitId(
+    directory,
+    namedUnitId ?? query.unitId,
+  );
   const isEligible = (user: User) =>
     isEligibleApprover(user, requesterId, query);
   switch (step.kind) {
     case 'manager':
-      return findApproverFromUnit(directory, unitId, isEligible);
     case 'unitManager':
-      return findApproverFromUnit(directory, step.unitId ?? unitId, isEligible);
+      return findApproverFromUnit(directory, unitId, isEligible);
     case 'admin':
       return (
         (await findAdminApprover(directory, requesterId, isEligible)) ??

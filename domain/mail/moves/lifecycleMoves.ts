@@ -1,5 +1,6 @@
 import { getDateInTimeZone } from '../../common/calendar';
 import { DomainError } from '../../common/DomainError';
+import { resolveCurrentUnitId } from '../../organisation/Directory';
 import { changeMail, type ChangeOrigin } from '../MailChange';
 import type { MailItem } from '../MailItem';
 import type { MoveOf } from '../Move';
@@ -49,7 +50,7 @@ export async function reopenMail(
   }
   const ownership = await resolveOwnership(
     directory,
-    item.ownerUnitId,
+    await resolveCurrentUnitId(directory, item.ownerUnitId),
     item.confidentiality,
   );
   const assignee = await getEligibleRecipient(directory, move.userId, {
@@ -65,7 +66,7 @@ export async function reopenMail(
     routedBy: addRouter(item, caller),
     participantIds: addParticipants(item, [caller.id, assignee.id]),
     returnTargets: [
-      { kind: 'unit', unitId: item.ownerUnitId, userId: caller.id },
+      { kind: 'unit', unitId: ownership.ownerUnitId, userId: caller.id },
     ],
   };
   return [

@@ -1,4 +1,5 @@
 import { DomainError } from '../../common/DomainError';
+import { resolveCurrentUnitId } from '../../organisation/Directory';
 import type { User } from '../../organisation/User';
 import { canReceiveMail } from '../access';
 import { changeMail, type EventDraft } from '../MailChange';
@@ -127,7 +128,9 @@ export async function sendBack(
   const { directory, item } = context;
   const target = item.returnTargets.at(-1);
   const [targetUnit, targetUser] = await Promise.all([
-    directory.getUnit(target?.unitId ?? item.ownerUnitId),
+    resolveCurrentUnitId(directory, target?.unitId ?? item.ownerUnitId).then(
+      directory.getUnit,
+    ),
     target?.kind === 'user' ? directory.getUser(target.userId) : null,
   ]);
   const ownership = await resolveOwnership(
