@@ -1,0 +1,103 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { UNITS, type Unit } from '../../../domain/organisation/Unit';
+import {
+  PickerField,
+  PickerList,
+  useFormField,
+  type FormBinding,
+} from '../../components/ui';
+import { useSoleUnit } from '../../hooks/organisation/useSoleChoice';
+import { useUnit } from '../../hooks/organisation/useUnit';
+import { useUnitChoices } from '../../hooks/organisation/useUnitChoices';
+import type { NameCursor } from '../../repositories/organisation/nameSearch';
+import type { UnitChoice } from '../../repositories/organisation/unitCache';
+import type { UnitScope } from '../../repositories/organisation/unitRepository';
+import {
+  useFilteredSource,
+  usePickerFieldProps,
+  useSoleSelection,
+  type EntityFieldProps,
+  type EntityListProps,
+  type FormBoundProps,
+} from './pickerParts';
+
+export interface UnitFieldProps extends EntityFieldProps<Unit>, UnitScope {
+  /** Keeps the field visible with one possible unit, where "none" is a real alternative. */
+  alwaysVisible?: boolean;
+}
+
+function useUnitListProps(
+  scope: UnitScope,
+  isSelectable?: (unit: Unit) => boolean,
+) {
+  const { t } = useTranslation('admin');
+  const source = useFilteredSource<UnitChoice, NameCursor>(
+    {
+      queryKey: [UNITS.name, scope],
+      loadPage: useUnitChoices(scope),
+      describeItem: unit => ({
+        id: unit.id,
+        title: unit.name,
+        subtitle: [unit.siteName, unit.managerName].filter(Boolean).join(' · '),
+        icon: 'sitemap-outline',
+      }),
+    },
+    isSelectable,
+  );
+  return { source, emptyMessage: t('picker.noUnits') };
+}
+
+/** It fills its parent, such as a Sheet with `scroll={false}`. */
+export function UnitPickerList({
+  siteIds,
+  includesRetired,
+  isSelectable,
+  ...props
+}: EntityListProps<Unit> & UnitScope) {
+  const listProps = useUnitListProps(
+    { siteIds, includesRetired },
+    isSelectable,
+  );
+  return <PickerList<UnitChoice> {...listProps} {...props} />;
+}
+
+/** With one possible unit the field disappears, and a required one chooses that unit. */
+export function UnitField({
+  siteIds,
+  includesRetired,
+  isSelectable,
+  alwaysVisible = false,
+  ...props
+}: UnitFieldProps) {
+  const scope = { siteIds, includesRetired };
+  const listProps = useUnitListProps(scope, isSelectable);
+  const fieldProps = usePickerFieldProps(
+    props,
+    useUnit(props.value),
+    unit => unit.name,
+  );
+  const isHidden = useSoleSelection(useSoleUnit(scope), {
+    ...props,
+    isSelectable,
+  });
+  return isHidden && !alwaysVisible ? null : (
+    <PickerField<UnitChoice> {...listProps} {...fieldProps} />
+  );
+}
+
+export function FormUnitField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormBinding<Values, Output> & FormBoundProps<UnitFieldProps>) {
+  const { value, onChange, error } = useFormField({ control, name });
+  return (
+    <UnitField
+      value={value || null}
+      onChange={id => onChange(id)}
+      error={error}
+      {...props}
+    />
+  );
+}
