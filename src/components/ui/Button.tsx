@@ -11,6 +11,7 @@ const VARIANTS = {
   outline: { color: 'primary', feedback: 'highlight' },
   dangerOutline: { color: 'danger', feedback: 'highlight' },
   text: { color: 'brand', feedback: 'highlight' },
+  dangerText: { color: 'danger', feedback: 'highlight' },
 } as const;
 
 export interface ButtonProps {
@@ -85,6 +86,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   outline: { borderColor: colors.borderStrong },
   dangerOutline: { borderColor: colors.dangerText },
   text: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.smd },
+  dangerText: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.smd },
   grow: { flexGrow: 1 },
   label: { flexShrink: 1 },
 }));

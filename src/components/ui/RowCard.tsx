@@ -17,6 +17,8 @@ export interface RowCardProps {
   checked?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
+  /** Buttons below the pressable area. A screen reader can't reach a button among `children`. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,59 +29,80 @@ export function RowCard({
   checked,
   onPress,
   onLongPress,
+  footer,
   children,
 }: RowCardProps) {
   const styles = useStyles();
   const { accent, tint } = useTheme().tones[tone];
   const isCheckbox = checked !== undefined;
-  const isSelected = checked ?? active;
-  const cardStyle = [
-    styles.card,
-    isSelected && styles.selected,
-    tinted && { backgroundColor: tint },
-  ];
   const content = (
     <>
-      <View style={[styles.stripe, { backgroundColor: accent }]} />
       {isCheckbox && <CheckboxMark checked={checked} />}
       <View style={styles.content}>{children}</View>
     </>
   );
-  if (!onPress) {
-    return <View style={cardStyle}>{content}</View>;
-  }
   return (
-    <Touchable
-      role={isCheckbox ? 'checkbox' : 'button'}
-      aria-checked={checked}
-      accessibilityState={{ selected: active }}
-      onPress={() => onPress()}
-      onLongPress={onLongPress}
-      style={cardStyle}
+    <View
+      style={[
+        styles.card,
+        tinted && { backgroundColor: tint },
+        (checked ?? active) && styles.selected,
+      ]}
     >
-      {content}
-    </Touchable>
+      {onPress ? (
+        <Touchable
+          role={isCheckbox ? 'checkbox' : 'button'}
+          aria-checked={checked}
+          accessibilityState={{ selected: active }}
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={styles.body}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      <View style={[styles.stripe, { backgroundColor: accent }]} />
+    </View>
   );
 }
 
-const useStyles = createThemedStyles(
-  ({ colors, radii, sizes, spacing, tones }) => ({
-    card: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.smd,
-      paddingEnd: spacing.smd,
-      overflow: 'hidden',
-      backgroundColor: colors.card,
-      borderRadius: radii.lg,
-      borderWidth: sizes.border,
-      borderColor: colors.border,
-    },
-    selected: {
-      borderColor: colors.brandText,
-      backgroundColor: tones.brand.tint,
-    },
-    stripe: { alignSelf: 'stretch', width: sizes.stripe },
-    content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.smd },
-  }),
-);
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
+  card: {
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderRadius: radii.lg,
+    borderWidth: sizes.border,
+    borderColor: colors.border,
+  },
+  selected: {
+    borderColor: colors.brandText,
+    outlineColor: colors.brandText,
+    outlineStyle: 'solid',
+    outlineWidth: sizes.border,
+  },
+  stripe: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    width: sizes.stripe,
+  },
+  body: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.smd,
+    padding: spacing.smd,
+    paddingStart: spacing.md,
+    outlineOffset: -sizes.focusRing,
+  },
+  content: { flex: 1, gap: spacing.xs },
+  footer: {
+    padding: spacing.xxs,
+    paddingStart: spacing.sm,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.border,
+  },
+}));

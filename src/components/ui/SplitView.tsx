@@ -11,12 +11,15 @@ interface SplitViewProps {
   /** Shown beside `primary` in a wide window only. */
   secondary: ReactNode;
   primaryWidth?: DimensionValue;
+  /** In a narrow window, shows `secondary` in place of `primary`, so that rotating loses nothing typed in it. */
+  keepSecondary?: boolean;
 }
 
 export function SplitView({
   primary,
   secondary,
   primaryWidth,
+  keepSecondary = false,
 }: SplitViewProps) {
   const styles = useStyles();
   const { sizes } = useTheme();
@@ -27,14 +30,14 @@ export function SplitView({
         style={
           isWide
             ? [styles.dividedPane, { width: primaryWidth ?? sizes.listPane }]
-            : styles.pane
+            : [styles.pane, keepSecondary && styles.hidden]
         }
       >
         <ConsumedInsets right={isWide}>{primary}</ConsumedInsets>
       </View>
-      {isWide && (
+      {(isWide || keepSecondary) && (
         <View style={styles.pane}>
-          <ConsumedInsets left>{secondary}</ConsumedInsets>
+          <ConsumedInsets left={isWide}>{secondary}</ConsumedInsets>
         </View>
       )}
     </View>
@@ -44,5 +47,6 @@ export function SplitView({
 const useStyles = createThemedStyles(({ colors, sizes }) => ({
   split: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
   pane: { flex: 1 },
+  hidden: { display: 'none' },
   dividedPane: { borderEndWidth: sizes.border, borderColor: colors.border },
 }));

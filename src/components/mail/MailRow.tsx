@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countOverdueDays } from '../../../domain/mail/deadlines';
+import { isRestricted } from '../../../domain/mail/MailItem';
+import type { MailSummary } from '../../../domain/mail/MailSummary';
+import { Icon, Row, RowCard, Stack, Text, type RowCardProps } from '../ui';
+import { DueLabel } from './DueLabel';
+import { DIRECTION_ICONS } from './mailAppearance';
+import { MailStatusChip, useStatusAppearance } from './MailStatusChip';
+import { ReferenceLine } from './ReferenceLine';
+
+export type MailRowData = Pick<
+  MailSummary,
+  | 'reference'
+  | 'direction'
+  | 'priority'
+  | 'confidentiality'
+  | 'subject'
+  | 'correspondentLabel'
+  | 'status'
+  | 'dispatchState'
+  | 'dueDate'
+  | 'closedAt'
+  | 'timeZone'
+>;
+
+interface MailRowProps extends Omit<
+  RowCardProps,
+  'tone' | 'tinted' | 'children'
+> {
+  mail: MailRowData;
+  now: number;
+  /** Shown in lists of other people's work. */
+  assigneeName?: string | null;
+  /** Shown below the correspondent, such as a search excerpt. */
+  children?: ReactNode;
+}
+
+export function MailRow({
+  mail,
+  now,
+  assigneeName,
+  children,
+  ...cardProps
+}: MailRowProps) {
+  const { t } = useTranslation('mail');
+  const { tone } = useStatusAppearance(mail);
+  const isOverdue = countOverdueDays(mail, now) > 0;
+  return (
+    <RowCard
+      tone={isOverdue ? 'danger' : tone}
+      tinted={isOverdue}
+      {...cardProps}
+    >
+      <ReferenceLine
+        reference={mail.reference}
+        icon={DIRECTION_ICONS[mail.direction]}
+        iconLabel={t(`direction.${mail.direction}`)}
+        isUrgent={mail.priority === 'urgent'}
+        isRestricted={isRestricted(mail)}
+      />
+      <Stack gap="xxs">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {mail.subject ?? t('restricted.title')}
+        </Text>
+        {mail.correspondentLabel ? (
+          <Text variant="bodySmall" color="secondary" numberOfLines={1}>
+            {mail.correspondentLabel}
+          </Text>
+        ) : null}
+        {mail.subject === null && (
+          <Text variant="bodySmall" color="muted">
+            {t('restricted.rowHint')}
+          </Text>
+        )}
+        {assigneeName ? (
+          <Row gap="xs">
+            <Icon
+              name="account-arrow-right-outline"
+              size="sm"
+              color="muted"
+              label={t('fields.assignee')}
+            />
+            <Stack fill>
+              <Text variant="bodySmall" color="muted" numberOfLines={1}>
+                {assigneeName}
+              </Text>
+            </Stack>
+          </Row>
+        ) : null}
+      </Stack>
+      {children}
+      <Row wrap gap="xs" justify="space-between">
+        <MailStatusChip
+          status={mail.status}
+          dispatchState={mail.dispatchState}
+        />
+        <DueLabel mail={mail} now={now} />
+      </Row>
+    </RowCard>
+  );
+}
