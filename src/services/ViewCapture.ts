@@ -4,6 +4,8 @@ import type { LocalFile } from './LocalFile';
 
 export interface CaptureOptions {
   format: 'png' | 'jpg';
+  /** JPEG quality, from 0 to 1. */
+  quality: number;
   /** Size of the output image, in pixels. */
   width: number;
   height: number;

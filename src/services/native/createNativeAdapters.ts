@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '../Adapters';
 import { createLinkMediaStore } from '../createLinkMediaStore';
+import { TEMPORARY_DIRECTORY_URI } from '../fileUris';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { nativeCamera } from './nativeCamera';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -14,7 +15,9 @@ import { nativeSecureStore } from './nativeSecureStore';
 import { nativeFileDownloader, uploadNativeFile } from './nativeTransfers';
 import { nativeViewCapture } from './nativeViewCapture';
 
+/** Call once, at launch: it also removes the previous run's temporary files. */
 export function createNativeAdapters(): Adapters {
+  nativeFileSystem.remove(TEMPORARY_DIRECTORY_URI).catch(console.warn);
   return {
     secureStore: nativeSecureStore,
     keyValueStore: AsyncStorage,

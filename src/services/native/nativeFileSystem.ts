@@ -6,6 +6,8 @@ import { createTemporaryUri } from '../fileUris';
 import type { LocalFile } from '../LocalFile';
 import { parseNativePath, toFileUrl, toNativePath } from './nativePaths';
 
+const WRITE_CHUNK_BYTES = 256 * 1024;
+
 async function removeIfExists(uri: string): Promise<void> {
   const path = toNativePath(uri);
   if (await fs.exists(path)) {
@@ -55,6 +57,22 @@ function readBase64(uri: string): Promise<string> {
   return fs.readFile(toNativePath(uri), 'base64');
 }
 
+/** Encodes in chunks to keep the screen responsive. `uri` never holds a partial file. */
+async function writeBytes(uri: string, bytes: Uint8Array): Promise<void> {
+  const partialUri = createTemporaryUri('write.part');
+  const partialPath = await prepareTargetPath(partialUri);
+  try {
+    await fs.writeFile(partialPath, '');
+    for (let offset = 0; offset < bytes.length; offset += WRITE_CHUNK_BYTES) {
+      const chunk = bytes.subarray(offset, offset + WRITE_CHUNK_BYTES);
+      await fs.appendFile(partialPath, fromByteArray(chunk), 'base64');
+    }
+    await transferFile(fs.moveFile, partialUri, uri);
+  } finally {
+    await removeIfExists(partialUri);
+  }
+}
+
 export const nativeFileSystem: FileSystem = {
   exists: uri => fs.exists(toNativePath(uri)),
   copy: (sourceUri, targetUri) =>
@@ -63,8 +81,7 @@ export const nativeFileSystem: FileSystem = {
     transferFile(fs.moveFile, sourceUri, targetUri),
   readBytes: async uri => toByteArray(await readBase64(uri)),
   readBase64,
-  writeBytes: async (uri, bytes) =>
-    fs.writeFile(await prepareTargetPath(uri), fromByteArray(bytes), 'base64'),
+  writeBytes,
   remove: removeIfExists,
   getSize: async uri => (await fs.stat(toNativePath(uri))).size,
   list: listDirectory,
