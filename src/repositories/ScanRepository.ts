@@ -2,8 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { Adapters } from '../services/Adapters';
 import { getDurableUri } from '../services/fileUris';
 import type { LocalImage, Rotation } from '../services/ImageResizer';
-
-const FORMAT_VERSION = 1;
+import { readRecord, writeRecord } from './storedRecords';
 
 export interface ScanPage {
   id: string;
@@ -22,13 +21,13 @@ export class ScanRepository {
     private readonly adapters: Pick<Adapters, 'fileSystem' | 'keyValueStore'>,
     userId: string,
   ) {
-    this.storageKey = `scan/v${FORMAT_VERSION}/${userId}`;
+    this.storageKey = `scan/${userId}`;
     this.directoryUri = getDurableUri(this.storageKey);
   }
 
   async loadPages(): Promise<ScanPage[]> {
-    const json = await this.adapters.keyValueStore.getItem(this.storageKey);
-    return json ? JSON.parse(json) : [];
+    const { keyValueStore } = this.adapters;
+    return (await readRecord<ScanPage[]>(keyValueStore, this.storageKey)) ?? [];
   }
 
   /** Moves both files to durable storage. Pass the page to `savePages` to keep them. */
@@ -47,7 +46,7 @@ export class ScanRepository {
   /** Replaces the stored pages, and removes the files that they no longer use. */
   async savePages(pages: readonly ScanPage[]): Promise<void> {
     const { fileSystem, keyValueStore } = this.adapters;
-    await keyValueStore.setItem(this.storageKey, JSON.stringify(pages));
+    await writeRecord(keyValueStore, this.storageKey, pages);
     const usedUris = new Set(
       pages.flatMap(page => [page.image.uri, page.thumbnailUri]),
     );
