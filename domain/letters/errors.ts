@@ -1,3 +1,8 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const LETTERS_ERRORS = {} as const satisfies ErrorCatalog;
+export const LETTERS_ERRORS = {
+  /** Params: maxPageCount. */
+  'letters.tooManyPages': 'invalid',
+  'letters.unknownMergeField': 'invalid',
+  'letters.unfilledMergeField': 'invalid',
+} as const satisfies ErrorCatalog;
