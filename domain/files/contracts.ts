@@ -10,7 +10,7 @@ import {
 
 export const MAX_PAGES_PER_REQUEST = 12;
 
-/** `upload` names the caller's own staged file: `parentId` is the caller's id and `fileId` the upload id. */
+/** `upload` names the caller's own staged file: `parentId` is the upload kind and `fileId` the upload id. */
 export const FILE_PARENT_TYPES = ['mail', 'form', 'intake', 'upload'] as const;
 export type FileParentType = (typeof FILE_PARENT_TYPES)[number];
 
@@ -24,6 +24,12 @@ export type FileLocator = z.output<typeof fileLocatorSchema>;
 
 export const PAGE_IMAGE_SIZES = ['page', 'thumbnail'] as const;
 export type PageImageSize = (typeof PAGE_IMAGE_SIZES)[number];
+
+/** `page` is 200 dpi for A4. */
+export const MAX_EDGE_PIXELS_BY_SIZE: Record<PageImageSize, number> = {
+  page: 2_340,
+  thumbnail: 480,
+};
 
 export interface UploadLink {
   uploadId: string;

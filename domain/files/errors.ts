@@ -9,6 +9,7 @@ export const FILES_ERRORS = {
   'files.countExceeded': 'invalid',
   'files.tooManyPages': 'invalid',
   'files.tooManyPixels': 'invalid',
+  'files.localFileMissing': 'refused',
   'files.uploadMissing': 'refused',
   'files.uploadCorrupted': 'refused',
   'files.needsPassword': 'refused',

@@ -1,16 +1,14 @@
 import { removeDuplicates } from '../../../domain/common/arrays';
 import { DomainError } from '../../../domain/common/DomainError';
-import type { PageImageSize, PageLinks } from '../../../domain/files/contracts';
+import {
+  MAX_EDGE_PIXELS_BY_SIZE,
+  type PageImageSize,
+  type PageLinks,
+} from '../../../domain/files/contracts';
 import type { StoredFile } from '../../../domain/files/StoredFile';
 import { withDocument } from './documents/withDocument';
 import { getPageImageKey } from './storageKeys';
 import { readStoredFile, type StorageServices } from './storedFiles';
-
-/** `page` is about 200 dpi for A4. */
-const MAX_EDGE_PIXELS: Record<PageImageSize, number> = {
-  page: 2_340,
-  thumbnail: 480,
-};
 
 /** Renders and stores the pages, and returns the indexes of those that can't be rendered. */
 async function storePageImages(
@@ -28,7 +26,7 @@ async function storePageImages(
     for (const pageIndex of pageIndexes) {
       try {
         const image = await encodeJpeg(
-          await document.renderPage(pageIndex, MAX_EDGE_PIXELS[size]),
+          await document.renderPage(pageIndex, MAX_EDGE_PIXELS_BY_SIZE[size]),
         );
         await services.objectStore.putObject(
           getPageImageKey(file.storageKey, size, pageIndex),

@@ -6,6 +6,7 @@ import type {
   FileParentType,
 } from '../../../domain/files/contracts';
 import type { StoredFile } from '../../../domain/files/StoredFile';
+import { loadReadableMail } from '../mail/loadReadableMail';
 import type { CallContext } from '../runtime/Services';
 import { checkDocument } from './checkDocument';
 import { getStagingKey } from './storageKeys';
@@ -17,7 +18,7 @@ type FileLoader = (
   locator: FileLocator,
 ) => Promise<StoredFile>;
 
-export function createAttachmentLoader(
+function createAttachmentLoader(
   authorizeParent: (context: CallContext, parentId: string) => Promise<unknown>,
 ): FileLoader {
   return async (context, { parentType, parentId, fileId }) => {
@@ -57,6 +58,7 @@ const loadOwnUpload: FileLoader = async (
 };
 
 const FILE_LOADERS: Partial<Record<FileParentType, FileLoader>> = {
+  mail: createAttachmentLoader(loadReadableMail),
   upload: loadOwnUpload,
 };
 

@@ -1,0 +1,39 @@
+import { DomainError } from '../../../domain/common/DomainError';
+import type { StagedUpload } from '../../../domain/files/StagedUpload';
+import type { LocalFile } from '../../services/LocalFile';
+import { uploadFile, type UploadServices } from './uploadFile';
+
+export function isStaleUploadError(error: unknown): boolean {
+  return (
+    error instanceof DomainError &&
+    (error.code === 'files.uploadMissing' ||
+      error.code === 'files.uploadCorrupted')
+  );
+}
+
+/**
+ * Uploads `files` one at a time, then calls `submit`. `uploadsByUri` records
+ * finished uploads, so a retry sends no file twice and repeats the same input.
+ */
+export async function submitWithUploads<Result>(
+  services: UploadServices,
+  uploadsByUri: Map<string, StagedUpload>,
+  files: readonly LocalFile[],
+  submit: (uploads: StagedUpload[]) => Promise<Result>,
+): Promise<Result> {
+  const uploads: StagedUpload[] = [];
+  for (const file of files) {
+    const upload =
+      uploadsByUri.get(file.uri) ?? (await uploadFile(services, file));
+    uploadsByUri.set(file.uri, upload);
+    uploads.push(upload);
+  }
+  try {
+    return await submit(uploads);
+  } catch (error) {
+    if (isStaleUploadError(error)) {
+      uploadsByUri.clear();
+    }
+    throw error;
+  }
+}
