@@ -1,8 +1,11 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
+import { DESTINATION_ROUTES, STACK_ROUTES } from '../../src/navigation/routeTable';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
 import { createBrowserFirebase } from './createBrowserFirebase';
+
+const PRELOAD_DELAY_MS = 3_000;
 
 createBrowserFirebase().then(firebase => {
   AppRegistry.registerComponent(appName, () => App);
@@ -11,3 +14,8 @@ createBrowserFirebase().then(firebase => {
     initialProps: { adapters: createBrowserAdapters(), firebase },
   });
 });
+
+// A device has every screen in its bundle. A browser must fetch them before it can work offline.
+setTimeout(() => {
+  Object.values({ ...DESTINATION_ROUTES, ...STACK_ROUTES }).forEach(route => route.load());
+}, PRELOAD_DELAY_MS);

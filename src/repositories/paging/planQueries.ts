@@ -19,6 +19,10 @@ function isDisjunctive<Row>(
   return Array.isArray(filter[2]);
 }
 
+function canOverlap<Row>([, operator]: Filter<Row>): boolean {
+ return operator === 'array-contains-any';
+}
+
 function getDisjunctionLimit(filterCount: number, sortOrderCount: number) {
   // Firestore adds a sort order on the document id.
   const filterLimit = MAX_COMPONENT_COUNT - sortOrderCount - 1;
@@ -47,7 +51,7 @@ function splitFilters<Row>(
   }
   const maxSize = Math.min(values.length, disjunctionLimit);
   const minSize =
-    options.avoidsOverlap && operator === 'array-contains-any' ? maxSize : 1;
+    options.avoidsOverlap && canOverlap(filter) ? maxSize : 1;
   const plans: Filter<Row>[][][] = [];
   for (let size = maxSize; size >= minSize; size -= 1) {
     const tailLimit = Math.floor(disjunctionLimit / size);
@@ -69,7 +73,8 @@ export function planQueries<Row>(
   options: PlanOptions = {},
 ): Filter<Row>[][] {
   return anyOf.flatMap(branch => {
-    const branchFilters = [...filters, ...branch];
+    // The filter that is split first has the whole limit at its disposal.
+const branchFilters = [...filters, ...branch].sort((left, right) => Number(canOverlap(right)) - Number(canOverlap(left)));
     const limit = getDisjunctionLimit(branchFilters.length, orderBy.length);
     return splitFilters<Row>(branchFilters, limit, options);
   });

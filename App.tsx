@@ -1,0 +1,42 @@
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import type { FirebaseClients } from './src/api/FirebaseClients';
+import { UiProvider } from './src/components/ui';
+import { FirebaseProvider } from './src/context/FirebaseProvider';
+import { PreferencesProvider } from './src/context/PreferencesProvider';
+import { SessionGate } from './src/navigation/SessionGate';
+import type { Adapters } from './src/services/Adapters';
+import { AdaptersProvider } from './src/services/AdaptersContext';
+import { StoreProvider } from './src/store/StoreProvider';
+import { useTheme } from './src/theme/ThemeProvider';
+
+export interface AppProps {
+  adapters: Adapters;
+  firebase: FirebaseClients;
+}
+
+function ThemedStatusBar() {
+  return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
+}
+
+export function App({ adapters, firebase }: AppProps) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AdaptersProvider adapters={adapters}>
+          <FirebaseProvider firebase={firebase}>
+            <StoreProvider>
+              <PreferencesProvider>
+                <ThemedStatusBar />
+                <UiProvider DatePicker={adapters.DatePicker}>
+                  <SessionGate />
+                </UiProvider>
+              </PreferencesProvider>
+            </StoreProvider>
+          </FirebaseProvider>
+        </AdaptersProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,54 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { PropsWithChildren } from 'react';
+import { ConsumedInsets } from '../components/ui';
+import { useSession } from '../context/SessionContext';
+import { useLayout } from '../theme/useLayout';
+import { BadgeCounts } from './BadgeCounts';
+import { createLazyScreens } from './createLazyScreen';
+import { listDestinations } from './destinations';
+import { MoreScreen } from './MoreScreen';
+import { NavigationBar } from './NavigationBar';
+import { DESTINATION_ROUTES, type HomeParams } from './routeTable';
+
+const Tabs = createBottomTabNavigator<HomeParams>();
+const DESTINATION_SCREENS = createLazyScreens(DESTINATION_ROUTES);
+
+function DestinationFrame({ children }: PropsWithChildren) {
+  const { isWide } = useLayout();
+  return (
+    <ConsumedInsets left={isWide} bottom={!isWide}>
+      {children}
+    </ConsumedInsets>
+  );
+}
+
+function renderFrame({ children }: PropsWithChildren) {
+  return <DestinationFrame>{children}</DestinationFrame>;
+}
+
+function renderNavigationBar(props: BottomTabBarProps) {
+  return <NavigationBar {...props} />;
+}
+
+/** One navigator serves both the rail and the bottom tabs, so rotation unmounts no screen. */
+export function HomeNavigator() {
+  const { isWide } = useLayout();
+  const names = listDestinations(useSession().user);
+  return (
+    <>
+      <BadgeCounts names={names} />
+      <Tabs.Navigator
+        backBehavior="history"
+        tabBar={renderNavigationBar}
+        screenLayout={renderFrame}
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      >
+        {names.map(name => {
+          const screen = DESTINATION_SCREENS.get(name);
+          return screen && <Tabs.Screen key={name} name={name} component={screen} />;
+        })}
+        <Tabs.Screen name="More" component={MoreScreen} />
+      </Tabs.Navigator>
+    </>
+  );
+}
