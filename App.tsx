@@ -1,6 +1,9 @@
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import type { FirebaseClients } from './src/api/FirebaseClients';
 import { UiProvider } from './src/components/ui';
 import { FirebaseProvider } from './src/context/FirebaseProvider';
@@ -17,7 +20,11 @@ export interface AppProps {
 }
 
 function ThemedStatusBar() {
-  return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
+  return (
+    <StatusBar
+      barStyle={useTheme().isDark ? 'light-content' : 'dark-content'}
+    />
+  );
 }
 
 export function App({ adapters, firebase }: AppProps) {

@@ -1,7 +1,10 @@
 import { AppRegistry } from 'react-native';
 import { App } from '../../App';
 import { name as appName } from '../../app.json';
-import { DESTINATION_ROUTES, STACK_ROUTES } from '../../src/navigation/routeTable';
+import {
+  DESTINATION_ROUTES,
+  STACK_ROUTES,
+} from '../../src/navigation/routeTable';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
 import { createBrowserFirebase } from './createBrowserFirebase';
 
@@ -17,5 +20,7 @@ createBrowserFirebase().then(firebase => {
 
 // A device has every screen in its bundle. A browser must fetch them before it can work offline.
 setTimeout(() => {
-  Object.values({ ...DESTINATION_ROUTES, ...STACK_ROUTES }).forEach(route => route.load());
+  Object.values({ ...DESTINATION_ROUTES, ...STACK_ROUTES }).forEach(route =>
+    route.load(),
+  );
 }, PRELOAD_DELAY_MS);

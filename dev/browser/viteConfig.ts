@@ -70,7 +70,11 @@ export function createViteConfig(
     build: {
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes: MODULE_TYPES },
+      rolldownOptions: {
+        moduleTypes: MODULE_TYPES,
+        // Libraries' 'use client' directives matter only to server rendering.
+        checks: { moduleLevelDirective: false },
+      },
     },
   };
 }

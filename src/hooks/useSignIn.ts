@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { signInWithCustomToken } from 'firebase/auth';
 import { useRef } from 'react';
-import { requestCodeContract, verifyCodeContract } from '../../domain/auth/contracts';
+import {
+  requestCodeContract,
+  verifyCodeContract,
+} from '../../domain/auth/contracts';
 import { useApi } from '../context/ApiContext';
 import { useFirebase } from '../context/FirebaseContext';
 import { useLanguage } from '../i18n/useLanguage';
@@ -10,7 +13,8 @@ export function useRequestCode() {
   const api = useApi();
   const language = useLanguage();
   return useMutation({
-    mutationFn: (email: string) => api.call(requestCodeContract, { email, language }),
+    mutationFn: (email: string) =>
+      api.call(requestCodeContract, { email, language }),
   });
 }
 

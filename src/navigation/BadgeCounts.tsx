@@ -22,6 +22,10 @@ function BadgeCount({ name, useBadgeCount }: BadgeCountProps) {
 export function BadgeCounts({ names }: { names: DestinationName[] }) {
   return names.map(name => {
     const useBadgeCount = DESTINATION_ROUTES[name]?.useBadgeCount;
-    return useBadgeCount && <BadgeCount key={name} name={name} useBadgeCount={useBadgeCount} />;
+    return (
+      useBadgeCount && (
+        <BadgeCount key={name} name={name} useBadgeCount={useBadgeCount} />
+      )
+    );
   });
 }

@@ -1,4 +1,7 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import type { PropsWithChildren } from 'react';
 import { ConsumedInsets } from '../components/ui';
 import { useSession } from '../context/SessionContext';
@@ -41,11 +44,16 @@ export function HomeNavigator() {
         backBehavior="history"
         tabBar={renderNavigationBar}
         screenLayout={renderFrame}
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: isWide ? 'left' : 'bottom',
+        }}
       >
         {names.map(name => {
           const screen = DESTINATION_SCREENS.get(name);
-          return screen && <Tabs.Screen key={name} name={name} component={screen} />;
+          return (
+            screen && <Tabs.Screen key={name} name={name} component={screen} />
+          );
         })}
         <Tabs.Screen name="More" component={MoreScreen} />
       </Tabs.Navigator>

@@ -6,11 +6,19 @@ import { useSession } from '../context/SessionContext';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { useLayout } from '../theme/useLayout';
-import { listDestinations, listOverflowDestinations, type TabName } from './destinations';
+import {
+  listDestinations,
+  listOverflowDestinations,
+  type TabName,
+} from './destinations';
 import { NavigationItem } from './NavigationItem';
 
 /** A rail with every destination in a wide window; otherwise at most five bottom tabs. */
-export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) {
+export function NavigationBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const { sizes } = useTheme();
@@ -18,7 +26,9 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
   const { user } = useSession();
 
   const overflowNames = isWide ? [] : listOverflowDestinations(user);
-  const tabNames: TabName[] = listDestinations(user).filter(name => !overflowNames.includes(name));
+  const tabNames: TabName[] = listDestinations(user).filter(
+    name => !overflowNames.includes(name),
+  );
   if (overflowNames.length > 0) {
     tabNames.push('More');
   }
@@ -26,7 +36,11 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
   const selectedName = tabNames.find(name => name === focusedName) ?? 'More';
 
   const tabList = (
-    <View role="tablist" aria-label={t('navigation')} style={isWide ? styles.railItems : styles.bottomItems}>
+    <View
+      role="tablist"
+      aria-label={t('navigation')}
+      style={isWide ? styles.railItems : styles.bottomItems}
+    >
       {tabNames.map(name => (
         <NavigationItem
           key={name}
@@ -43,13 +57,18 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps) 
   const padding = { paddingLeft: insets.left, paddingBottom: insets.bottom };
   return isWide ? (
     <View style={[styles.rail, padding, { paddingTop: insets.top }]}>
-      <ScrollView contentContainerStyle={styles.railContent} showsVerticalScrollIndicator={false}>
+      <ScrollView
+        contentContainerStyle={styles.railContent}
+        showsVerticalScrollIndicator={false}
+      >
         <BrandMark size={sizes.avatar} />
         {tabList}
       </ScrollView>
     </View>
   ) : (
-    <View style={[styles.bottomBar, padding, { paddingRight: insets.right }]}>{tabList}</View>
+    <View style={[styles.bottomBar, padding, { paddingRight: insets.right }]}>
+      {tabList}
+    </View>
   );
 }
 
@@ -59,7 +78,11 @@ const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
     borderEndWidth: sizes.border,
     borderColor: colors.border,
   },
-  railContent: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.smd },
+  railContent: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.smd,
+  },
   railItems: { gap: spacing.xs, minWidth: 2 * spacing.xxl + spacing.sm },
   bottomBar: {
     backgroundColor: colors.surface,

@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Icon, MAX_BADGE_COUNT, Text, Touchable } from '../components/ui';
+import {
+  Badge,
+  Icon,
+  MAX_BADGE_COUNT,
+  Text,
+  Touchable,
+} from '../components/ui';
 import { useBadgeTotal } from '../store/badgeCountState';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { TAB_ICONS, type TabName } from './destinations';
@@ -17,7 +23,13 @@ interface NavigationItemProps {
   onPress(): void;
 }
 
-export function NavigationItem({ name, countedNames, isSelected, isInRail, onPress }: NavigationItemProps) {
+export function NavigationItem({
+  name,
+  countedNames,
+  isSelected,
+  isInRail,
+  onPress,
+}: NavigationItemProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
   const count = useBadgeTotal(countedNames);
@@ -28,7 +40,9 @@ export function NavigationItem({ name, countedNames, isSelected, isInRail, onPre
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={count > 0 ? t('destinationWithCount', { label, total }) : label}
+      aria-label={
+        count > 0 ? t('destinationWithCount', { label, total }) : label
+      }
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       feedback="fade"

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useUnitCacheRefresh } from '../hooks/organisation/useUnitChoices';
 import { usePreferencesSync } from '../hooks/usePreferences';
 import { useTheme } from '../theme/ThemeProvider';
 import { createLazyScreens } from './createLazyScreen';
@@ -26,8 +27,13 @@ function useNavigationTheme() {
 }
 
 /** `opensLaunchLink` is false after a sign-out, because the link that started the app was meant for the last user. */
-export function RootNavigator({ opensLaunchLink }: { opensLaunchLink: boolean }) {
+export function RootNavigator({
+  opensLaunchLink,
+}: {
+  opensLaunchLink: boolean;
+}) {
   usePreferencesSync();
+  useUnitCacheRefresh();
   const theme = useNavigationTheme();
   return (
     <ScreenErrorBoundary>

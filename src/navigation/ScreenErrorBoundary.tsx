@@ -16,7 +16,11 @@ function ScreenError({ onRetry }: { onRetry(): void }) {
         action={{ label: t('common:actions.retry'), onPress: onRetry }}
       >
         {navigation?.canGoBack() && (
-          <Button variant="text" label={t('common:actions.back')} onPress={navigation.goBack} />
+          <Button
+            variant="text"
+            label={t('common:actions.back')}
+            onPress={navigation.goBack}
+          />
         )}
       </EmptyState>
     </Screen>

@@ -27,10 +27,17 @@ export function SessionGate() {
     case 'notEnabled':
       return <NotEnabledScreen onSignOut={handleSignOut} />;
     case 'unavailable':
-      return <ProfileUnavailableScreen onRetry={retry} onSignOut={handleSignOut} />;
+      return (
+        <ProfileUnavailableScreen onRetry={retry} onSignOut={handleSignOut} />
+      );
     case 'active':
       return (
-        <SessionProvider key={state.user.id} user={state.user} cache={state.cache} signOut={handleSignOut}>
+        <SessionProvider
+          key={state.user.id}
+          user={state.user}
+          cache={state.cache}
+          signOut={handleSignOut}
+        >
           <RootNavigator opensLaunchLink={!hasSignedOut} />
         </SessionProvider>
       );

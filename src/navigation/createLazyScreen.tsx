@@ -39,6 +39,9 @@ export function createLazyScreen<Props extends object>(
 
 export function createLazyScreens(routes: Record<string, Route<object>>) {
   return new Map(
-    Object.entries(routes).map(([name, { load }]) => [name, createLazyScreen(load)]),
+    Object.entries(routes).map(([name, { load }]) => [
+      name,
+      createLazyScreen(load),
+    ]),
   );
 }

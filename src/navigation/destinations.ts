@@ -33,11 +33,23 @@ const LEADING_DESTINATIONS: Record<Role, DestinationName[]> = {
 };
 
 const DEFAULT_ORDER: DestinationName[] = [
-  'Inbox', 'Search', 'MyForms', 'Approvals', 'Dashboard', 'Intake', 'Dispatch', 'Correspondents', 'RegisterBook', 'Admin', 'Account',
+  'Inbox',
+  'Search',
+  'MyForms',
+  'Approvals',
+  'Dashboard',
+  'Intake',
+  'Dispatch',
+  'Correspondents',
+  'RegisterBook',
+  'Admin',
+  'Account',
 ];
 
 export function listDestinations(user: User): DestinationName[] {
-  const leadingNames = [user.role, ...user.extraRoles].flatMap(role => LEADING_DESTINATIONS[role]);
+  const leadingNames = [user.role, ...user.extraRoles].flatMap(
+    role => LEADING_DESTINATIONS[role],
+  );
   return removeDuplicates([...leadingNames, ...DEFAULT_ORDER]).filter(name =>
     DESTINATION_ROUTES[name]?.isAvailable(user),
   );
@@ -46,5 +58,7 @@ export function listDestinations(user: User): DestinationName[] {
 /** The destinations that a narrow window lists under "More". */
 export function listOverflowDestinations(user: User): DestinationName[] {
   const names = listDestinations(user);
-  return names.length > MAX_BOTTOM_TAB_COUNT ? names.slice(MAX_BOTTOM_TAB_COUNT - 1) : [];
+  return names.length > MAX_BOTTOM_TAB_COUNT
+    ? names.slice(MAX_BOTTOM_TAB_COUNT - 1)
+    : [];
 }

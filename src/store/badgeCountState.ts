@@ -2,7 +2,10 @@ import { useCallback } from 'react';
 import { atom, useRecoilValue, useSetRecoilState } from 'recoil';
 
 /** Keyed by destination name. */
-const badgeCountsState = atom<Record<string, number>>({ key: 'badgeCounts', default: {} });
+const badgeCountsState = atom<Record<string, number>>({
+  key: 'badgeCounts',
+  default: {},
+});
 
 export function useBadgeTotal(names: readonly string[]): number {
   const counts = useRecoilValue(badgeCountsState);
@@ -12,7 +15,8 @@ export function useBadgeTotal(names: readonly string[]): number {
 export function useSetBadgeCount() {
   const setCounts = useSetRecoilState(badgeCountsState);
   return useCallback(
-    (name: string, count: number) => setCounts(counts => ({ ...counts, [name]: count })),
+    (name: string, count: number) =>
+      setCounts(counts => ({ ...counts, [name]: count })),
     [setCounts],
   );
 }

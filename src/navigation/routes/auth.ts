@@ -5,6 +5,14 @@ export type AuthDestinationParams = {
 };
 
 export const authRoutes: AreaRoutes = {
- destinations: {
- Account: {
- path: 'account', isAvailable: () => true, load: () => import('../../screens/account/AccountScreen').then(module => module.AccountScreen) } } };
+  destinations: {
+    Account: {
+      path: 'account',
+      isAvailable: () => true,
+      load: () =>
+        import('../../screens/account/AccountScreen').then(
+          module => module.AccountScreen,
+        ),
+    },
+  },
+};

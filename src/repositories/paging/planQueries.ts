@@ -2,11 +2,10 @@ import {
   removeDuplicates,
   splitIntoChunks,
 } from '../../../domain/common/arrays';
+import { getMaxDisjunctionCount } from '../../../domain/common/queryLimits';
 import type { DisjunctiveFilter, Filter, ListQuery } from '../ListQuery';
 
-export const MAX_DISJUNCTION_COUNT = 30;
-/** Firestore's limit on filters plus sort orders, counted in disjunctive normal form. */
-export const MAX_COMPONENT_COUNT = 100;
+export { MAX_DISJUNCTION_COUNT } from '../../../domain/common/queryLimits';
 
 export interface PlanOptions {
   /** Splits an `array-contains-any` filter only if it can't fit one query, since a row may match two of its parts. */
@@ -20,13 +19,7 @@ function isDisjunctive<Row>(
 }
 
 function canOverlap<Row>([, operator]: Filter<Row>): boolean {
- return operator === 'array-contains-any';
-}
-
-function getDisjunctionLimit(filterCount: number, sortOrderCount: number) {
-  // Firestore adds a sort order on the document id.
-  const filterLimit = MAX_COMPONENT_COUNT - sortOrderCount - 1;
-  return Math.min(MAX_DISJUNCTION_COUNT, Math.floor(filterLimit / filterCount));
+  return operator === 'array-contains-any';
 }
 
 /** Tries every chunk size for each disjunctive filter, and keeps the split with the fewest queries. */
@@ -50,8 +43,7 @@ function splitFilters<Row>(
     return [];
   }
   const maxSize = Math.min(values.length, disjunctionLimit);
-  const minSize =
-    options.avoidsOverlap && canOverlap(filter) ? maxSize : 1;
+  const minSize = options.avoidsOverlap && canOverlap(filter) ? maxSize : 1;
   const plans: Filter<Row>[][][] = [];
   for (let size = maxSize; size >= minSize; size -= 1) {
     const tailLimit = Math.floor(disjunctionLimit / size);
@@ -74,8 +66,14 @@ export function planQueries<Row>(
 ): Filter<Row>[][] {
   return anyOf.flatMap(branch => {
     // The filter that is split first has the whole limit at its disposal.
-const branchFilters = [...filters, ...branch].sort((left, right) => Number(canOverlap(right)) - Number(canOverlap(left)));
-    const limit = getDisjunctionLimit(branchFilters.length, orderBy.length);
+    const branchFilters = [...filters, ...branch].sort(
+      (left, right) => Number(canOverlap(right)) - Number(canOverlap(left)),
+    );
+    // The document id is one more sort order.
+    const limit = getMaxDisjunctionCount(
+      branchFilters.length,
+      orderBy.length + 1,
+    );
     return splitFilters<Row>(branchFilters, limit, options);
   });
 }

@@ -45,7 +45,15 @@ function SignOutRow() {
     }
   }
 
-  return <ListRow icon="logout" title={t('auth:signOut')} destructive trailing={null} onPress={confirmSignOut} />;
+  return (
+    <ListRow
+      icon="logout"
+      title={t('auth:signOut')}
+      destructive
+      trailing={null}
+      onPress={confirmSignOut}
+    />
+  );
 }
 
 export function AccountScreen() {

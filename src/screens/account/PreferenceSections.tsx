@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { LANGUAGES, THEME_MODES } from '../../../domain/common/Preferences';
-import { ChoiceField, ErrorNotice, Section, SwitchRow } from '../../components/ui';
+import {
+  ChoiceField,
+  ErrorNotice,
+  Section,
+  SwitchRow,
+} from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePreferences } from '../../hooks/usePreferences';
 
@@ -14,13 +19,19 @@ export function PreferenceSections() {
       <Section title={t('account.display')}>
         <ChoiceField
           label={t('account.language')}
-          options={LANGUAGES.map(value => ({ value, label: t(`common:languages.${value}`) }))}
+          options={LANGUAGES.map(value => ({
+            value,
+            label: t(`common:languages.${value}`),
+          }))}
           value={preferences.language}
           onChange={language => updatePreferences({ language })}
         />
         <ChoiceField
           label={t('account.theme')}
-          options={THEME_MODES.map(value => ({ value, label: t(`account.themes.${value}`) }))}
+          options={THEME_MODES.map(value => ({
+            value,
+            label: t(`account.themes.${value}`),
+          }))}
           value={preferences.themeMode}
           onChange={themeMode => updatePreferences({ themeMode })}
         />

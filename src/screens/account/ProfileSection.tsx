@@ -10,14 +10,18 @@ export function ProfileSection({ user }: { user: User }) {
         <Avatar name={user.displayName} />
         <Stack fill gap="xxs">
           <Text variant="title">{user.displayName}</Text>
-          <Text variant="bodySmall" color="muted">{user.email}</Text>
+          <Text variant="bodySmall" color="muted">
+            {user.email}
+          </Text>
         </Stack>
       </Row>
       <Row wrap>
         {[user.role, ...user.extraRoles].map(role => (
           <Chip key={role} tone="brand" label={t(`roles.${role}`)} />
         ))}
-        {user.unitName !== null && <Chip icon="sitemap-outline" label={user.unitName} />}
+        {user.unitName !== null && (
+          <Chip icon="sitemap-outline" label={user.unitName} />
+        )}
       </Row>
     </Section>
   );

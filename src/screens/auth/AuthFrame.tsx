@@ -5,7 +5,11 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** The mark above a card, for the screens shown before a session starts. */
-export function AuthFrame({ title, message, children }: PropsWithChildren<{ title: string; message: string }>) {
+export function AuthFrame({
+  title,
+  message,
+  children,
+}: PropsWithChildren<{ title: string; message: string }>) {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
   const { spacing } = useTheme();
@@ -16,13 +20,19 @@ export function AuthFrame({ title, message, children }: PropsWithChildren<{ titl
           <BrandMark size={2 * spacing.xl} />
           <Stack gap="xxs" align="center">
             <Text variant="display">{t('common:appName')}</Text>
-            <Text color="muted" align="center">{t('tagline')}</Text>
+            <Text color="muted" align="center">
+              {t('tagline')}
+            </Text>
           </Stack>
         </Stack>
         <Stack gap="md" style={styles.card}>
           <Stack gap="xs">
-            <Text variant="title" role="heading">{title}</Text>
-            <Text variant="bodySmall" color="secondary">{message}</Text>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            <Text variant="bodySmall" color="secondary">
+              {message}
+            </Text>
           </Stack>
           {children}
         </Stack>

@@ -1,8 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { CODE_LIFETIME_MINUTES, signInCodeSchema, verifyCodeContract } from '../../../domain/auth/contracts';
-import { Button, ErrorNotice, Notice, Stack, TextField, useFormField } from '../../components/ui';
+import {
+  CODE_LIFETIME_MINUTES,
+  signInCodeSchema,
+  verifyCodeContract,
+} from '../../../domain/auth/contracts';
+import {
+  Button,
+  ErrorNotice,
+  Notice,
+  Stack,
+  TextField,
+  useFormField,
+} from '../../components/ui';
 import { useRequestCode, useVerifyCode } from '../../hooks/useSignIn';
 import { useErrorText } from '../../i18n/useErrorText';
 import { AuthFrame } from './AuthFrame';
@@ -43,7 +54,10 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
   }
 
   return (
-    <AuthFrame title={t('code.title')} message={t('code.intro', { email, minutes: CODE_LIFETIME_MINUTES })}>
+    <AuthFrame
+      title={t('code.title')}
+      message={t('code.intro', { email, minutes: CODE_LIFETIME_MINUTES })}
+    >
       <TextField
         ref={field.ref}
         label={t('code.label')}
@@ -55,11 +69,22 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
         autoComplete="one-time-code"
         autoFocus
       />
-      {requestCode.isSuccess && <Notice tone="success" message={t('code.resent')} />}
+      {requestCode.isSuccess && (
+        <Notice tone="success" message={t('code.resent')} />
+      )}
       {requestCode.error && <ErrorNotice error={requestCode.error} />}
-      <Button label={t('signIn')} busy={verifyCode.isPending} onPress={submitCode} />
+      <Button
+        label={t('signIn')}
+        busy={verifyCode.isPending}
+        onPress={submitCode}
+      />
       <Stack gap="xxs">
-        <Button variant="text" label={t('code.resend')} busy={requestCode.isPending} onPress={resendCode} />
+        <Button
+          variant="text"
+          label={t('code.resend')}
+          busy={requestCode.isPending}
+          onPress={resendCode}
+        />
         <Button variant="text" label={t('code.changeEmail')} onPress={onBack} />
       </Stack>
     </AuthFrame>

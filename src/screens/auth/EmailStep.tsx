@@ -39,8 +39,14 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps) {
         enterKeyHint="send"
         onSubmitEditing={() => submitEmail()}
       />
-      {requestCode.error && <ErrorNotice error={requestCode.error} onRetry={submitEmail} />}
-      <Button label={t('email.submit')} busy={requestCode.isPending} onPress={submitEmail} />
+      {requestCode.error && (
+        <ErrorNotice error={requestCode.error} onRetry={submitEmail} />
+      )}
+      <Button
+        label={t('email.submit')}
+        busy={requestCode.isPending}
+        onPress={submitEmail}
+      />
     </AuthFrame>
   );
 }

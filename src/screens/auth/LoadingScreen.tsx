@@ -11,5 +11,10 @@ export function LoadingScreen() {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
+  screen: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.page,
+  },
 }));

@@ -5,8 +5,16 @@ import { AuthFrame } from './AuthFrame';
 export function NotEnabledScreen({ onSignOut }: { onSignOut(): void }) {
   const { t } = useTranslation(['auth', 'common']);
   return (
-    <AuthFrame title={t('common:errors.accountNotEnabled')} message={t('notEnabledHint')}>
-      <Button variant="secondary" icon="logout" label={t('signOut')} onPress={onSignOut} />
+    <AuthFrame
+      title={t('common:errors.accountNotEnabled')}
+      message={t('notEnabledHint')}
+    >
+      <Button
+        variant="outline"
+        icon="logout"
+        label={t('signOut')}
+        onPress={onSignOut}
+      />
     </AuthFrame>
   );
 }

@@ -7,10 +7,16 @@ interface ProfileUnavailableScreenProps {
   onSignOut(): void;
 }
 
-export function ProfileUnavailableScreen({ onRetry, onSignOut }: ProfileUnavailableScreenProps) {
+export function ProfileUnavailableScreen({
+  onRetry,
+  onSignOut,
+}: ProfileUnavailableScreenProps) {
   const { t } = useTranslation(['auth', 'common']);
   return (
-    <AuthFrame title={t('profileUnavailable')} message={t('common:errors.unavailable')}>
+    <AuthFrame
+      title={t('profileUnavailable')}
+      message={t('common:errors.unavailable')}
+    >
       <Button label={t('common:actions.retry')} onPress={onRetry} />
       <Button variant="text" label={t('signOut')} onPress={onSignOut} />
     </AuthFrame>

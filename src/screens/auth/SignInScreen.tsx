@@ -3,9 +3,15 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
 export function SignInScreen() {
-  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
+  const [{ email, isCodeSent }, setProgress] = useState({
+    email: '',
+    isCodeSent: false,
+  });
   return isCodeSent ? (
-    <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />
+    <CodeStep
+      email={email}
+      onBack={() => setProgress({ email, isCodeSent: false })}
+    />
   ) : (
     <EmailStep
       initialEmail={email}

@@ -36,7 +36,8 @@ function planInbox(
 }
 
 function listDisjunctions([
-  keyFilter, siteFilter,
+  keyFilter,
+  siteFilter,
 ]: Filter<MailSummary>[]): string[] {
   const keys = [keyFilter?.[2]].flat();
   return [siteFilter?.[2]]
