@@ -1,3 +1,6 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const READING_ERRORS = {} as const satisfies ErrorCatalog;
+export const READING_ERRORS = {
+  'reading.cancelled': 'refused',
+  'reading.failed': 'refused',
+} as const satisfies ErrorCatalog;

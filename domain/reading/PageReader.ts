@@ -1,0 +1,77 @@
+import { estimateTilt } from './detection/fitBoxes';
+import { TextDetector } from './detection/TextDetector';
+import { truncateBox, type Box } from './image/Box';
+import type { GrayImage } from './image/GrayImage';
+import { arrangeInRows, getBounds, type Bounds, type TextLine } from './layout';
+import type { OcrEngine } from './OcrEngine';
+import { recognizeLine, type Recognition } from './recognition/recognizeLine';
+
+export interface PlacedBox extends Bounds {
+  box: Box;
+}
+
+/** Below this a line is noise, handwriting or a script that the model can't read. */
+const MIN_LINE_CONFIDENCE = 0.7;
+/** Wide enough for about two words. */
+const PREFIX_ASPECT_RATIO = 7;
+
+/** Detects and recognises the lines of one image on demand, and does no step twice. */
+export class PageReader {
+  readonly boxes: Box[] = [];
+  readonly detector: TextDetector;
+  private readonly recognitions = new Map<Box, Recognition>();
+  private readonly prefixRecognitions = new Map<Box, Recognition>();
+
+  constructor(
+    readonly engine: OcrEngine,
+    readonly image: GrayImage,
+  ) {
+    this.detector = new TextDetector(engine, image);
+  }
+
+  async detectNextBand(): Promise<void> {
+    this.boxes.push(...(await this.detector.detectNextBand()));
+  }
+
+  /** The boxes detected so far, in reading order. */
+  getRows(): PlacedBox[][] {
+    const tilt = estimateTilt(this.boxes);
+    return arrangeInRows(
+      this.boxes.map(box => ({ ...getBounds(box, tilt), box })),
+    );
+  }
+
+  /** The legible lines recognised so far, in reading order. */
+  getLines(): TextLine[] {
+    return this.getRows()
+      .flat()
+      .flatMap(({ box, ...bounds }) => {
+        const recognition = this.recognitions.get(box);
+        return recognition?.text &&
+          recognition.confidence >= MIN_LINE_CONFIDENCE
+          ? [{ ...bounds, text: recognition.text }]
+          : [];
+      });
+  }
+
+  async recognize(box: Box): Promise<Recognition> {
+    const recognition =
+      this.recognitions.get(box) ??
+      (await recognizeLine(this.engine, this.image, box));
+    this.recognitions.set(box, recognition);
+    return recognition;
+  }
+
+  /** Reads only the start of a long line. The model's cost is proportional to the width. */
+  async recognizePrefix(box: Box): Promise<Recognition> {
+    const prefixBox = truncateBox(box, PREFIX_ASPECT_RATIO);
+    if (prefixBox.width === box.width) {
+      return this.recognize(box);
+    }
+    const recognition =
+      this.prefixRecognitions.get(box) ??
+      (await recognizeLine(this.engine, this.image, prefixBox));
+    this.prefixRecognitions.set(box, recognition);
+    return recognition;
+  }
+}

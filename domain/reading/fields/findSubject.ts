@@ -1,0 +1,99 @@
+import type { TextLine } from '../layout';
+import {
+  extendToRight,
+  findLabelledValues,
+  MAX_LABEL_GAP,
+  type LabelledValue,
+} from './findLabelledValues';
+import { findLineToLeft, isNextLine } from './neighbors';
+import { LABEL_PATTERN, SALUTATION_PATTERN } from './vocabulary';
+
+/** Allows the letters that recognition most often confuses in this word. */
+const SUBJECT = 's[uv][b8r] ?[jil]?[eb]ct';
+const TITLED_WORK =
+  'project|study|program(?:me)?|report|document|proposal|event|contract';
+
+/** In order of preference. */
+const SUBJECT_LABEL_PATTERNS = [
+  `^\\W*(?:(?:[a-z]+ )?${SUBJECT}(?: matter)?|subj|objet|sujet|concerne|regarding|(?:in )?re)\\.? ?(?:[:;]|$)`,
+  `^\\W*(?:${SUBJECT}(?! to\\b)|objet(?! d[eu']\\b)|re(?=\\.| -))(?=[\\s._-])`,
+  `^\\W*(?:\\d\\. ?)?(?:(?:${TITLED_WORK}) ?(?:title|name)|(?:title|name) of (?:the )?(?:${TITLED_WORK}))(?![a-z])`,
+  `^\\W*(?:title|topic|titre|intitul[ée]) ?(?::|$)`,
+].map(source => new RegExp(source, 'i'));
+
+const MAX_SUBJECT_LINE_COUNT = 3;
+/** In line heights. */
+const MAX_MISALIGNMENT = 1.5;
+const MIN_WRAPPED_LINE_LENGTH = 45;
+const UNFINISHED_PATTERN =
+  /(?:[,&-]|\s(?:of|for|and|the|to|on|in|de|du|des|et|pour|la|le|les|au|sur|à))$/i;
+
+export function hasSubjectLabel(text: string): boolean {
+  return SUBJECT_LABEL_PATTERNS.some(pattern => pattern.test(text));
+}
+
+/** True if the first word of `next` would not have fitted at the end of `line`. */
+function isWrapped(lines: TextLine[], line: TextLine, next: TextLine): boolean {
+  const rightMargin = Math.max(...lines.map(({ right }) => right));
+  const characterWidth = (line.right - line.left) / line.text.length;
+  const [firstWord = ''] = next.text.split(' ');
+  return (
+    line.text.length >= MIN_WRAPPED_LINE_LENGTH &&
+    next.text.length < line.text.length &&
+    !line.text.endsWith('.') &&
+    line.right + (firstWord.length + 1) * characterWidth > rightMargin
+  );
+}
+
+function isContinuation(
+  lines: TextLine[],
+  { labelLine, value }: LabelledValue,
+  next: TextLine,
+): boolean {
+  if (
+    !isNextLine(value, next) ||
+    LABEL_PATTERN.test(next.text) ||
+    SALUTATION_PATTERN.test(next.text)
+  ) {
+    return false;
+  }
+  const neighbor = findLineToLeft(lines, next, MAX_LABEL_GAP);
+  if (neighbor && neighbor !== labelLine) {
+    return false;
+  }
+  if (Math.abs(next.left - labelLine.left) <= value.height) {
+    return (
+      UNFINISHED_PATTERN.test(value.text) ||
+      /^[a-zà-ÿ]/.test(next.text) ||
+      isWrapped(lines, value, next)
+    );
+  }
+  return Math.abs(next.left - value.left) <= value.height * MAX_MISALIGNMENT;
+}
+
+function joinContinuations(lines: TextLine[], field: LabelledValue): string {
+  const texts = [field.value.text];
+  let current = field;
+  while (texts.length < MAX_SUBJECT_LINE_COUNT) {
+    const next = lines.find(line => isContinuation(lines, current, line));
+    if (!next) {
+      break;
+    }
+    current = { ...field, value: extendToRight(lines, next) };
+    texts.push(current.value.text);
+  }
+  return texts.join(' ');
+}
+
+/** A sentence of the body can wrap just before the word "subject". */
+function isInsideSentence({ labelLine }: LabelledValue): boolean {
+  return /^[a-z]{2}[^:]*$/.test(labelLine.text);
+}
+
+/** The text after Subject, Re or Objet, else after a label such as Title. */
+export function findLabelledSubject(lines: TextLine[]): string | null {
+  const field = SUBJECT_LABEL_PATTERNS.flatMap(pattern =>
+    findLabelledValues(lines, pattern),
+  ).find(candidate => !isInsideSentence(candidate));
+  return field ? joinContinuations(lines, field) : null;
+}

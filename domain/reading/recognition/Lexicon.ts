@@ -1,0 +1,65 @@
+import { splitIntoChunks } from '../../common/arrays';
+import { normalizeText } from '../../common/text';
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
+/** Common words, keyed by `toLexiconKey`. Rank 0 is a language's most frequent word. */
+export interface Lexicon {
+  englishRanks: Map<string, number>;
+  frenchRanks: Map<string, number>;
+  /** The French words that share a key, such as "cote", "côte" and "côté". */
+  frenchSpellings: Map<string, string[]>;
+}
+
+const WORDS_PER_SLICE = 10_000;
+/** The packaged lists leave out words of one letter. */
+const ENGLISH_LETTER_WORDS = ['a', 'i', 's'];
+const FRENCH_LETTER_WORDS = ['a', 'à', 'l', 'd', 'n', 's', 'j', 'c', 'y'];
+
+export function toLexiconKey(word: string): string {
+  return /^[ -~]*$/.test(word) ? word.toLowerCase() : normalizeText(word);
+}
+
+async function indexWords(
+  rankedLists: string[][],
+  onWord?: (key: string, word: string) => void,
+): Promise<Map<string, number>> {
+  const ranks = new Map<string, number>();
+  for (const rankedList of rankedLists) {
+    let rank = 0;
+    for (const words of splitIntoChunks(rankedList, WORDS_PER_SLICE)) {
+      await yieldToEventLoop();
+      // One call a slice, because Hermes normalises strings through the platform.
+      const keys = toLexiconKey(words.join('|')).split('|');
+      words.forEach((word, index) => {
+        const key = keys[index] ?? word;
+        ranks.set(key, Math.min(rank, ranks.get(key) ?? rank));
+        onWord?.(key, word);
+        rank += 1;
+      });
+    }
+  }
+  return ranks;
+}
+
+/** Each list is ordered from its most frequent word. */
+export async function buildLexicon(
+  englishLists: string[][],
+  frenchLists: string[][],
+): Promise<Lexicon> {
+  const frenchSpellings = new Map<string, string[]>();
+  const englishRanks = await indexWords(englishLists);
+  const frenchRanks = await indexWords(frenchLists, (key, word) =>
+    frenchSpellings.set(key, (frenchSpellings.get(key) ?? []).concat(word)),
+  );
+  return { englishRanks, frenchRanks, frenchSpellings };
+}
+
+export async function loadLexicon(): Promise<Lexicon> {
+  const { dictionary: english } = await import('@zxcvbn-ts/language-en');
+  await yieldToEventLoop();
+  const { dictionary: french } = await import('@zxcvbn-ts/language-fr');
+  return buildLexicon(
+    [ENGLISH_LETTER_WORDS, english['wikipedia-en'], english['commonWords-en']],
+    [FRENCH_LETTER_WORDS, french['wikipedia-fr'], french['commonWords-fr']],
+  );
+}

@@ -1,0 +1,90 @@
+import type { Candidate, Glyph } from './findGlyphs';
+import { getWordCost } from './getWordCost';
+import type { Lexicon } from './Lexicon';
+
+interface Hypothesis {
+  /** The text before `word`. */
+  prefix: string;
+  /** The unfinished last word, whose lexicon cost is not yet in `cost`. */
+  word: string;
+  cost: number;
+}
+
+const BEAM_WIDTH = 24;
+const BEAM_COST_RANGE = 8;
+const LEXICON_WEIGHT = 0.3;
+/** The model was trained mostly on text without spaces, and underrates them by about this factor. */
+const SPACE_ODDS_FACTOR = 100;
+const MIN_SPACE_PROBABILITY = 0.00002;
+const WORD_CHARACTER_PATTERN = /[0-9A-Za-zÀ-ÿ]/;
+
+function appendCandidate(
+  beam: Hypothesis[],
+  { character, probability }: Candidate,
+  lexicon: Lexicon,
+): Hypothesis[] {
+  const characterCost = -Math.log(probability);
+  const isInWord = character === '' || WORD_CHARACTER_PATTERN.test(character);
+  return beam.map(({ prefix, word, cost }) =>
+    isInWord
+      ? { prefix, word: word + character, cost: cost + characterCost }
+      : {
+          prefix: prefix + word + character,
+          word: '',
+          cost:
+            cost + characterCost + LEXICON_WEIGHT * getWordCost(word, lexicon),
+        },
+  );
+}
+
+function advanceBeam(
+  beam: Hypothesis[],
+  candidates: Candidate[],
+  lexicon: Lexicon,
+): Hypothesis[] {
+  const hypotheses = candidates
+    .flatMap(candidate => appendCandidate(beam, candidate, lexicon))
+    .sort((a, b) => a.cost - b.cost);
+  const maxCost = (hypotheses[0]?.cost ?? 0) + BEAM_COST_RANGE;
+  // Hypotheses that share their last word have the same future, so only the best is kept.
+  const bestByWord = new Map<string, Hypothesis>();
+  for (const hypothesis of hypotheses) {
+    if (hypothesis.cost > maxCost || bestByWord.size === BEAM_WIDTH) {
+      break;
+    }
+    if (!bestByWord.has(hypothesis.word)) {
+      bestByWord.set(hypothesis.word, hypothesis);
+    }
+  }
+  return [...bestByWord.values()];
+}
+
+function listSpaceCandidates(spaceProbability: number): Candidate[] {
+  const spaceWeight = spaceProbability * SPACE_ODDS_FACTOR;
+  const probability = spaceWeight / (spaceWeight + 1 - spaceProbability);
+  return [
+    { character: ' ', probability },
+    { character: '', probability: 1 - probability },
+  ];
+}
+
+/**
+ * Beam search for the text that best fits both the model and the lexicon. It
+ * only chooses among the model's candidates, so a clearly printed name or code
+ * is never replaced by a dictionary word.
+ */
+export function chooseText(glyphs: Glyph[], lexicon: Lexicon): string {
+  let beam: Hypothesis[] = [{ prefix: '', word: '', cost: 0 }];
+  for (const { candidates, spaceProbability } of glyphs) {
+    if (spaceProbability >= MIN_SPACE_PROBABILITY) {
+      beam = advanceBeam(beam, listSpaceCandidates(spaceProbability), lexicon);
+    }
+    beam = advanceBeam(beam, candidates, lexicon);
+  }
+  const [best] = advanceBeam(
+    beam,
+    [{ character: ' ', probability: 1 }],
+    lexicon,
+  );
+  return best?.prefix.replace(/ +/g, ' ').trim() ?? '';
+}
