@@ -14,7 +14,10 @@ export const SOURCE_KINDS = ['email', 'fax', 'scanner'] as const;
 export type SourceKind = (typeof SOURCE_KINDS)[number];
 
 export const CHANNELS_BY_SOURCE_KIND: Record<SourceKind, Channel> = {
- email: 'email', fax: 'fax', scanner: 'paper' };
+  email: 'email',
+  fax: 'fax',
+  scanner: 'paper',
+};
 
 export const SECURITY_MODES = ['tls', 'starttls'] as const;
 export type SecurityMode = (typeof SECURITY_MODES)[number];

@@ -72,11 +72,7 @@ export function buildProposedRegistration(
 }
 
 export type ReviewReason =
-  | 'problem'
-  | 'duplicate'
-  | 'automatic'
-  | 'unitMissing'
-  | 'incomplete';
+  'problem' | 'duplicate' | 'automatic' | 'unitMissing' | 'incomplete';
 
 /** Why an entry must be opened rather than registered with many others. Null if it needn't be. */
 export function findReviewReason(

@@ -4,7 +4,10 @@ import type { IntakeDraft, IntakeEntry } from './IntakeEntry';
 
 type ReferenceFields = Pick<
   IntakeDraft,
-  'correspondentName' | 'correspondentEmail' | 'correspondentFax' | 'externalRef'
+  | 'correspondentName'
+  | 'correspondentEmail'
+  | 'correspondentFax'
+  | 'externalRef'
 >;
 
 /** One key for each way of naming the sender, joined with the sender's own reference. */

@@ -50,5 +50,7 @@ export function findFaxNumber(message: GatewayMessage): string | null {
     ...text.matchAll(LABELLED_NUMBER_PATTERN),
     ADDRESS_NUMBER_PATTERN.exec(message.fromAddress ?? ''),
   ];
-  return matches.map(match => normalizeNumber(match?.[1])).find(Boolean) ?? null;
+  return (
+    matches.map(match => normalizeNumber(match?.[1])).find(Boolean) ?? null
+  );
 }

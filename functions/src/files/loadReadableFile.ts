@@ -6,6 +6,7 @@ import type {
   FileParentType,
 } from '../../../domain/files/contracts';
 import type { StoredFile } from '../../../domain/files/StoredFile';
+import { loadEntryFile } from '../intake/tray/entryStore';
 import { loadReadableMail } from '../mail/loadReadableMail';
 import type { CallContext } from '../runtime/Services';
 import { checkDocument } from './checkDocument';
@@ -59,6 +60,7 @@ const loadOwnUpload: FileLoader = async (
 
 const FILE_LOADERS: Partial<Record<FileParentType, FileLoader>> = {
   mail: createAttachmentLoader(loadReadableMail),
+  intake: loadEntryFile,
   upload: loadOwnUpload,
 };
 

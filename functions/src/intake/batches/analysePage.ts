@@ -53,7 +53,8 @@ async function isBlank(bitmap: PageBitmap): Promise<boolean> {
   const paperBrightness =
     pixels.reduce((sum, pixel) => sum + pixel, 0) / pixels.length;
   const inkPixelCount = pixels.reduce(
-    (count, pixel) => count + Number(pixel < paperBrightness - MIN_INK_CONTRAST),
+    (count, pixel) =>
+      count + Number(pixel < paperBrightness - MIN_INK_CONTRAST),
     0,
   );
   return (
@@ -73,7 +74,10 @@ export async function analysePage(
     if (separator) {
       return { kind: 'separator', unitId: separator.unitId };
     }
-    return { kind: (await isBlank(bitmap)) ? 'blank' : 'content', unitId: null };
+    return {
+      kind: (await isBlank(bitmap)) ? 'blank' : 'content',
+      unitId: null,
+    };
   } catch (error) {
     if (error instanceof DomainError) {
       return { kind: 'content', unitId: null };

@@ -12,7 +12,10 @@ import type {
   BatchLetter,
   LetterPage,
 } from '../../../../domain/intake/batchLayout';
-import { completeEntry, truncateText } from '../../../../domain/intake/describeEntry';
+import {
+  completeEntry,
+  truncateText,
+} from '../../../../domain/intake/describeEntry';
 import {
   createEmptyDraft,
   createEmptyEntry,
@@ -48,7 +51,10 @@ async function extractFiles(
     return [{ fileName: getFileName(batch, pages), content }];
   }
   const files: NamedContent[] = [];
-  for (const chunk of splitIntoChunks(pages, Math.ceil(pages.length / fileCount))) {
+  for (const chunk of splitIntoChunks(
+    pages,
+    Math.ceil(pages.length / fileCount),
+  )) {
     files.push(...(await extractFiles(batch, extractPages, chunk)));
   }
   return files;
@@ -104,7 +110,10 @@ export async function createLetterBuilder(
   return async (entryId: string, letter: BatchLetter): Promise<IntakeEntry> => {
     const entry = createLetterEntry(batch, entryId, letter);
     try {
-      return completeEntry({ ...entry, files: await storeFiles(entryId, letter) });
+      return completeEntry({
+        ...entry,
+        files: await storeFiles(entryId, letter),
+      });
     } catch (error) {
       if (!(error instanceof DomainError) || error.kind === 'unavailable') {
         throw error;

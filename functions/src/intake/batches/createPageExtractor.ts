@@ -1,4 +1,11 @@
-import { degrees, PageSizes, PDFDict, PDFDocument, PDFName, type PDFPage } from 'pdf-lib';
+import {
+  degrees,
+  PageSizes,
+  PDFDict,
+  PDFDocument,
+  PDFName,
+  type PDFPage,
+} from 'pdf-lib';
 import type { LetterPage } from '../../../../domain/intake/batchLayout';
 import { encodeJpeg, scaleToEdge } from '../../files/documents/bitmaps';
 import type { TypedContent } from '../../files/documents/PagedDocument';
@@ -18,7 +25,10 @@ function addRenderedPages(
 ): Promise<void> {
   return withDocument(file, async document => {
     for (const pageIndex of pageIndexes) {
-      const bitmap = await document.renderPage(pageIndex, MAX_IMAGE_EDGE_PIXELS);
+      const bitmap = await document.renderPage(
+        pageIndex,
+        MAX_IMAGE_EDGE_PIXELS,
+      );
       const image = await target.embedJpg(
         new Uint8Array(await encodeJpeg(bitmap)),
       );
@@ -29,7 +39,9 @@ function addRenderedPages(
 }
 
 function rotatePage(page: PDFPage, quarterTurns: number): void {
-  page.setRotation(degrees((page.getRotation().angle + quarterTurns * 90) % 360));
+  page.setRotation(
+    degrees((page.getRotation().angle + quarterTurns * 90) % 360),
+  );
 }
 
 /**
@@ -56,7 +68,9 @@ async function loadPdf(
 ): Promise<PDFDocument | null> {
   try {
     const pdf = await PDFDocument.load(file.content, { updateMetadata: false });
-    return pdf.getPageCount() === pageCount && hasSelfContainedPages(pdf) ? pdf : null;
+    return pdf.getPageCount() === pageCount && hasSelfContainedPages(pdf)
+      ? pdf
+      : null;
   } catch {
     return null;
   }

@@ -53,7 +53,12 @@ export const importScanBatch = defineCallable(
       if (await reader.find(SCAN_BATCHES, id)) {
         throw new DomainError('intake.batchAlreadyImported', { fileName });
       }
-      const content = await readStagedUpload(context, caller.id, upload, 'scanBatch');
+      const content = await readStagedUpload(
+        context,
+        caller.id,
+        upload,
+        'scanBatch',
+      );
       const scanBatch = await storeScanBatch(
         context,
         { id, siteId, receivedAt: now, sourceId: null, sourceName: fileName },

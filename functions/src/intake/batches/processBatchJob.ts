@@ -17,6 +17,7 @@ import { buildJob } from '../../jobs/buildJob';
 import { getDocumentRef } from '../../runtime/collections';
 import { defineJob } from '../../runtime/Endpoint';
 import type { WorkContext } from '../../runtime/Services';
+import { stageNewEntries } from '../tray/stageNewEntries';
 
 /** Each step loads the file again, and reports progress when it ends. */
 const STEP_BUDGET_MS = 20_000;

@@ -33,7 +33,11 @@ export async function storeScanBatch(
       maxPageCount: MAX_BATCH_PAGE_COUNT,
     });
   }
-  const file = buildStoredFile(id, source, { mime, pageCount, previewError: null });
+  const file = buildStoredFile(id, source, {
+    mime,
+    pageCount,
+    previewError: null,
+  });
   await objectStore.putObject(file.storageKey, content, mime);
   return {
     id,

@@ -25,7 +25,8 @@ function isDeliveryReport(message: ParsedMessage): boolean {
     message.parts.some(part => STATUS_MIME_PATTERN.test(part.mime)) ||
     getHeader(message, 'x-failed-recipients') !== '' ||
     /\bmailer-daemon\b/i.test(sender) ||
-    (/\bpostmaster@/i.test(sender) && getHeader(message, 'return-path') === '<>')
+    (/\bpostmaster@/i.test(sender) &&
+      getHeader(message, 'return-path') === '<>')
   );
 }
 
@@ -37,7 +38,10 @@ function listFieldValues(text: string, name: string): string[] {
 
 function findDiagnostic(reportText: string): string | null {
   const diagnostic =
-    listFieldValues(reportText, 'diagnostic-code')[0]?.replace(/^[\w-]+;/, '') ??
+    listFieldValues(reportText, 'diagnostic-code')[0]?.replace(
+      /^[\w-]+;/,
+      '',
+    ) ??
     /\b5\d\d[ -]#?5\.\d+\.\d+.*|\b55\d .*/.exec(reportText)?.[0] ??
     listFieldValues(reportText, 'status')[0];
   return diagnostic ? toLine(diagnostic, MAX_DIAGNOSTIC_LENGTH) : null;

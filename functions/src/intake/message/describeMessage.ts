@@ -7,7 +7,10 @@ import {
   type IntakeDraft,
   type IntakeEntry,
 } from '../../../../domain/intake/IntakeEntry';
-import { CHANNELS_BY_SOURCE_KIND, type SourceKind } from '../../../../domain/intake/MailSource';
+import {
+  CHANNELS_BY_SOURCE_KIND,
+  type SourceKind,
+} from '../../../../domain/intake/MailSource';
 import type { EmailThread } from '../../../../domain/mail/MailItem';
 import { getHeader, listMessageIds, type ParsedMessage } from './parseMessage';
 import type { UnpackedMessage } from './unpackMessage';

@@ -55,7 +55,9 @@ function commitGroup(services: Services, arrivals: Arrival[]): Promise<number> {
   return retryOnContention(createWorkContext(services), async context => {
     const importedIds = await findImportedIds(context, isRetry ? entryIds : []);
     isRetry = true;
-    const newArrivals = arrivals.filter(({ entry }) => !importedIds.has(entry.id));
+    const newArrivals = arrivals.filter(
+      ({ entry }) => !importedIds.has(entry.id),
+    );
     if (newArrivals.length > 0) {
       await commitNewArrivals(context, newArrivals);
     }

@@ -59,7 +59,9 @@ async function fetchByUid(
   const responsesByUid = new Map<number, FetchMessageObject | null>(
     responses
       // An unsolicited flag update has neither field.
-      .filter(({ source, size }) => (query.source ? source : size) !== undefined)
+      .filter(
+        ({ source, size }) => (query.source ? source : size) !== undefined,
+      )
       .map(response => [response.uid, response]),
   );
   const omittedUids = uids.filter(uid => !responsesByUid.has(uid));
@@ -102,7 +104,10 @@ async function fetchMessages(
   );
   return stubs
     .filter(({ uid }) => responses.has(uid))
-    .map(stub => ({ ...stub, source: responses.get(stub.uid)?.source || null }));
+    .map(stub => ({
+      ...stub,
+      source: responses.get(stub.uid)?.source || null,
+    }));
 }
 
 /** Opens the folder with EXAMINE, so that no flag changes and nothing can be deleted. */

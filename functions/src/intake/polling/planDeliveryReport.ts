@@ -57,7 +57,10 @@ export async function planDeliveryReport(
   entry: IntakeEntry,
   report: DeliveryReport,
 ): Promise<ReportPlan | null> {
-  const match = await findLetterByMessageIds(context, report.returnedMessageIds);
+  const match = await findLetterByMessageIds(
+    context,
+    report.returnedMessageIds,
+  );
   if (!match) {
     return null;
   }

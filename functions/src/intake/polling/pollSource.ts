@@ -13,7 +13,10 @@ import { importMailbox } from './importMailbox';
 import { openImapMailbox } from './openImapMailbox';
 
 async function* importSource(context: WorkContext, source: MailSource) {
-  const { password, cursor } = await context.reader.get(SOURCE_STATES, source.id);
+  const { password, cursor } = await context.reader.get(
+    SOURCE_STATES,
+    source.id,
+  );
   const mailbox = await openImapMailbox(
     source,
     decryptPassword(context.settings.SERVER_SECRET, source.id, password),

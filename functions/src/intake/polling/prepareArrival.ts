@@ -135,7 +135,9 @@ async function storeContents(
   const [originalMessage, files] = await Promise.all([
     source && storeOriginal(services, entry.id, source),
     Promise.all(
-      documents.map(document => storeDocumentPart(services, entry.id, document)),
+      documents.map(document =>
+        storeDocumentPart(services, entry.id, document),
+      ),
     ),
   ]);
   return completeEntry({ ...entry, files, otherParts, originalMessage });

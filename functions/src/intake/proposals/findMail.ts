@@ -27,7 +27,11 @@ export async function listMailByField(
   }
   return listDocuments(
     getCollection(firestore, MAIL_ITEMS)
-      .where(field, 'in', removeDuplicates(values).slice(0, MAX_FILTER_VALUE_COUNT))
+      .where(
+        field,
+        'in',
+        removeDuplicates(values).slice(0, MAX_FILTER_VALUE_COUNT),
+      )
       .limit(MAX_MATCH_COUNT),
   );
 }
@@ -37,7 +41,11 @@ export async function findLetterByMessageIds(
   context: WorkContext,
   messageIds: string[],
 ): Promise<MailItem | null> {
-  const items = await listMailByField(context, 'emailThread.messageId', messageIds);
+  const items = await listMailByField(
+    context,
+    'emailThread.messageId',
+    messageIds,
+  );
   const letters = items.filter(item => item.direction === 'out');
   return (
     messageIds
@@ -53,7 +61,10 @@ export async function findAnsweredLetter(
 ): Promise<MailItem | null> {
   const references = listQuotedReferences(entry);
   const [threaded, quoted] = await Promise.all([
-    findLetterByMessageIds(context, entry.emailThread?.references.toReversed() ?? []),
+    findLetterByMessageIds(
+      context,
+      entry.emailThread?.references.toReversed() ?? [],
+    ),
     listMailByField(context, 'reference', references),
   ]);
   const firstQuoted = references

@@ -79,7 +79,11 @@ async function buildProposal(
   const rules = ruleSet?.rules ?? [];
   return {
     entryId: entry.id,
-    route: await proposeRoute(context, entry, { rules, answeredLetter, lastMail }),
+    route: await proposeRoute(context, entry, {
+      rules,
+      answeredLetter,
+      lastMail,
+    }),
     duplicates,
     answeredLetter: answeredLetter && {
       ...toMailLink(answeredLetter),

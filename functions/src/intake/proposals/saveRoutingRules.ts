@@ -41,7 +41,10 @@ export const saveRoutingRules = defineCallable(
       return {
         stage(batch: WriteBatch) {
           if (stored) {
-            const precondition = reader.getPrecondition(ROUTING_RULE_SETS, siteId);
+            const precondition = reader.getPrecondition(
+              ROUTING_RULE_SETS,
+              siteId,
+            );
             batch.update(ruleSetRef, ruleSet, precondition);
           } else {
             batch.create(ruleSetRef, ruleSet);

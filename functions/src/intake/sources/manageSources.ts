@@ -87,7 +87,11 @@ export const saveMailSource = defineCallable(
           batch.set(
             getDocumentRef(firestore, SOURCE_STATES, sourceId),
             {
-              password: encryptPassword(settings.SERVER_SECRET, sourceId, password),
+              password: encryptPassword(
+                settings.SERVER_SECRET,
+                sourceId,
+                password,
+              ),
               ...(stored ? {} : { cursor: null }),
             },
             { merge: true },

@@ -31,7 +31,11 @@ export function encryptPassword(
   password: string,
 ): EncryptedPassword {
   const iv = randomBytes(IV_BYTES);
-  const cipher = createCipheriv(ALGORITHM, deriveKey(serverSecret, sourceId), iv);
+  const cipher = createCipheriv(
+    ALGORITHM,
+    deriveKey(serverSecret, sourceId),
+    iv,
+  );
   const ciphertext = Buffer.concat([cipher.update(password), cipher.final()]);
   return {
     iv: iv.toString('base64'),

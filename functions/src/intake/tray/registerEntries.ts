@@ -38,7 +38,8 @@ function registerEntry(
       throw new DomainError('intake.entrySetAside');
     }
     const mailId = deriveId(context, commandId, 'mail');
-    const { receivedAt } = entry.draft.channel === 'paper' ? registration : entry;
+    const { receivedAt } =
+      entry.draft.channel === 'paper' ? registration : entry;
     const plan = await planRegistration(context, {
       mailId,
       registration: { ...registration, receivedAt, body: entry.draft.body },
@@ -50,7 +51,10 @@ function registerEntry(
       stage(batch: WriteBatch, issued: IssuedReference) {
         stageClosedEntry(context, batch, entry, issued.reference);
         stagePageLock(context, batch, entry, true);
-        batch.create(getDocumentRef(firestore, REGISTERED_ENTRIES, mailId), entry);
+        batch.create(
+          getDocumentRef(firestore, REGISTERED_ENTRIES, mailId),
+          entry,
+        );
         return plan.stage(batch, issued);
       },
     };
@@ -81,7 +85,11 @@ export const registerIntakeEntries = defineCallable(
         if (!(error instanceof DomainError)) {
           throw error;
         }
-        outcomes.push({ entryId, reference: null, error: toErrorDetails(error) });
+        outcomes.push({
+          entryId,
+          reference: null,
+          error: toErrorDetails(error),
+        });
       }
     }
     return outcomes;
