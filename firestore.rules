@@ -142,5 +142,27 @@ service cloud.firestore {
         && resource.data.isRestricted == false
         && isApprover(getCaller(), resource.data.approverKey, true);
     }
+
+    function hasAnyRoleAtSite(siteId, roles) {
+      return isActiveAtSite(siteId) && hasAnyRole(getCaller(), roles);
+    }
+
+    // A registered entry keeps only its id, site and reference here.
+    match /intakeEntries/{entryId} {
+      allow read: if hasAnyRoleAtSite(resource.data.siteId, ['clerk']);
+    }
+
+    match /scanBatches/{batchId} {
+      allow read: if hasAnyRoleAtSite(resource.data.siteId, ['clerk']);
+    }
+
+    // Passwords are in mailSourceStates, which no rule opens.
+    match /mailSources/{sourceId} {
+      allow read: if hasAnyRoleAtSite(resource.data.siteId, ['admin', 'clerk']);
+    }
+
+    match /routingRuleSets/{siteId} {
+      allow get: if hasAnyRoleAtSite(siteId, ['admin']);
+    }
   }
 }
