@@ -1,6 +1,24 @@
 import { defineConfig } from 'vitest/config';
 
 const TIMEOUT_MS = 120_000;
+const SEPARATE_DIRECTORIES = 'test/{domain,native,peers,faults}/**';
+
+const BACKEND_OPTIONS = {
+  globalSetup: 'test/support/setUpEmulators.ts',
+  setupFiles: 'dev/backend/silenceDebugLogs.ts',
+};
+
+const PROJECTS = [
+  { name: 'domain', include: ['test/domain/**/*.test.ts'], isolate: false },
+  {
+    name: 'integration',
+    include: ['test/**/*.test.{ts,tsx}'],
+    exclude: [SEPARATE_DIRECTORIES],
+    ...BACKEND_OPTIONS,
+  },
+  { name: 'peers', include: ['test/peers/**/*.test.ts'], ...BACKEND_OPTIONS },
+  { name: 'faults', include: ['test/faults/**/*.test.ts'], ...BACKEND_OPTIONS },
+];
 
 export default defineConfig({
   cacheDir: '.cache/vitest',
@@ -9,21 +27,6 @@ export default defineConfig({
     hookTimeout: TIMEOUT_MS,
     expect: { poll: { timeout: 30_000 } },
     silent: 'passed-only',
-    projects: [
-      {
-        extends: true,
-        test: { name: 'domain', include: ['test/domain/**/*.test.ts'] },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'integration',
-          include: ['test/**/*.test.{ts,tsx}'],
-          exclude: ['test/domain/**', 'test/native/**'],
-          globalSetup: 'test/support/setUpEmulators.ts',
-          setupFiles: 'dev/backend/silenceDebugLogs.ts',
-        },
-      },
-    ],
+    projects: PROJECTS.map(test => ({ extends: true, test })),
   },
 });

@@ -8,26 +8,17 @@ import {
   requestEmulator,
 } from '../servers/emulatorHosts';
 
-interface Client {
-  terminate(): Promise<void>;
-}
-
 /** One project in the Firestore emulator. Projects share no data or rules. */
 export class FirestoreProject {
-  private readonly clients: Client[] = [];
+  private readonly clients: Firestore[] = [];
 
   constructor(readonly id = `demo-${randomUUID().slice(0, 13)}`) {}
 
   /** A server client, which bypasses the security rules. */
   createClient(settings: Settings = {}): Firestore {
     const client = new Firestore({ ...settings, projectId: this.id });
-    this.addClient(client);
-    return client;
-  }
-
-  /** Makes `close` terminate `client`. */
-  addClient(client: Client): void {
     this.clients.push(client);
+    return client;
   }
 
   async loadRules(): Promise<void> {

@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { buildSearchable } from '../../domain/organisation/Searchable';
+import {
+  buildSearchable,
+  type Searchable,
+} from '../../domain/organisation/Searchable';
 import type { Site } from '../../domain/organisation/Site';
 import type { Unit } from '../../domain/organisation/Unit';
 import type { User } from '../../domain/organisation/User';
+import { buildUserSearchable } from '../../domain/organisation/userSearch';
 
 export function buildSite(fields: Partial<Site> = {}): Site {
   const { name = 'Headquarters' } = fields;
@@ -55,7 +59,7 @@ export function buildUnit(
 /** An active member of `unit`, with access to its site. */
 export function buildUser(unit: Unit | null, fields: Partial<User> = {}): User {
   const { id = randomUUID(), displayName = 'Sam Taylor' } = fields;
-  return {
+  const user: Omit<User, keyof Searchable> = {
     id,
     authSubject: id,
     email: `${id}@northfield.example`,
@@ -70,7 +74,7 @@ export function buildUser(unit: Unit | null, fields: Partial<User> = {}): User {
     managedUnitIds: [],
     deputy: null,
     deputyFor: {},
-    ...buildSearchable(displayName),
     ...fields,
   };
+  return { ...user, ...buildUserSearchable(user) };
 }

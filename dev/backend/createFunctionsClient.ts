@@ -11,6 +11,7 @@ import {
   type ErrorDetails,
 } from '../../domain/common/DomainError';
 import { getAuthEmulatorUrl, requestEmulator } from '../servers/emulatorHosts';
+import { LOOPBACK_HOST } from '../servers/startHttpServer';
 
 /** Null is a signed-out caller. */
 export type Caller = { id: string } | null;
@@ -81,11 +82,12 @@ async function readResult(name: string, response: Response): Promise<unknown> {
   );
 }
 
-/** `baseUrl` is a function's URL without its name. */
 export function createFunctionsClient(
   auth: Auth,
-  baseUrl: string,
+  port: number,
+  projectId: string,
 ): FunctionsClient {
+  const baseUrl = `http://${LOOPBACK_HOST}:${port}/${projectId}/us-central1`;
   const idTokensByUserId = new Map<string, Promise<string>>();
 
   function getIdToken(userId: string): Promise<string> {

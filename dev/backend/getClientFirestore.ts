@@ -14,7 +14,7 @@ setLogLevel('silent');
 
 /** The client SDK's Firestore as `caller`, subject to the security rules. It closes with the backend. */
 export function getClientFirestore(
-  { project }: Backend,
+  { project, addCleanup }: Backend,
   caller: Caller,
 ): Firestore {
   const appName = `${project.id}/${caller?.id ?? 'signed-out'}`;
@@ -31,6 +31,6 @@ export function getClientFirestore(
     Number(port),
     caller ? { mockUserToken: { sub: caller.id } } : {},
   );
-  project.addClient({ terminate: () => deleteApp(app) });
+  addCleanup(() => deleteApp(app));
   return firestore;
 }

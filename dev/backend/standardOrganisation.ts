@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SITES } from '../../domain/organisation/Site';
+import { SITES, type Site } from '../../domain/organisation/Site';
 import { UNITS, type Unit } from '../../domain/organisation/Unit';
 import { USERS, type Role, type User } from '../../domain/organisation/User';
 import { buildSite, buildUnit, buildUser } from './builders';
@@ -15,11 +15,20 @@ function buildMember(
   return buildUser(unit, { role, displayName, email, ...fields });
 }
 
-function buildManager(unit: Unit, displayName: string): User {
-  return buildMember(unit, 'manager', displayName, {
-    id: unit.managerUserId ?? randomUUID(),
-    managedUnitIds: [unit.id],
-  });
+function buildManagedUnit(
+  site: Site,
+  fields: Partial<Unit> & { managerName: string },
+  parent?: Unit,
+): [Unit, User] {
+  const managerUserId = randomUUID();
+  const unit = buildUnit(site, { ...fields, managerUserId }, parent);
+  return [
+    unit,
+    buildMember(unit, 'manager', fields.managerName, {
+      id: managerUserId,
+      managedUnitIds: [unit.id],
+    }),
+  ];
 }
 
 /**
@@ -29,23 +38,24 @@ function buildManager(unit: Unit, displayName: string): User {
 export function buildOrganisation() {
   const hq = buildSite();
   const branchSite = buildSite({ name: 'Riverside Branch', code: 'BR2' });
-  const root = buildUnit(hq, {
+  const [root, director] = buildManagedUnit(hq, {
     name: 'Directorate',
-    managerUserId: randomUUID(),
+    managerName: 'Diana Okafor',
+    childCount: 3,
   });
-  const finance = buildUnit(
+  const [finance, manager] = buildManagedUnit(
     hq,
-    { name: 'Finance', managerUserId: randomUUID() },
+    { name: 'Finance', managerName: 'Marc Dubois' },
     root,
   );
-  const legal = buildUnit(
+  const [legal, legalManager] = buildManagedUnit(
     hq,
-    { name: 'Legal', managerUserId: randomUUID() },
+    { name: 'Legal', managerName: 'Laura Klein' },
     root,
   );
-  const branch = buildUnit(
+  const [branch, branchManager] = buildManagedUnit(
     branchSite,
-    { name: 'Branch Office', managerUserId: randomUUID() },
+    { name: 'Branch Office', managerName: 'Bruno Haddad' },
     root,
   );
   return {
@@ -56,18 +66,18 @@ export function buildOrganisation() {
         siteIds: [hq.id, branchSite.id],
       }),
       clerk: buildMember(root, 'clerk', 'Clara Jensen'),
-      director: buildManager(root, 'Diana Okafor'),
-      manager: buildManager(finance, 'Marc Dubois'),
+      director,
+      manager,
       processor: buildMember(finance, 'processor', 'Priya Shah'),
       secondProcessor: buildMember(finance, 'processor', 'Simon Weber'),
       employee: buildMember(finance, 'employee', 'Emma Rossi'),
       inactiveProcessor: buildMember(finance, 'processor', 'Ivan Petrov', {
         active: false,
       }),
-      legalManager: buildManager(legal, 'Laura Klein'),
+      legalManager,
       legalProcessor: buildMember(legal, 'processor', 'Leo Santos'),
       branchClerk: buildMember(branch, 'clerk', 'Bella Moreau'),
-      branchManager: buildManager(branch, 'Bruno Haddad'),
+      branchManager,
       branchProcessor: buildMember(branch, 'processor', 'Ben Larsen'),
     },
   };

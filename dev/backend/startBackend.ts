@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -6,20 +5,15 @@ import { ENDPOINTS } from '../../functions/src/endpoints';
 import { createServices } from '../../functions/src/runtime/createServices';
 import type { Endpoint } from '../../functions/src/runtime/Endpoint';
 import type { Services } from '../../functions/src/runtime/Services';
-import {
-  parseSettings,
-  type Settings,
-} from '../../functions/src/runtime/settings';
+import { parseSettings } from '../../functions/src/runtime/settings';
 import { EMULATOR_PROJECT_ID } from '../servers/emulatorHosts';
-import {
-  BUCKET_NAME,
-  startFileServer,
-  type FileServer,
-} from '../servers/fileServer/startFileServer';
 import { configureLoopbackEnvironment } from '../servers/loopbackEnvironment';
-import { SmtpCatcher } from '../servers/SmtpCatcher';
-import { LOOPBACK_HOST, type HttpServer } from '../servers/startHttpServer';
-import { Clock } from './Clock';
+import type { HttpServer } from '../servers/startHttpServer';
+import {
+  startStandInServers,
+  type SettingsEnvironment,
+  type StandInServers,
+} from '../servers/startStandInServers';
 import {
   createDocumentAccess,
   type DocumentAccess,
@@ -33,8 +27,6 @@ import { FirestoreProject } from './FirestoreProject';
 import { OperationCounter, type OperationCounts } from './OperationCounter';
 import { startFunctionsHost } from './startFunctionsHost';
 
-export type SettingsEnvironment = Partial<Record<keyof Settings, string>>;
-
 export interface BackendOptions {
   /** Defaults to all of the product's endpoints. */
   endpoints?: Endpoint[];
@@ -44,22 +36,20 @@ export interface BackendOptions {
   triggersJobs?: boolean;
   /** Defaults to a new random id. */
   projectId?: string;
-  /** Defaults to free ports. */
-  ports?: { smtp: number; files: number };
+  /** Defaults to new servers. `close` stops them in either case. */
+  servers?: StandInServers;
 }
 
-export interface Backend extends FunctionsClient, DocumentAccess {
+export interface Backend
+  extends FunctionsClient, DocumentAccess, StandInServers {
   project: FirestoreProject;
   /** A server client whose operations aren't counted. */
   firestore: Firestore;
   /** What the handlers receive. */
   services: Services;
-  /** The variables from which `services.settings` was parsed. */
-  environment: SettingsEnvironment;
-  clock: Clock;
-  smtp: SmtpCatcher;
-  fileServer: FileServer;
   functionsHost: HttpServer;
+  /** Where `call` and the app reach the callable functions. */
+  functionsPort: number;
   runSchedule(name: string): Promise<void>;
   /** Resolves when no job is queued or being run. */
   waitForJobs(): Promise<void>;
@@ -67,24 +57,10 @@ export interface Backend extends FunctionsClient, DocumentAccess {
   countOperations<Result>(
     action: () => Promise<Result>,
   ): Promise<OperationCounts<Result>>;
+  /** Makes `close` run `cleanup`. */
+  addCleanup(cleanup: () => Promise<unknown>): void;
   /** Stops the servers, and deletes the project's documents and files. */
   close(): Promise<void>;
-}
-
-function buildEnvironment(
-  smtp: SmtpCatcher,
-  fileServer: FileServer,
-): SettingsEnvironment {
-  return {
-    SERVER_SECRET: randomBytes(32).toString('hex'),
-    SMTP_HOST: LOOPBACK_HOST,
-    SMTP_PORT: String(smtp.port),
-    MAIL_FROM: 'registry@chancery.example',
-    STORAGE_ENDPOINT: fileServer.url,
-    STORAGE_BUCKET: BUCKET_NAME,
-    STORAGE_ACCESS_KEY_ID: fileServer.credentials.accessKeyId,
-    STORAGE_SECRET_ACCESS_KEY: fileServer.credentials.secretAccessKey,
-  };
 }
 
 function getSchedule(endpoints: Endpoint[], name: string) {
@@ -101,22 +77,14 @@ function getSchedule(endpoints: Endpoint[], name: string) {
 export async function startBackend(
   options: BackendOptions = {},
 ): Promise<Backend> {
-  const { endpoints = ENDPOINTS, triggersJobs = true, ports } = options;
+  const { endpoints = ENDPOINTS, triggersJobs = true } = options;
   await configureLoopbackEnvironment();
   const project = new FirestoreProject(options.projectId);
   await project.loadRules();
 
-  const clock = new Clock();
-  const smtp = new SmtpCatcher(ports?.smtp);
-  await smtp.start();
-  const fileServer = await startFileServer({
-    port: ports?.files,
-    getNow: clock.getNow,
-  });
-  const environment = {
-    ...buildEnvironment(smtp, fileServer),
-    ...options.settings,
-  };
+  const servers = options.servers ?? (await startStandInServers());
+  const { clock, smtp, fileServer } = servers;
+  const environment = { ...servers.environment, ...options.settings };
 
   const counter = new OperationCounter();
   const authApp = initializeApp({ projectId: EMULATOR_PROJECT_ID }, project.id);
@@ -134,12 +102,14 @@ export async function startBackend(
   if (triggersJobs) {
     jobTrigger.start();
   }
+  const cleanups: (() => Promise<unknown>)[] = [
+    () => smtp.stop(),
+    () => fileServer.close(),
+    () => deleteApp(authApp),
+  ];
 
   return {
-    ...createFunctionsClient(
-      services.auth,
-      `${functionsHost.url}/${project.id}/us-central1`,
-    ),
+    ...createFunctionsClient(services.auth, functionsHost.port, project.id),
     ...createDocumentAccess(firestore),
     project,
     firestore,
@@ -149,17 +119,15 @@ export async function startBackend(
     smtp,
     fileServer,
     functionsHost,
+    functionsPort: functionsHost.port,
     runSchedule: name => getSchedule(endpoints, name).run(services),
     waitForJobs: jobTrigger.waitForJobs,
     countOperations: action => counter.countDuring(action),
+    addCleanup: cleanup => cleanups.push(cleanup),
     async close() {
       await Promise.all([functionsHost.stop(), jobTrigger.stop()]);
-      await Promise.all([
-        smtp.stop(),
-        fileServer.close(),
-        deleteApp(authApp),
-        project.close(),
-      ]);
+      await Promise.all(cleanups.map(cleanup => cleanup()));
+      await project.close();
     },
   };
 }

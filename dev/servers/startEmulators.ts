@@ -1,14 +1,22 @@
 import { spawn, type ChildProcess } from 'node:child_process';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  realpathSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
+import deployConfig from '../../firebase.json';
 import {
   EMULATOR_PROJECT_ID,
   getAuthEmulatorUrl,
   getFirestoreEmulatorUrl,
+  requestEmulator,
 } from './emulatorHosts';
 import { configureLoopbackEnvironment } from './loopbackEnvironment';
 import { checkEmulatorPrerequisites } from './prerequisites';
@@ -18,22 +26,12 @@ const READY_MESSAGE = 'All emulators ready';
 const START_TIMEOUT_MS = 300_000;
 const STOP_TIMEOUT_MS = 30_000;
 
-export interface EmulatorPorts {
-  auth: number;
-  firestore: number;
-  firestoreWebsocket: number;
-  hub: number;
-  logging: number;
-}
-
-export interface FunctionsEmulatorOptions {
-  sourceDirectory: string;
-  ports: { functions: number; eventarc: number; tasks: number };
-}
-
 export interface EmulatorOptions {
-  ports: EmulatorPorts;
-  functions?: FunctionsEmulatorOptions;
+  /** Each defaults to a free port. */
+  authPort?: number;
+  firestorePort?: number;
+  /** Also starts the Functions emulator. */
+  functions?: { sourceDirectory: string; port: number; runsTriggers: boolean };
   onLogLine?(line: string): void;
 }
 
@@ -45,60 +43,59 @@ export function findFreePort(): Promise<number> {
   return getPort({ host: LOOPBACK_HOST });
 }
 
-export async function findFreeEmulatorPorts(): Promise<EmulatorPorts> {
-  return {
-    auth: await findFreePort(),
-    firestore: await findFreePort(),
-    firestoreWebsocket: await findFreePort(),
-    hub: await findFreePort(),
-    logging: await findFreePort(),
-  };
+async function getAddress(port?: number) {
+  return { host: LOOPBACK_HOST, port: port ?? (await findFreePort()) };
 }
 
-function buildFirebaseConfig(
-  { ports, functions }: EmulatorOptions,
+async function buildFirebaseConfig(
+  { authPort, firestorePort, functions }: EmulatorOptions,
   directory: string,
 ) {
-  const { firestoreWebsocket, ...listenPorts } = {
-    ...ports,
-    ...functions?.ports,
-  };
-  const addresses = Object.fromEntries(
-    Object.entries(listenPorts).map(([name, port]) => [
-      name,
-      { host: LOOPBACK_HOST, port },
-    ]),
-  );
   return {
     functions: functions && {
       source: path.relative(directory, functions.sourceDirectory),
+      runtime: deployConfig.functions.runtime,
     },
     emulators: {
-      ...addresses,
-      firestore: { ...addresses.firestore, websocketPort: firestoreWebsocket },
+      auth: await getAddress(authPort),
+      firestore: {
+        ...(await getAddress(firestorePort)),
+        websocketPort: await findFreePort(),
+      },
+      functions: await getAddress(functions?.port),
+      eventarc: await getAddress(),
+      tasks: await getAddress(),
+      hub: await getAddress(),
+      logging: await getAddress(),
       ui: { enabled: false },
       singleProjectMode: false,
     },
   };
 }
 
+/** `--inspect-functions` serves all functions from one process, in turn, instead of one process for each. */
+async function buildEmulatorArgs({
+  functions,
+}: EmulatorOptions): Promise<string[]> {
+  return functions
+    ? [
+        '--only=auth,firestore,functions',
+        `--inspect-functions=${await findFreePort()}`,
+      ]
+    : ['--only=auth,firestore'];
+}
+
 /** Runs the CLI in `directory`, with no account and none of its online look-ups. */
-function spawnFirebaseCli(options: EmulatorOptions, directory: string) {
+function spawnFirebaseCli(directory: string, config: object, args: string[]) {
   mkdirSync(path.join(directory, 'configstore'));
   writeFileSync(
     path.join(directory, 'configstore', 'firebase-tools.json'),
     JSON.stringify({ motd: { fetched: Date.now() } }),
   );
-  writeFileSync(
-    path.join(directory, 'firebase.json'),
-    JSON.stringify(buildFirebaseConfig(options, directory)),
-  );
-  const names = options.functions
-    ? 'auth,firestore,functions'
-    : 'auth,firestore';
+  writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
   return spawn(
     'firebase',
-    ['emulators:start', '--only', names, '--project', EMULATOR_PROJECT_ID],
+    ['emulators:start', '--project', EMULATOR_PROJECT_ID, ...args],
     {
       cwd: directory,
       // A second SIGINT makes the CLI exit without stopping Java, so it must not also get the terminal's.
@@ -124,15 +121,21 @@ function hasExited(child: ChildProcess): boolean {
 
 /** Starts emulators, and points this process and its later children at them. */
 export async function startEmulators(
-  options: EmulatorOptions,
+  options: EmulatorOptions = {},
 ): Promise<Emulators> {
   checkEmulatorPrerequisites();
   await configureLoopbackEnvironment();
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${options.ports.firestore}`;
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${options.ports.auth}`;
+  const directory = realpathSync(mkdtempSync(path.join(tmpdir(), 'chancery-')));
+  const config = await buildFirebaseConfig(options, directory);
+  const { auth, firestore, hub } = config.emulators;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${auth.host}:${auth.port}`;
+  process.env.FIRESTORE_EMULATOR_HOST = `${firestore.host}:${firestore.port}`;
 
-  const directory = mkdtempSync(path.join(tmpdir(), 'chancery-'));
-  const cli = spawnFirebaseCli(options, directory);
+  const cli = spawnFirebaseCli(
+    directory,
+    config,
+    await buildEmulatorArgs(options),
+  );
   const interruptCli = () => cli.kill('SIGINT');
   process.once('exit', interruptCli);
 
@@ -164,6 +167,14 @@ export async function startEmulators(
       `The emulators exited during start-up:\n${startupLines.join('\n')}`,
     );
   }
+  if (options.functions?.runsTriggers === false) {
+    await requestEmulator(
+      'PUT',
+      new URL(
+        `http://${hub.host}:${hub.port}/functions/disableBackgroundTriggers`,
+      ),
+    );
+  }
   return { stop };
 }
 
@@ -173,7 +184,7 @@ export async function ensureEmulators(): Promise<Emulators> {
     !process.env.FIRESTORE_EMULATOR_HOST &&
     !process.env.FIREBASE_AUTH_EMULATOR_HOST
   ) {
-    return startEmulators({ ports: await findFreeEmulatorPorts() });
+    return startEmulators();
   }
   await Promise.all([
     fetch(getFirestoreEmulatorUrl()),

@@ -8,13 +8,14 @@ import {
   type Backend,
   type BackendOptions,
 } from '../../dev/backend/startBackend';
+import { recordIndexUsage } from './indexes/indexUsage';
 
 /** Starts a backend with no documents for this test file. Await it at the top level. */
 export async function setUpEmptyBackend(
   options?: BackendOptions,
 ): Promise<Backend> {
   const backend = await startBackend(options);
-  afterAll(() => backend.close());
+  afterAll(() => recordIndexUsage(backend.project).finally(backend.close));
   return backend;
 }
 

@@ -1,7 +1,16 @@
 import { ensureEmulators } from '../../dev/servers/startEmulators';
+import { startIndexCheck } from './indexes/indexUsage';
 
-/** A global set-up, so that one test file can run without `npm test`. Returns the teardown. */
+/** Gives a direct `vitest` run the emulators and the index check that test/run.ts otherwise provides. Returns the teardown. */
 export default async function setUpEmulators(): Promise<() => Promise<void>> {
   const emulators = await ensureEmulators();
-  return emulators.stop;
+  const checkIndexes = process.env.INDEX_USAGE_DIRECTORY
+    ? null
+    : startIndexCheck();
+  return async () => {
+    await emulators.stop();
+    if (checkIndexes?.() === false) {
+      process.exitCode = 1;
+    }
+  };
 }

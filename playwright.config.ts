@@ -1,0 +1,30 @@
+import './dev/backend/silenceDebugLogs';
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './dev/driver/chromium';
+import type { E2eOptions } from './test/support/e2e';
+
+const FUNCTIONS_EMULATOR_SPEC = 'core.spec.ts';
+
+export default defineConfig<E2eOptions>({
+  testDir: 'test/e2e',
+  outputDir: 'test-results',
+  globalSetup: './test/support/setUpBrowserTests.ts',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  reportSlowTests: null,
+  use: {
+    launchOptions: getLaunchOptions(),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    {
+      name: 'emulator',
+      testMatch: FUNCTIONS_EMULATOR_SPEC,
+      use: { functionsHostKind: 'emulator' },
+    },
+    { name: 'in-process', testIgnore: FUNCTIONS_EMULATOR_SPEC },
+  ],
+});

@@ -1,0 +1,5 @@
+import { ensureBuiltApp } from '../../dev/driver/ensureBuiltApp';
+
+export default async function setUpBrowserTests(): Promise<void> {
+  await ensureBuiltApp();
+}
