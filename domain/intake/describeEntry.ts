@@ -4,6 +4,7 @@ import {
   MAX_NAME_LENGTH,
   MAX_SUBJECT_LENGTH,
 } from '../mail/schemas';
+import type { ReadingResult } from '../reading/readPage';
 import { listFingerprints } from './duplicates';
 import {
   MAX_RECOGNISED_TEXT_LENGTH,
@@ -51,23 +52,20 @@ export function completeEntry(entry: IntakeEntry): IntakeEntry {
   };
 }
 
-export interface FileReading {
-  text: string;
-  suggestions: Partial<
-    Record<'subject' | 'sender' | 'letterDate' | 'externalRef', string | null>
-  >;
-}
-
 /** An e-mail's own headers outrank its attachment's text. A fax gateway's headers don't. */
 export function applyReading(
   entry: IntakeEntry,
-  { text, suggestions }: FileReading,
+  { text, suggestions }: ReadingResult,
 ): IntakeEntry {
   const { draft } = entry;
-  const choose = (fromHeaders: string | null, fromFile?: string | null) =>
-    (draft.channel === 'email'
+  const choose = (fromHeaders: string | null, fromFile: string | null) =>
+    draft.channel === 'email'
       ? fromHeaders || fromFile
-      : fromFile || fromHeaders) ?? null;
+      : fromFile || fromHeaders;
+  // A date such as 01/02/2026 has two readings, so it is left for the clerk.
+  const letterDate = suggestions.alternativeLetterDate
+    ? null
+    : suggestions.letterDate;
   return completeEntry({
     ...entry,
     recognisedText: truncateText(text, MAX_RECOGNISED_TEXT_LENGTH),
@@ -76,7 +74,7 @@ export function applyReading(
       subject: choose(draft.subject, suggestions.subject) ?? '',
       correspondentName:
         choose(draft.correspondentName, suggestions.sender) ?? '',
-      letterDate: choose(draft.letterDate, suggestions.letterDate),
+      letterDate: choose(draft.letterDate, letterDate),
       externalRef: choose(draft.externalRef, suggestions.externalRef),
     },
   });

@@ -12,10 +12,14 @@ import {
   type SourceKind,
 } from '../../../../domain/intake/MailSource';
 import type { EmailThread } from '../../../../domain/mail/MailItem';
+import { findExternalRef } from '../../../../domain/reading/fields/findExternalRef';
+import { layOutPlainText } from '../../../../domain/reading/layout';
 import { getHeader, listMessageIds, type ParsedMessage } from './parseMessage';
 import type { UnpackedMessage } from './unpackMessage';
 
 const MAX_THREAD_REFERENCE_COUNT = 20;
+const MAX_SEARCHED_TEXT_LENGTH = 2_000;
+const QUOTATION_START_PATTERN = /^(?:>|From ?:|De ?:)/m;
 
 type MessageDescription = Pick<
   IntakeEntry,
@@ -56,6 +60,14 @@ function findForwardedMessage(
     : null;
 }
 
+/** Searches the opening lines only, and no quoted ones, where "Our ref" is the organisation's own. */
+function findReferenceInText(text: string): string | null {
+  const [ownText = ''] = text
+    .slice(0, MAX_SEARCHED_TEXT_LENGTH)
+    .split(QUOTATION_START_PATTERN);
+  return findExternalRef(layOutPlainText(ownText));
+}
+
 function describeEmail(
   unpacked: UnpackedMessage,
   { timeZone, ownAddress }: DescriptionSettings,
@@ -71,6 +83,7 @@ function describeEmail(
       correspondentName: fromName || (correspondentEmail ?? ''),
       correspondentEmail,
       letterDate: sentAt === null ? null : getDateInTimeZone(sentAt, timeZone),
+      externalRef: findReferenceInText(message.text),
       body: unpacked.text,
     },
     emailThread: readThread(message),

@@ -7,22 +7,18 @@ import {
 } from '../../../../domain/intake/MailSource';
 import { getDocumentRef } from '../../runtime/collections';
 import type { WorkContext } from '../../runtime/Services';
-import { decryptPassword } from '../sources/passwordCipher';
-import { SOURCE_STATES } from '../sources/SourceState';
+import { decryptPassword, SOURCE_STATES } from '../sources/SourceState';
 import { importMailbox } from './importMailbox';
 import { openImapMailbox } from './openImapMailbox';
 
 async function* importSource(context: WorkContext, source: MailSource) {
-  const { password, cursor } = await context.reader.get(
-    SOURCE_STATES,
-    source.id,
-  );
+  const state = await context.reader.get(SOURCE_STATES, source.id);
   const mailbox = await openImapMailbox(
     source,
-    decryptPassword(context.settings.SERVER_SECRET, source.id, password),
+    decryptPassword(context.settings, source.id, state),
   );
   try {
-    yield* importMailbox(context, source, mailbox, cursor);
+    yield* importMailbox(context, source, mailbox, state.cursor);
   } finally {
     await mailbox.close();
   }

@@ -14,6 +14,7 @@ import type {
   ProposedRoute,
 } from '../../../../domain/intake/Proposal';
 import { ROUTING_RULE_SETS } from '../../../../domain/intake/RoutingRule';
+import { resolveCurrentUnitId } from '../../../../domain/organisation/Directory';
 import { UNITS } from '../../../../domain/organisation/Unit';
 import { isActiveAtSite } from '../../../../domain/organisation/User';
 import { getCollection, listDocuments } from '../../runtime/collections';
@@ -50,15 +51,25 @@ async function proposeOnlyUnit(
   };
 }
 
+/** Follows merges. Null for an unknown id, as on a separator sheet of another organisation. */
+async function findCurrentUnit(
+  { reader, directory }: CallContext,
+  unitId: string,
+) {
+  return (await reader.find(UNITS, unitId))
+    ? directory.getUnit(await resolveCurrentUnitId(directory, unitId))
+    : null;
+}
+
 async function proposeRoute(
   context: CallContext,
   entry: IntakeEntry,
   evidence: RouteEvidence,
 ): Promise<ProposedRoute | null> {
   for (const candidate of listRouteCandidates(entry, evidence)) {
-    const unit = await context.reader.find(UNITS, candidate.unitId);
+    const unit = await findCurrentUnit(context, candidate.unitId);
     if (unit?.active && isActiveAtSite(context.caller, unit.siteId)) {
-      return { ...candidate, unitName: unit.name };
+      return { ...candidate, unitId: unit.id, unitName: unit.name };
     }
   }
   return proposeOnlyUnit(context, entry.siteId);

@@ -1,6 +1,8 @@
 import { defineCollection } from '../../../../domain/common/collection';
+import { DomainError } from '../../../../domain/common/DomainError';
+import { decryptText, encryptText } from '../../runtime/encryption';
+import type { Settings } from '../../runtime/settings';
 import type { MessageStub } from '../polling/Mailbox';
-import type { EncryptedPassword } from './passwordCipher';
 
 /** Where polling resumes. It only saves work: entry ids are what prevent duplicates. */
 export interface MailboxCursor {
@@ -12,8 +14,38 @@ export interface MailboxCursor {
 
 /** The server-only half of a mail source, under the same id. */
 export interface SourceState {
-  password: EncryptedPassword;
+  encryptedPassword: string;
   cursor: MailboxCursor | null;
 }
 
 export const SOURCE_STATES = defineCollection<SourceState>('mailSourceStates');
+
+/** Each source has its own key, so a ciphertext copied to another source doesn't decrypt. */
+function getKeyPurpose(sourceId: string): string {
+  return `mailboxPassword/${sourceId}`;
+}
+
+export function encryptPassword(
+  settings: Settings,
+  sourceId: string,
+  password: string,
+): string {
+  return encryptText(settings, getKeyPurpose(sourceId), password);
+}
+
+/** Throws `intake.passwordUnreadable` if SERVER_SECRET has changed. */
+export function decryptPassword(
+  settings: Settings,
+  sourceId: string,
+  { encryptedPassword }: SourceState,
+): string {
+  const password = decryptText(
+    settings,
+    getKeyPurpose(sourceId),
+    encryptedPassword,
+  );
+  if (password === null) {
+    throw new DomainError('intake.passwordUnreadable');
+  }
+  return password;
+}

@@ -17,8 +17,7 @@ import { defineCallable } from '../../runtime/Endpoint';
 import { deriveId, runCommand } from '../../runtime/runCommand';
 import type { CallContext } from '../../runtime/Services';
 import { assertAtSite } from '../assertAtSite';
-import { decryptPassword, encryptPassword } from './passwordCipher';
-import { SOURCE_STATES } from './SourceState';
+import { decryptPassword, encryptPassword, SOURCE_STATES } from './SourceState';
 
 async function loadSource(
   context: CallContext,
@@ -42,10 +41,9 @@ async function resolveInput(context: CallContext, input: MailSourceInput) {
     throw new DomainError('intake.passwordRequired', { field: 'password' });
   }
   const state = await context.reader.get(SOURCE_STATES, stored.id);
-  const secret = context.settings.SERVER_SECRET;
   return {
     stored,
-    password: decryptPassword(secret, stored.id, state.password),
+    password: decryptPassword(context.settings, stored.id, state),
   };
 }
 
@@ -87,11 +85,7 @@ export const saveMailSource = defineCallable(
           batch.set(
             getDocumentRef(firestore, SOURCE_STATES, sourceId),
             {
-              password: encryptPassword(
-                settings.SERVER_SECRET,
-                sourceId,
-                password,
-              ),
+              encryptedPassword: encryptPassword(settings, sourceId, password),
               ...(stored ? {} : { cursor: null }),
             },
             { merge: true },

@@ -4,10 +4,12 @@ import type { StoredFile } from '../../../../domain/files/StoredFile';
 import {
   applyReading,
   findReadableFile,
-  type FileReading,
 } from '../../../../domain/intake/describeEntry';
 import { INTAKE_ENTRIES } from '../../../../domain/intake/IntakeEntry';
+import { NO_SUGGESTIONS } from '../../../../domain/reading/fields/suggestFields';
+import type { ReadingResult } from '../../../../domain/reading/readPage';
 import { readStoredFile } from '../../files/storedFiles';
+import { readFileText } from '../../reading/readFileText';
 import { getDocumentRef } from '../../runtime/collections';
 import { retryOnContention } from '../../runtime/contention';
 import { defineJob } from '../../runtime/Endpoint';
@@ -20,16 +22,15 @@ const MAX_OCR_PAGE_COUNT = 2;
 async function readFile(
   context: WorkContext,
   file: StoredFile,
-): Promise<FileReading> {
+): Promise<ReadingResult> {
   const { content, mime } = await readStoredFile(context, file);
   try {
-    const { readFileText } = await import('../../reading/readFileText');
     return await readFileText(content, mime, {
       maxOcrPageCount: MAX_OCR_PAGE_COUNT,
     });
   } catch (error) {
     logger.warn(`Text recognition failed: fileId=${file.id}`, error);
-    return { text: '', suggestions: {} };
+    return { text: '', suggestions: NO_SUGGESTIONS };
   }
 }
 
