@@ -10,6 +10,8 @@ export interface PlacedBox extends Bounds {
   box: Box;
 }
 
+/** Bounds the time spent on a noisy picture. A dense table has about 400 lines. */
+export const MAX_LINE_COUNT = 1000;
 /** Below this a line is noise, handwriting or a script that the model can't read. */
 const MIN_LINE_CONFIDENCE = 0.7;
 /** Wide enough for about two words. */
@@ -17,7 +19,7 @@ const PREFIX_ASPECT_RATIO = 7;
 
 /** Detects and recognises the lines of one image on demand, and does no step twice. */
 export class PageReader {
-  readonly boxes: Box[] = [];
+  boxes: Box[] = [];
   readonly detector: TextDetector;
   private readonly recognitions = new Map<Box, Recognition>();
   private readonly prefixRecognitions = new Map<Box, Recognition>();
@@ -30,7 +32,14 @@ export class PageReader {
   }
 
   async detectNextBand(): Promise<void> {
-    this.boxes.push(...(await this.detector.detectNextBand()));
+    const newBoxes = await this.detector.detectNextBand();
+    this.boxes = this.boxes.concat(newBoxes).slice(0, MAX_LINE_COUNT);
+  }
+
+  replaceBoxes(oldBoxes: Box[], newBox: Box): void {
+    this.boxes = this.boxes
+      .filter(box => !oldBoxes.includes(box))
+      .concat(newBox);
   }
 
   /** The boxes detected so far, in reading order. */

@@ -2,5 +2,4 @@ import type { ErrorCatalog } from '../common/errors';
 
 export const READING_ERRORS = {
   'reading.cancelled': 'refused',
-  'reading.failed': 'refused',
 } as const satisfies ErrorCatalog;

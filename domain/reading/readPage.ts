@@ -1,4 +1,5 @@
 import { DomainError } from '../common/DomainError';
+import { createTimeSlicer } from './createTimeSlicer';
 import {
   NO_SUGGESTIONS,
   suggestFields,
@@ -6,10 +7,10 @@ import {
 } from './fields/suggestFields';
 import type { GrayImage } from './image/GrayImage';
 import { joinLines } from './layout';
+import { mergeSidewaysText } from './mergeSidewaysText';
 import type { OcrEngine, RunModel } from './OcrEngine';
 import { openUprightPage } from './openUprightPage';
 import { scanForSubject } from './scanForSubject';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 export interface ReadingResult {
   text: string;
@@ -29,8 +30,6 @@ export interface ReadPageOptions {
   onProgress?(progress: ReadingProgress): void;
 }
 
-/** Bounds the time spent on a noisy picture. A dense table has about 400 lines. */
-export const MAX_LINE_COUNT = 1000;
 const SUBJECT_SCAN_FRACTION = 0.15;
 /** The other fields are first suggested when this share of the lines is read. */
 const HEADER_LINE_SHARE = 0.5;
@@ -39,9 +38,10 @@ function makeInterruptible(
   engine: OcrEngine,
   signal: ReadPageOptions['signal'],
 ): OcrEngine {
+  const yieldIfDue = createTimeSlicer();
   function wrapModel(runModel: RunModel): RunModel {
     return async input => {
-      await yieldToEventLoop();
+      await yieldIfDue();
       if (signal?.aborted) {
         throw new DomainError('reading.cancelled');
       }
@@ -73,7 +73,7 @@ export async function readPage(
   while (page.detector.hasNextBand()) {
     await page.detectNextBand();
   }
-  const boxes = page.getRows().flat().slice(0, MAX_LINE_COUNT);
+  const boxes = page.getRows().flat();
   for (const [index, { box }] of boxes.entries()) {
     await page.recognize(box);
     if (index === Math.floor(boxes.length * HEADER_LINE_SHARE)) {
@@ -86,6 +86,7 @@ export async function readPage(
     });
   }
 
+  await mergeSidewaysText(page);
   const lines = page.getLines();
   return { text: joinLines(lines), suggestions: suggestFields(lines) };
 }

@@ -11,6 +11,7 @@ import type { KeyValueStore } from './KeyValueStore';
 import type { MediaLinks, MediaStore } from './MediaStore';
 import type { NetworkMonitor } from './NetworkMonitor';
 import type { PhotoLibrary } from './PhotoLibrary';
+import type { OcrAdapter } from './reading/OcrAdapter';
 import type { SecureStore } from './SecureStore';
 import type { ViewCapture } from './ViewCapture';
 
@@ -23,6 +24,7 @@ export interface Adapters {
   photoLibrary: PhotoLibrary;
   camera: Camera;
   imageResizer: ImageResizer;
+  ocr: OcrAdapter;
   createMediaStore(links: MediaLinks): MediaStore;
   fileDownloader: FileDownloader;
   fileSharer: FileSharer;

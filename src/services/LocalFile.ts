@@ -11,4 +11,6 @@ export interface LocalFile {
   sizeBytes: number;
   /** For a PDF joined from camera pages: a temporary JPEG of its first page. */
   previewUri?: string;
+  /** Text that the device recognised on the file's first page. */
+  ocrText?: string;
 }

@@ -13,6 +13,7 @@ import { browserFilePicker, browserPhotoLibrary } from './browserPickers';
 import { browserSecureStore } from './browserSecureStore';
 import { browserFileDownloader, uploadBrowserFile } from './browserTransfers';
 import { browserViewCapture } from './browserViewCapture';
+import { createBrowserOcr } from './reading/createBrowserOcr';
 
 export function createBrowserAdapters(): Adapters {
   return {
@@ -23,6 +24,7 @@ export function createBrowserAdapters(): Adapters {
     photoLibrary: browserPhotoLibrary,
     camera: browserCamera,
     imageResizer: browserImageResizer,
+    ocr: createBrowserOcr(),
     createMediaStore: links =>
       createLocalMediaStore(
         browserFileSystem,

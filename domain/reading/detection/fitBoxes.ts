@@ -7,7 +7,7 @@ const MIN_REGION_AREA = 12;
 /** A shorter region says too little about its own direction. */
 const MIN_LINE_ASPECT_RATIO = 6;
 /** The detector marks a shrunken core of each line. These scale the margin that restores it. */
-const HORIZONTAL_EXPANSION = 1.6;
+const HORIZONTAL_EXPANSION = 2;
 const VERTICAL_EXPANSION = 1.3;
 
 function getArea(region: Region): number {

@@ -16,8 +16,7 @@ const MAX_LABEL_LENGTH = 24;
 const MAX_OTHER_WORD_COUNT = 4;
 
 const SCORES = {
-  dateline: 4,
-  qualifiedLabel: 3,
+  dateline: 3,
   shortLine: 2,
   faxTimestamp: 1,
   unrelated: 0,
@@ -46,7 +45,7 @@ function scoreDate(leadingText: string, trailingText: string): number {
     /\bdated?\b/i.test(leadingText) &&
     leadingText.length <= MAX_LABEL_LENGTH
   ) {
-    return SCORES.qualifiedLabel;
+    return SCORES.dateline;
   }
   const otherText = `${leadingText} ${trailingText}`;
   const otherWordCount = otherText.match(/[a-zà-ÿ]{2,}/gi)?.length ?? 0;

@@ -1,6 +1,6 @@
 import { splitIntoChunks } from '../../common/arrays';
 import { normalizeText } from '../../common/text';
-import { yieldToEventLoop } from '../yieldToEventLoop';
+import { createTimeSlicer } from '../createTimeSlicer';
 
 /** Common words, keyed by `toLexiconKey`. Rank 0 is a language's most frequent word. */
 export interface Lexicon {
@@ -23,11 +23,12 @@ async function indexWords(
   rankedLists: string[][],
   onWord?: (key: string, word: string) => void,
 ): Promise<Map<string, number>> {
+  const yieldIfDue = createTimeSlicer();
   const ranks = new Map<string, number>();
   for (const rankedList of rankedLists) {
     let rank = 0;
     for (const words of splitIntoChunks(rankedList, WORDS_PER_SLICE)) {
-      await yieldToEventLoop();
+      await yieldIfDue();
       // One call a slice, because Hermes normalises strings through the platform.
       const keys = toLexiconKey(words.join('|')).split('|');
       words.forEach((word, index) => {
@@ -55,9 +56,11 @@ export async function buildLexicon(
 }
 
 export async function loadLexicon(): Promise<Lexicon> {
+  const yieldIfDue = createTimeSlicer();
   const { dictionary: english } = await import('@zxcvbn-ts/language-en');
-  await yieldToEventLoop();
+  await yieldIfDue();
   const { dictionary: french } = await import('@zxcvbn-ts/language-fr');
+  await yieldIfDue();
   return buildLexicon(
     [ENGLISH_LETTER_WORDS, english['wikipedia-en'], english['commonWords-en']],
     [FRENCH_LETTER_WORDS, french['wikipedia-fr'], french['commonWords-fr']],

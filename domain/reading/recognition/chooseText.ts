@@ -86,5 +86,5 @@ export function chooseText(glyphs: Glyph[], lexicon: Lexicon): string {
     [{ character: ' ', probability: 1 }],
     lexicon,
   );
-  return best?.prefix.replace(/ +/g, ' ').trim() ?? '';
+  return best?.prefix ?? '';
 }

@@ -7,6 +7,7 @@ import { chooseText } from './chooseText';
 import { decodeFrames } from './decodeFrames';
 import { findGlyphs } from './findGlyphs';
 import { restoreAccents } from './restoreAccents';
+import { tidyText } from './tidyText';
 
 export interface Recognition {
   text: string;
@@ -20,14 +21,17 @@ const FRAME_WIDTH = 8;
 const MIN_FRAME_COUNT = 2;
 const MAX_FRAME_COUNT = 400;
 const MIN_COUNTED_PROBABILITY = 0.3;
-const STRETCH = 1;
+/** Narrow or tightly set text often reads better when widened. */
+const RETRY_CONFIDENCE = 0.95;
+const RETRY_STRETCH = 1.4;
 
-export async function recognizeBox(
+async function recognizeBox(
   engine: OcrEngine,
   image: GrayImage,
   box: Box,
+  stretch = 1,
 ): Promise<Recognition> {
-  const scaledWidth = (box.width / box.height) * INPUT_HEIGHT * STRETCH;
+  const scaledWidth = (box.width / box.height) * INPUT_HEIGHT * stretch;
   const frameCount = Math.min(
     Math.max(Math.round(scaledWidth / FRAME_WIDTH), MIN_FRAME_COUNT),
     MAX_FRAME_COUNT,
@@ -39,8 +43,9 @@ export async function recognizeBox(
   const counted = glyphs.filter(
     ({ best }) => best.probability >= MIN_COUNTED_PROBABILITY,
   );
+  const text = tidyText(chooseText(glyphs, engine.lexicon));
   return {
-    text: restoreAccents(chooseText(glyphs, engine.lexicon), engine.lexicon),
+    text: restoreAccents(text, engine.lexicon),
     confidence:
       sumBy(counted, ({ best }) => best.probability) / (counted.length || 1),
   };
@@ -58,7 +63,12 @@ export async function recognizeLine(
   box: Box,
 ): Promise<Recognition> {
   if (!isVertical(box)) {
-    return recognizeBox(engine, image, box);
+    const first = await recognizeBox(engine, image, box);
+    if (first.confidence >= RETRY_CONFIDENCE || first.confidence < 0.6) {
+      return first;
+    }
+    const second = await recognizeBox(engine, image, box, RETRY_STRETCH);
+    return second.confidence > first.confidence ? second : first;
   }
   const downward = await recognizeBox(engine, image, turnBox(box));
   const upward = await recognizeBox(engine, image, flipBox(turnBox(box)));

@@ -1,5 +1,6 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import { ATTACHMENTS, type Attachment } from '../../../domain/files/Attachment';
+import { stageReadAttachmentsJob } from '../reading/readAttachmentsJob';
 import {
   getCollection,
   getDocumentRef,
@@ -23,16 +24,17 @@ export async function listMailAttachments(
 }
 
 export function stageNewAttachments(
-  { firestore }: WorkContext,
+  context: WorkContext,
   batch: WriteBatch,
   attachments: Attachment[],
 ): void {
   for (const attachment of attachments) {
     batch.set(
-      getDocumentRef(firestore, ATTACHMENTS, attachment.id),
+      getDocumentRef(context.firestore, ATTACHMENTS, attachment.id),
       attachment,
     );
   }
+  stageReadAttachmentsJob(context, batch, attachments);
 }
 
 export function stageRemovedAttachments(

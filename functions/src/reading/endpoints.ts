@@ -1,3 +1,4 @@
 import type { Endpoint } from '../runtime/Endpoint';
+import { readAttachmentsJob } from './readAttachmentsJob';
 
-export const readingEndpoints: Endpoint[] = [];
+export const readingEndpoints: Endpoint[] = [readAttachmentsJob];

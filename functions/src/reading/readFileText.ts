@@ -4,11 +4,8 @@ import {
   suggestFields,
 } from '../../../domain/reading/fields/suggestFields';
 import { layOutPlainText } from '../../../domain/reading/layout';
-import {
-  MAX_LINE_COUNT,
-  readPage,
-  type ReadingResult,
-} from '../../../domain/reading/readPage';
+import { MAX_LINE_COUNT } from '../../../domain/reading/PageReader';
+import { readPage, type ReadingResult } from '../../../domain/reading/readPage';
 import type { PagedDocument } from '../files/documents/PagedDocument';
 import { withDocument } from '../files/documents/withDocument';
 import { loadOcrEngine } from './loadOcrEngine';
@@ -22,6 +19,8 @@ export interface ReadFileOptions {
 export const DEFAULT_MAX_OCR_PAGE_COUNT = 10;
 /** A shorter text layer may be only a stamp or a fax header on a scanned page. */
 const MIN_TEXT_LAYER_LETTER_COUNT = 100;
+/** How many times more letters OCR must find to replace such a layer. */
+const MIN_OCR_GAIN = 1.2;
 
 function countLetters(text: string): number {
   return text.match(/\p{L}/gu)?.length ?? 0;
@@ -48,8 +47,8 @@ async function recognizePage(
     await loadOcrEngine(),
     await renderGrayPage(document, pageIndex),
   );
-  return countLetters(recognized.text) > 1.2 * countLetters(textLayer.text) ||
-    textLayer.text === ''
+  return countLetters(recognized.text) >
+    MIN_OCR_GAIN * countLetters(textLayer.text) || textLayer.text === ''
     ? recognized
     : textLayer;
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '../Adapters';
 import { createLinkMediaStore } from '../createLinkMediaStore';
 import { TEMPORARY_DIRECTORY_URI } from '../fileUris';
+import { createNativeOcr } from '../reading/createNativeOcr';
 import { createNativeNetworkMonitor } from './createNativeNetworkMonitor';
 import { nativeCamera } from './nativeCamera';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -26,6 +27,7 @@ export function createNativeAdapters(): Adapters {
     photoLibrary: nativePhotoLibrary,
     camera: nativeCamera,
     imageResizer: nativeImageResizer,
+    ocr: createNativeOcr(),
     createMediaStore: links => createLinkMediaStore(links, uploadNativeFile),
     fileDownloader: nativeFileDownloader,
     fileSharer: nativeFileSharer,

@@ -1,4 +1,0 @@
-/** Lets pending touches and renders run between two slices of work. */
-export function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
