@@ -33,6 +33,10 @@ export const NO_INBOX_FILTERS: InboxFilters = {
   siteId: null,
 };
 
+export function countActiveFilters(filters: InboxFilters): number {
+  return Object.values(filters).filter(value => value !== null).length;
+}
+
 function getTabQuery(
   user: User,
   tab: InboxTab,

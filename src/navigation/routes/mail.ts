@@ -1,3 +1,5 @@
+import { hasAnyRole, MAIL_ROLES } from '../../../domain/organisation/User';
+import { useInboxCount } from '../../hooks/useInboxCount';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type MailDestinationParams = {
@@ -6,7 +8,43 @@ export type MailDestinationParams = {
 
 export type MailStackParams = {
   MailDetail: { mailId: string };
+  CorrectMail: { mailId: string };
   RegisterMail: { queueEntryId?: string } | undefined;
 };
 
-export const mailRoutes: AreaRoutes = {};
+export const mailRoutes: AreaRoutes = {
+  destinations: {
+    Inbox: {
+      path: 'inbox',
+      isAvailable: user => hasAnyRole(user, MAIL_ROLES),
+      useBadgeCount: useInboxCount,
+      load: () =>
+        import('../../screens/mail/InboxScreen').then(
+          module => module.InboxScreen,
+        ),
+    },
+  },
+  stack: {
+    MailDetail: {
+      path: 'mail/:mailId',
+      load: () =>
+        import('../../screens/mail/MailDetailScreen').then(
+          module => module.MailDetailScreen,
+        ),
+    },
+    CorrectMail: {
+      path: 'mail/:mailId/correct',
+      load: () =>
+        import('../../screens/mail/CorrectMailScreen').then(
+          module => module.CorrectMailScreen,
+        ),
+    },
+    RegisterMail: {
+      path: 'register-mail',
+      load: () =>
+        import('../../screens/mail/RegisterMailScreen').then(
+          module => module.RegisterMailScreen,
+        ),
+    },
+  },
+};

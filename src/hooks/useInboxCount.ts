@@ -1,0 +1,14 @@
+import { useSession } from '../context/SessionContext';
+import {
+  buildInboxQuery,
+  type InboxFilters,
+  type InboxTab,
+} from '../repositories/mailRepository';
+import { useCappedCount } from './useCappedCount';
+
+export function useInboxCount(
+  tab: InboxTab = 'ToProcess',
+  filters?: InboxFilters,
+): number | undefined {
+  return useCappedCount(buildInboxQuery(useSession().user, tab, filters));
+}

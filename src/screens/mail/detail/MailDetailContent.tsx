@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { getPendingStep } from '../../../../domain/approvals/Approval';
+import type { MailRecord } from '../../../../domain/mail/contracts';
+import { isRestricted } from '../../../../domain/mail/MailItem';
+import { ApprovalTrail } from '../../../components/approvals/ApprovalTrail';
+import {
+  LinkedMail,
+  PendingReplyNotice,
+} from '../../../components/mail/LinkedMail';
+import { MailHeading } from '../../../components/mail/MailHeading';
+import { MailMetadata } from '../../../components/mail/MailMetadata';
+import { MailTimeline } from '../../../components/mail/MailTimeline';
+import { RoutingNote } from '../../../components/mail/RoutingNote';
+import { Columns, Notice, Section, Stack } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useNow } from '../../../hooks/useNow';
+import { MailDocuments } from './MailDocuments';
+import { OriginalMail } from './OriginalMail';
+
+const MIN_COLUMN_WIDTH = 340;
+
+export function MailDetailContent({ record }: { record: MailRecord }) {
+  const { t } = useTranslation('mail');
+  const navigation = useAppNavigation();
+  const { user } = useSession();
+  const now = useNow();
+  const { item, events } = record;
+  const openMail = (mailId: string) =>
+    navigation.push('MailDetail', { mailId });
+  const isUnderReview =
+    getPendingStep(item.approval) !== null &&
+    item.approval?.requesterId !== user.id;
+  return (
+    <>
+      <MailHeading item={item} now={now} />
+      {isRestricted(item) && (
+        <Notice tone="neutral" icon="lock" message={t('restricted.notice')} />
+      )}
+      <RoutingNote record={record} />
+      <PendingReplyNotice record={record} onOpenMail={openMail} />
+      <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
+        <Stack>
+          <MailDocuments record={record} />
+          {!isUnderReview && <MailMetadata item={item} />}
+        </Stack>
+        <Stack>
+          {isUnderReview && item.pairedMailId !== null && (
+            <OriginalMail mailId={item.pairedMailId} />
+          )}
+          {item.approval && (
+            <Section title={t('detail.approval')}>
+              <ApprovalTrail approval={item.approval} />
+            </Section>
+          )}
+          {isUnderReview && <MailMetadata item={item} />}
+          <LinkedMail record={record} onOpenMail={openMail} />
+          <Section title={t('timeline.title')}>
+            <MailTimeline events={events} timeZone={item.timeZone} />
+          </Section>
+        </Stack>
+      </Columns>
+    </>
+  );
+}

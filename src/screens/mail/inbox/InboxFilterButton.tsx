@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMailOptions } from '../../../components/mail/useMailOptions';
+import { ChoiceField, FilterSheet, IconButton } from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import {
+  countActiveFilters,
+  NO_INBOX_FILTERS,
+  type InboxFilters,
+} from '../../../repositories/mailRepository';
+import { SiteField } from '../../organisation/SitePicker';
+
+interface InboxFilterButtonProps {
+  filters: InboxFilters;
+  onChange: (filters: InboxFilters) => void;
+}
+
+export function InboxFilterButton({
+  filters,
+  onChange,
+}: InboxFilterButtonProps) {
+  const { t } = useTranslation(['mail', 'common']);
+  const { siteIds } = useSession().user;
+  const { directions, channels, priorities } = useMailOptions();
+  const [isOpen, setIsOpen] = useState(false);
+  const anyOption = { value: null, label: t('common:filters.any') };
+  const updateFilters = (patch: Partial<InboxFilters>) =>
+    onChange({ ...filters, ...patch });
+  return (
+    <>
+      <IconButton
+        icon="filter-variant"
+        label={t('common:filters.title')}
+        badgeCount={countActiveFilters(filters)}
+        onPress={() => setIsOpen(true)}
+      />
+      <FilterSheet
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        onReset={() => onChange(NO_INBOX_FILTERS)}
+      >
+        <ChoiceField
+          label={t('fields.direction')}
+          options={[anyOption, ...directions]}
+          value={filters.direction}
+          onChange={direction => updateFilters({ direction })}
+        />
+        <ChoiceField
+          label={t('fields.channel')}
+          options={[anyOption, ...channels]}
+          value={filters.channel}
+          onChange={channel => updateFilters({ channel })}
+        />
+        <ChoiceField
+          label={t('fields.priority')}
+          options={[anyOption, ...priorities]}
+          value={filters.priority}
+          onChange={priority => updateFilters({ priority })}
+        />
+        {siteIds.length > 1 && (
+          <SiteField
+            clearable
+            label={t('fields.site')}
+            placeholder={anyOption.label}
+            siteIds={siteIds}
+            value={filters.siteId}
+            onChange={siteId => updateFilters({ siteId })}
+          />
+        )}
+      </FilterSheet>
+    </>
+  );
+}

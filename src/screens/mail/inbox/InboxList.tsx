@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import type { MailSummary } from '../../../../domain/mail/MailSummary';
+import { hasRole } from '../../../../domain/organisation/User';
+import { MailRow } from '../../../components/mail/MailRow';
+import {
+  Checkbox,
+  PagedList,
+  Text,
+  type EmptyStateProps,
+  type IconName,
+} from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { useNow } from '../../../hooks/useNow';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { useFormatters } from '../../../i18n/useFormatters';
+import {
+  buildInboxQuery,
+  countActiveFilters,
+  type InboxFilters,
+  type InboxTab,
+} from '../../../repositories/mailRepository';
+import type { MailSelection } from './useMailSelection';
+
+const EMPTY_ICONS: Record<InboxTab, IconName> = {
+  ToProcess: 'tray',
+  AssignedByMe: 'account-arrow-right-outline',
+  Closed: 'check-all',
+};
+
+export interface InboxListProps {
+  tab: InboxTab;
+  filters: InboxFilters;
+  selection: MailSelection;
+  openMailId: string | null;
+  onOpenMail: (mail: MailSummary) => void;
+  onResetFilters: () => void;
+}
+
+export function InboxList({
+  tab,
+  filters,
+  selection,
+  openMailId,
+  onOpenMail,
+  onResetFilters,
+}: InboxListProps) {
+  const { t } = useTranslation('mail');
+  const { formatDateTime } = useFormatters();
+  const { user } = useSession();
+  const now = useNow();
+  const result = usePagedQuery(buildInboxQuery(user, tab, filters), {
+    isCached: true,
+  });
+  const { rows, cachedAt } = result;
+  const { isSelecting, isSelected, selectRows, toggleRow } = selection;
+
+  const empty: EmptyStateProps =
+    countActiveFilters(filters) > 0
+      ? {
+          icon: 'filter-variant-remove',
+          tone: 'neutral',
+          title: t('inbox.noMatches'),
+          action: { label: t('inbox.resetFilters'), onPress: onResetFilters },
+        }
+      : {
+          icon: EMPTY_ICONS[tab],
+          title: t(`inbox.${tab}.emptyTitle`),
+          message: t(`inbox.${tab}.emptyMessage`),
+        };
+
+  const renderHeader = () => {
+    if (isSelecting && rows.length > 0) {
+      return (
+        <Checkbox
+          label={t('bulk.selectAll')}
+          value={rows.every(isSelected)}
+          onChange={isChecked => selectRows(isChecked ? rows : [])}
+        />
+      );
+    }
+    return cachedAt === null ? null : (
+      <Text variant="caption" color="muted">
+        {t('inbox.cachedAt', { time: formatDateTime(cachedAt) })}
+      </Text>
+    );
+  };
+
+  const renderRow = (mail: MailSummary) => (
+    <MailRow
+      mail={mail}
+      now={now}
+      assigneeName={tab === 'AssignedByMe' ? mail.assigneeName : null}
+      active={mail.id === openMailId}
+      checked={isSelecting ? isSelected(mail) : undefined}
+      onPress={() => (isSelecting ? toggleRow(mail) : onOpenMail(mail))}
+      onLongPress={() => toggleRow(mail)}
+    />
+  );
+
+  return (
+    <PagedList
+      list={{ ...result, items: rows }}
+      getKey={mail => mail.id}
+      renderItem={renderRow}
+      header={renderHeader()}
+      empty={empty}
+      hasFloatingButton={hasRole(user, 'clerk')}
+    />
+  );
+}
