@@ -1,3 +1,9 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const OFFLINE_ERRORS = {} as const satisfies ErrorCatalog;
+export const OFFLINE_ERRORS = {
+  'offline.storageFull': 'refused',
+  /** Params: maxCount. */
+  'offline.queueFull': 'refused',
+  /** Params: fileName. */
+  'offline.uploadFailed': 'unavailable',
+} as const satisfies ErrorCatalog;

@@ -1,17 +1,23 @@
 import { FirebaseError } from 'firebase/app';
-import { z } from 'zod';
+import { FunctionsError } from 'firebase/functions';
 import {
   DomainError,
   isErrorCode,
   type ErrorCode,
+  type ErrorDetails,
 } from '../../domain/common/DomainError';
 
-const callableErrorSchema = z.object({
-  details: z.object({
-    code: z.custom<ErrorCode>(isErrorCode),
-    params: z.record(z.string(), z.union([z.string(), z.number()])),
-  }),
-});
+/** An error that a function returned, as opposed to a failure to reach it. */
+export class ServerError extends DomainError {}
+
+function isErrorDetails(details: unknown): details is ErrorDetails {
+  return (
+    typeof details === 'object' &&
+    details !== null &&
+    'code' in details &&
+    isErrorCode(details.code)
+  );
+}
 
 /** For Firestore errors, and for callable errors whose code this app version doesn't know. */
 const REFUSAL_CODE_BY_STATUS: Record<string, ErrorCode> = {
@@ -29,9 +35,8 @@ export function toDomainError(error: unknown): DomainError {
   if (error instanceof DomainError) {
     return error;
   }
-  const details = callableErrorSchema.safeParse(error).data?.details;
-  if (details) {
-    return new DomainError(details.code, details.params);
+  if (error instanceof FunctionsError && isErrorDetails(error.details)) {
+    return new ServerError(error.details.code, error.details.params);
   }
   const refusalCode =
     error instanceof FirebaseError ? REFUSAL_CODE_BY_STATUS[error.code] : null;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useUnitCacheRefresh } from '../hooks/organisation/useUnitChoices';
 import { usePreferencesSync } from '../hooks/usePreferences';
+import { SyncStatusFrame } from '../screens/offline/SyncStatusFrame';
 import { useTheme } from '../theme/ThemeProvider';
 import { createLazyScreens } from './createLazyScreen';
 import { HomeNavigator } from './HomeNavigator';
@@ -42,12 +43,14 @@ export function RootNavigator({
         linking={LINKING}
         initialState={opensLaunchLink ? undefined : HOME_STATE}
       >
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Home" component={HomeNavigator} />
-          {STACK_SCREENS.map(([name, screen]) => (
-            <Stack.Screen key={name} name={name} component={screen} />
-          ))}
-        </Stack.Navigator>
+        <SyncStatusFrame>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Home" component={HomeNavigator} />
+            {STACK_SCREENS.map(([name, screen]) => (
+              <Stack.Screen key={name} name={name} component={screen} />
+            ))}
+          </Stack.Navigator>
+        </SyncStatusFrame>
       </NavigationContainer>
     </ScreenErrorBoundary>
   );

@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { QueueProvider } from '../context/QueueContext';
 import { SessionProvider } from '../context/SessionProvider';
 import { useSessionState } from '../hooks/useSessionState';
 import { LoadingScreen } from '../screens/auth/LoadingScreen';
@@ -38,7 +39,9 @@ export function SessionGate() {
           cache={state.cache}
           signOut={handleSignOut}
         >
-          <RootNavigator opensLaunchLink={!hasSignedOut} />
+          <QueueProvider>
+            <RootNavigator opensLaunchLink={!hasSignedOut} />
+          </QueueProvider>
         </SessionProvider>
       );
   }

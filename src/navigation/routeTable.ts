@@ -17,7 +17,6 @@ import {
   type CorrespondentsDestinationParams,
   type CorrespondentsStackParams,
 } from './routes/correspondents';
-import { filesRoutes, type FilesStackParams } from './routes/files';
 import {
   formsRoutes,
   type FormsDestinationParams,
@@ -64,7 +63,6 @@ type AreaDestinationParams = AdminDestinationParams &
 type AreaStackParams = AdminStackParams &
   ApprovalsStackParams &
   CorrespondentsStackParams &
-  FilesStackParams &
   FormsStackParams &
   IntakeStackParams &
   LettersStackParams &
@@ -90,7 +88,6 @@ const AREAS = [
   approvalsRoutes,
   authRoutes,
   correspondentsRoutes,
-  filesRoutes,
   formsRoutes,
   intakeRoutes,
   lettersRoutes,
