@@ -41,7 +41,8 @@ export type AuditField =
   | 'extraRoles'
   | 'unit'
   | 'sites'
-  | 'successor';
+  | 'successor'
+  | 'added';
 
 /** Names and codes, never ids, so an entry reads the same after later changes. */
 export type AuditValue = string | number | boolean | string[] | number[] | null;

@@ -1,25 +1,50 @@
 import { DomainError } from '../common/DomainError';
 import type { Unit } from '../organisation/Unit';
 import type { OrganisationDraft } from './OrganisationDraft';
-import { assertDepth, countLevelsBelow, setManager, setMembership, setParent } from './unitTree';
+import {
+  assertDepth,
+  countLevelsBelow,
+  setManager,
+  setMembership,
+  setParent,
+} from './unitTree';
 
-async function assertUnitIsEmpty(draft: OrganisationDraft, unit: Unit): Promise<void> {
+export async function assertUnitIsEmpty(
+  draft: OrganisationDraft,
+  unit: Unit,
+): Promise<void> {
   const [members, descendants, hasOpenMail] = await Promise.all([
     draft.listMembers(unit.id),
     draft.listDescendants(unit),
     draft.source.hasOpenMail(unit.id),
   ]);
-  if (hasOpenMail || [...members, ...descendants].some(({ active }) => active)) {
-    throw new DomainError('admin.unitNotEmpty', { field: 'successorUnitId', name: unit.name });
+  if (
+    hasOpenMail ||
+    [...members, ...descendants].some(({ active }) => active)
+  ) {
+    throw new DomainError('admin.unitNotEmpty', {
+      field: 'successorUnitId',
+      name: unit.name,
+    });
   }
 }
 
-async function moveToSuccessor(draft: OrganisationDraft, unit: Unit, successor: Unit): Promise<void> {
+async function moveToSuccessor(
+  draft: OrganisationDraft,
+  unit: Unit,
+  successor: Unit,
+): Promise<void> {
   const descendants = await draft.listDescendants(unit);
-  const children = descendants.filter(({ parentUnitId }) => parentUnitId === unit.id);
-  await draft.assertAdminOf([successor, ...children].map(({ siteId }) => siteId));
+  const children = descendants.filter(
+    ({ parentUnitId }) => parentUnitId === unit.id,
+  );
+  await draft.assertAdminOf(
+    [successor, ...children].map(({ siteId }) => siteId),
+  );
   if (!successor.active || successor.path.includes(unit.id)) {
-    throw new DomainError('admin.invalidSuccessorUnit', { field: 'successorUnitId' });
+    throw new DomainError('admin.invalidSuccessorUnit', {
+      field: 'successorUnitId',
+    });
   }
   assertDepth(successor, await countLevelsBelow(draft, unit));
 
@@ -30,9 +55,15 @@ async function moveToSuccessor(draft: OrganisationDraft, unit: Unit, successor: 
 }
 
 /** Retires `unit`. Its members and the units below it pass to `successor`; a job moves the mail. */
-export async function applyRetirement(draft: OrganisationDraft, unit: Unit, successor: Unit | null): Promise<Unit> {
+export async function applyRetirement(
+  draft: OrganisationDraft,
+  unit: Unit,
+  successor: Unit | null,
+): Promise<Unit> {
   await draft.assertAdminOf([unit.siteId]);
-  await (successor ? moveToSuccessor(draft, unit, successor) : assertUnitIsEmpty(draft, unit));
+  await (successor
+    ? moveToSuccessor(draft, unit, successor)
+    : assertUnitIsEmpty(draft, unit));
   await setManager(draft, unit.id, null);
   await draft.units.updateById(unit.id, () => ({
     active: false,

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { defineContract } from '../common/contract';
 import { commandIdSchema, idSchema, instantSchema } from '../common/schemas';
+import type { DownloadLink } from '../files/contracts';
+import { stagedUploadSchema } from '../files/StagedUpload';
 import type { AuditEntry } from './AuditEntry';
-import { settingsSchema, siteFieldsSchema, unitFieldsSchema, userFieldsSchema } from './schemas';
+import { TABLE_KINDS } from './import/ImportReport';
+import {
+  settingsSchema,
+  siteFieldsSchema,
+  unitFieldsSchema,
+  userFieldsSchema,
+} from './schemas';
 
 export interface AdminResult {
   /** The id of the saved document. */
@@ -22,19 +30,28 @@ const saveCommandSchema = z.object({
 /** Creates a site when `siteId` is null. */
 export const saveSiteContract = defineContract<AdminResult>()(
   'saveSite',
-  saveCommandSchema.extend({ siteId: optionalIdSchema, site: siteFieldsSchema }),
+  saveCommandSchema.extend({
+    siteId: optionalIdSchema,
+    site: siteFieldsSchema,
+  }),
 );
 
 /** Creates a unit when `unitId` is null. Saving a retired unit restores it. */
 export const saveUnitContract = defineContract<AdminResult>()(
   'saveUnit',
-  saveCommandSchema.extend({ unitId: optionalIdSchema, unit: unitFieldsSchema }),
+  saveCommandSchema.extend({
+    unitId: optionalIdSchema,
+    unit: unitFieldsSchema,
+  }),
 );
 
 /** Creates a user when `userId` is null. */
 export const saveUserContract = defineContract<AdminResult>()(
   'saveUser',
-  saveCommandSchema.extend({ userId: optionalIdSchema, user: userFieldsSchema }),
+  saveCommandSchema.extend({
+    userId: optionalIdSchema,
+    user: userFieldsSchema,
+  }),
 );
 
 export const saveSettingsContract = defineContract<AdminResult>()(
@@ -45,7 +62,11 @@ export const saveSettingsContract = defineContract<AdminResult>()(
 /** Without a successor, open mail returns to its unit and approvals go up the tree. */
 export const deactivateUserContract = defineContract<AdminResult>()(
   'deactivateUser',
-  z.object({ commandId: commandIdSchema, userId: idSchema, successorUserId: optionalIdSchema }),
+  z.object({
+    commandId: commandIdSchema,
+    userId: idSchema,
+    successorUserId: optionalIdSchema,
+  }),
 );
 
 /** Only an empty unit needs no successor. A merge also moves closed and archived mail. */
@@ -85,4 +106,22 @@ export const listAuditEntriesContract = defineContract<AuditPage>()(
     /** The last entry of the previous page. */
     after: z.object({ at: instantSchema, id: idSchema }).nullable(),
   }),
+);
+
+export const importInputSchema = z.object({
+  kind: z.enum(TABLE_KINDS),
+  upload: stagedUploadSchema,
+  isDryRun: z.boolean(),
+});
+
+/** Starts a job whose result is an ImportReport. */
+export const startImportContract = defineContract<{ jobId: string }>()(
+  'startImport',
+  importInputSchema.extend({ commandId: commandIdSchema }),
+);
+
+/** Exports the rows of the caller's sites as CSV. */
+export const exportTableContract = defineContract<DownloadLink>()(
+  'exportTable',
+  z.object({ kind: z.enum(TABLE_KINDS) }),
 );

@@ -41,6 +41,9 @@ export const ADMIN_ERRORS = {
   'admin.csvExtraCells': 'invalid',
 
   'admin.duplicateRow': 'invalid',
+  'admin.emptyCell': 'invalid',
+  'admin.unitRequired': 'invalid',
+  'admin.ownRightsInImport': 'refused',
   'admin.unknownRole': 'invalid',
   'admin.unknownBoolean': 'invalid',
   'admin.unknownWeekday': 'invalid',

@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { approvalStepsSchema } from '../approvals/ApprovalStep';
 import { removeDuplicates } from '../common/arrays';
 import { LANGUAGES } from '../common/Preferences';
-import { calendarDateSchema, createLineSchema, createOptionalSchema, createTextSchema, emailSchema, idSchema } from '../common/schemas';
+import {
+  calendarDateSchema,
+  createLineSchema,
+  createOptionalSchema,
+  createTextSchema,
+  emailSchema,
+  idSchema,
+} from '../common/schemas';
 import { ROLES } from '../organisation/User';
 
 export const MAX_SITE_COUNT = 300;
@@ -17,7 +24,9 @@ function resolveTimeZone(name: string): string | null {
     return null;
   }
   try {
-    return new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone;
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone: name,
+    }).resolvedOptions().timeZone;
   } catch {
     return null;
   }
@@ -29,9 +38,15 @@ function correctTimeZoneCase(name: string): string {
   return resolved?.toLowerCase() === name.toLowerCase() ? resolved : name;
 }
 
-export const nameSchema = createLineSchema(MAX_NAME_LENGTH).min(1, 'common.required');
+export const nameSchema = createLineSchema(MAX_NAME_LENGTH)
+  .normalize('NFC')
+  .min(1, 'common.required');
 
-export const siteCodeSchema = z.string('common.required').trim().toUpperCase().regex(/^[A-Z0-9]{3}$/, 'admin.invalidSiteCode');
+export const siteCodeSchema = z
+  .string('common.required')
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z0-9]{3}$/, 'admin.invalidSiteCode');
 
 export const timeZoneSchema = z
   .string('admin.invalidTimeZone')
@@ -39,15 +54,17 @@ export const timeZoneSchema = z
   .refine(name => resolveTimeZone(name) !== null, 'admin.invalidTimeZone')
   .overwrite(correctTimeZoneCase);
 
-export const currencySchema = z.string().trim().toUpperCase().regex(/^[A-Z]{3}$/, 'admin.invalidCurrency');
+export const currencySchema = z
+  .string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'admin.invalidCurrency');
 
 /** E.164, from a number typed with spaces, punctuation, a "(0)" or the 00 prefix. */
-export const phoneSchema = createOptionalSchema(
-  z
-    .string()
-    .overwrite(text => text.replace(/\(0\)|[\s().-]/g, '').replace(/^00/, '+'))
-    .regex(/^\+[1-9]\d{6,14}$/, 'admin.invalidPhone'),
-);
+export const phoneSchema = z
+  .string()
+  .overwrite(text => text.replace(/\(0\)|[\s().-]/g, '').replace(/^00/, '+'))
+  .regex(/^\+[1-9]\d{6,14}$/, 'admin.invalidPhone');
 
 export const letterheadSchema = z.object({
   organisationName: createLineSchema(200).default(''),
@@ -88,7 +105,7 @@ export const unitFieldsSchema = z.object({
 export const userFieldsSchema = z.object({
   email: emailSchema,
   displayName: nameSchema,
-  phone: phoneSchema,
+  phone: createOptionalSchema(phoneSchema),
   role: z.enum(ROLES, 'common.required'),
   extraRoles: z.array(z.enum(ROLES)).max(ROLES.length).default([]),
   unitId: idSchema,
@@ -96,20 +113,29 @@ export const userFieldsSchema = z.object({
   active: z.boolean().default(true),
 });
 
-const deadlineSchema = z.int('admin.invalidDeadline').min(1).max(MAX_DEADLINE_DAYS);
+const deadlineSchema = z
+  .int('admin.invalidDeadline')
+  .min(1)
+  .max(MAX_DEADLINE_DAYS);
 
 export const settingsSchema = z
   .object({
     normalDeadlineDays: deadlineSchema,
     urgentDeadlineDays: deadlineSchema,
     countsWorkingDays: z.boolean(),
-    archiveDelayDays: z.int('admin.invalidArchiveDelay').min(1).max(MAX_ARCHIVE_DELAY_DAYS),
+    archiveDelayDays: z
+      .int('admin.invalidArchiveDelay')
+      .min(1)
+      .max(MAX_ARCHIVE_DELAY_DAYS),
     alternateApproverId: idSchema.nullable(),
   })
-  .refine(settings => settings.urgentDeadlineDays <= settings.normalDeadlineDays, {
-    path: ['urgentDeadlineDays'],
-    error: 'admin.urgentAfterNormal',
-  });
+  .refine(
+    settings => settings.urgentDeadlineDays <= settings.normalDeadlineDays,
+    {
+      path: ['urgentDeadlineDays'],
+      error: 'admin.urgentAfterNormal',
+    },
+  );
 
 export type SiteFields = z.output<typeof siteFieldsSchema>;
 export type UnitFields = z.output<typeof unitFieldsSchema>;

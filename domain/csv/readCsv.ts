@@ -7,6 +7,9 @@ export const MAX_CSV_ROW_COUNT = 100_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Titles and notes may fill this many rows above the header. */
 const MAX_HEADER_ROW_NUMBER = 50;
+/** Control characters other than tab and line feed, with any terminal colour code, and zero-width spaces. */
+const INVISIBLE_PATTERN = /[^\P{Cc}\t\n](\[[\d;]*m)?|[\u200b\ufeff]/gu;
+const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
 
 export interface CsvLayout<Column extends string> {
   /** Each column's other headings. Case, accents, spaces and punctuation are ignored. */
@@ -90,8 +93,20 @@ function findHeader<Column extends string>(
   return header;
 }
 
+/** Papa Parse reads `a, "b"` as a value with literal quotation marks. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(
+    `(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`,
+    'gm',
+  );
+  return text.replace(quotedCell, '$1$2');
+}
+
 function parseRecords(text: string, delimiter: string): string[][] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter });
+  const { data, errors } = Papa.parse<string[]>(
+    removeSpacesBeforeQuotes(text, delimiter),
+    { delimiter },
+  );
   const [error] = errors;
   if (error) {
     throw new DomainError('admin.csvBrokenQuotes', {
@@ -120,21 +135,29 @@ function buildRow<Column extends string>(
 }
 
 /**
- * Reads a table as a spreadsheet or a person saves it. Rows above the header, empty
- * rows, repeated headers and unknown columns are ignored. Throws an `admin.csv…` error.
+ * Reads a table as a spreadsheet or a person saves it. Rows above the header, rows with no letter
+ * or digit, repeated headers and unknown columns are ignored. Throws an `admin.csv…` error.
  */
 export function readCsv<Column extends string>(
   fileText: string,
   layout: CsvLayout<Column>,
 ): CsvRow<Column>[] {
-  const text = fileText.normalize('NFC').replace(/\r\n?/g, '\n').trimEnd();
+  const text = fileText
+    .normalize('NFC')
+    .replace(/\r\n?/g, '\n')
+    .replace(INVISIBLE_PATTERN, '')
+    .trimEnd();
   const header = findHeader(text, layout);
   const records = parseRecords(text, header.delimiter);
   const headerText = records[header.rowIndex]?.join('').trim();
   const rows: CsvRow<Column>[] = [];
   records.forEach((values, rowIndex) => {
     const rowText = values.join('').trim();
-    if (rowIndex > header.rowIndex && rowText && rowText !== headerText) {
+    if (
+      rowIndex > header.rowIndex &&
+      CONTENT_PATTERN.test(rowText) &&
+      rowText !== headerText
+    ) {
       rows.push(buildRow(values, rowIndex, header));
     }
     if (rows.length > MAX_CSV_ROW_COUNT) {

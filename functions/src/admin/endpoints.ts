@@ -1,5 +1,28 @@
 import type { Endpoint } from '../runtime/Endpoint';
-import { deactivateUser, retireUnit, saveSettings, saveSite, saveUnit, saveUser } from './commands';
+import {
+  deactivateUser,
+  retireUnit,
+  saveSettings,
+  saveSite,
+  saveUnit,
+  saveUser,
+} from './commands';
+import { exportTable } from './exportTable';
+import { importJob, startImport } from './importJob';
+import { countOpenWork, listAuditEntries } from './queries';
 import { reorganiseJob } from './reorganiseJob';
 
-export const adminEndpoints: Endpoint[] = [saveSite, saveUnit, saveUser, saveSettings, deactivateUser, retireUnit, reorganiseJob];
+export const adminEndpoints: Endpoint[] = [
+  saveSite,
+  saveUnit,
+  saveUser,
+  saveSettings,
+  deactivateUser,
+  retireUnit,
+  countOpenWork,
+  listAuditEntries,
+  startImport,
+  exportTable,
+  importJob,
+  reorganiseJob,
+];
