@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DomainError } from '../../domain/common/DomainError';
 import { inspectDocument } from './inspectDocument';
+import { inspectMessage } from './inspectMessage';
 
 async function inspectFile(file: string): Promise<object> {
   try {
@@ -11,10 +12,11 @@ async function inspectFile(file: string): Promise<object> {
     const content = await readFile(
       path.resolve(process.env.INIT_CWD ?? '.', file),
     );
-    return {
-      file,
-      ...(await inspectDocument({ fileName: path.basename(file), content })),
-    };
+    const report =
+      path.extname(file).toLowerCase() === '.eml'
+        ? await inspectMessage(content)
+        : await inspectDocument({ fileName: path.basename(file), content });
+    return { file, ...report };
   } catch (error) {
     return {
       file,

@@ -1,11 +1,10 @@
-import { fromByteArray } from 'base64-js';
 import {
   MAX_EDGE_PIXELS_BY_SIZE,
   type PageImageSize,
 } from '../../../domain/files/contracts';
 import type { StagedUpload } from '../../../domain/files/StagedUpload';
 import type { LocalFile } from '../../services/LocalFile';
-import { fetchPageImages } from './fetchPageImages';
+import { fetchPageImages, toPageImages } from './fetchPageImages';
 import type { FileServices } from './FileServices';
 import { toJpegDataUrl, type PageImages, type PageSource } from './PageSource';
 import { getUploadLocator, uploadFile } from './uploadFile';
@@ -50,17 +49,9 @@ export function createLocalPageSource(
       throw error;
     });
     const locator = getUploadLocator((await pendingUpload).uploadId);
-    const { pageCount, images } = await fetchPageImages(
-      services.api,
-      locator,
-      size,
-      pageIndexes,
+    return toPageImages(
+      await fetchPageImages(services.api, locator, size, pageIndexes),
     );
-    const entries = images.map(
-      ({ pageIndex, bytes }) =>
-        [pageIndex, toJpegDataUrl(fromByteArray(bytes))] as const,
-    );
-    return { pageCount, imagesByIndex: Object.fromEntries(entries) };
   }
 
   const image = findDeviceImage(file);

@@ -1,10 +1,13 @@
+import { fromByteArray } from 'base64-js';
 import { DomainError } from '../../../domain/common/DomainError';
 import {
   getPageLinksContract,
   type FileLocator,
   type PageImageSize,
+  type PageLinks,
 } from '../../../domain/files/contracts';
 import type { Api } from '../../api/Api';
+import { toJpegDataUrl, type PageImages } from './PageSource';
 
 const TIMEOUT_MS = 60_000;
 
@@ -24,21 +27,37 @@ async function fetchBytes(url: string): Promise<Uint8Array> {
 }
 
 /** Omits pages that the server can't render. */
-export async function fetchPageImages(
-  api: Api,
-  locator: FileLocator,
-  size: PageImageSize,
-  pageIndexes: number[],
-) {
-  const { pageCount, pages } = await api.call(
-    getPageLinksContract,
-    { ...locator, size, pageIndexes },
-    { timeoutMs: TIMEOUT_MS },
-  );
+export async function downloadPageImages({ pageCount, pages }: PageLinks) {
   const images = await Promise.all(
     pages.map(async ({ pageIndex, url }) =>
       url ? [{ pageIndex, bytes: await fetchBytes(url) }] : [],
     ),
   );
   return { pageCount, images: images.flat() };
+}
+
+export async function fetchPageImages(
+  api: Api,
+  locator: FileLocator,
+  size: PageImageSize,
+  pageIndexes: number[],
+) {
+  return downloadPageImages(
+    await api.call(
+      getPageLinksContract,
+      { ...locator, size, pageIndexes },
+      { timeoutMs: TIMEOUT_MS },
+    ),
+  );
+}
+
+export function toPageImages({
+  pageCount,
+  images,
+}: Awaited<ReturnType<typeof downloadPageImages>>): PageImages {
+  const entries = images.map(
+    ({ pageIndex, bytes }) =>
+      [pageIndex, toJpegDataUrl(fromByteArray(bytes))] as const,
+  );
+  return { pageCount, imagesByIndex: Object.fromEntries(entries) };
 }

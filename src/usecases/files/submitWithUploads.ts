@@ -26,7 +26,7 @@ export async function submitWithUploads<Result>(
     const upload =
       uploadsByUri.get(file.uri) ?? (await uploadFile(services, file));
     uploadsByUri.set(file.uri, upload);
-    uploads.push(upload);
+    uploads.push({ ...upload, ocrText: file.ocrText ?? null });
   }
   try {
     return await submit(uploads);

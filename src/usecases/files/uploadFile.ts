@@ -44,5 +44,11 @@ export async function uploadFile(
     toMediaKey(getUploadLocator(uploadId, kind)),
     options,
   );
-  return { uploadId, fileName, sizeBytes, sha256, ocrText: null };
+  return {
+    uploadId,
+    fileName,
+    sizeBytes,
+    sha256,
+    ocrText: file.ocrText ?? null,
+  };
 }

@@ -4,6 +4,10 @@ import { scaleToEdge } from './bitmaps';
 import { reportAsDamaged } from './documentErrors';
 import type { NamedContent, PagedDocument } from './PagedDocument';
 
+const MAX_BYTES_FOR_REUSE = 4_000_000;
+const MAX_IDLE_LIBRARY_COUNT = 2;
+const idleLibraries: PDFiumLibrary[] = [];
+
 async function loadDocument(
   library: PDFiumLibrary,
   { fileName, content }: NamedContent,
@@ -23,18 +27,26 @@ async function loadDocument(
 }
 
 /**
- * Each document gets its own WebAssembly instance. An instance's memory never
- * shrinks, and a trap on one file must not corrupt the next.
+ * An open document has a WebAssembly instance to itself. An instance's memory
+ * never shrinks, and a trap on one file must not corrupt the next, so it is
+ * reused only after a small file of which no page was loaded.
  */
 export async function openPdf(file: NamedContent): Promise<PagedDocument> {
-  const library = await PDFiumLibrary.init();
+  const library = idleLibraries.pop() ?? (await PDFiumLibrary.init());
   const document = await loadDocument(library, file);
+  let isReusable = file.content.length <= MAX_BYTES_FOR_REUSE;
+
+  function loadPage(pageIndex: number) {
+    isReusable = false;
+    return document.getPage(pageIndex);
+  }
+
   return {
     pageCount: document.getPageCount(),
     pixelSize: null,
     renderPage: (pageIndex, maxEdgePixels) =>
       reportAsDamaged(file, () => {
-        const page = document.getPage(pageIndex);
+        const page = loadPage(pageIndex);
         const { originalWidth: width, originalHeight: height } =
           page.getOriginalSize();
         if (width === 0 || height === 0) {
@@ -47,10 +59,14 @@ export async function openPdf(file: NamedContent): Promise<PagedDocument> {
         });
       }),
     readPageText: pageIndex =>
-      reportAsDamaged(file, async () => document.getPage(pageIndex).getText()),
+      reportAsDamaged(file, async () => loadPage(pageIndex).getText()),
     close() {
       document.destroy();
-      library.destroy();
+      if (isReusable && idleLibraries.length < MAX_IDLE_LIBRARY_COUNT) {
+        idleLibraries.push(library);
+      } else {
+        library.destroy();
+      }
     },
   };
 }
