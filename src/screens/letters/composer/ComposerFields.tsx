@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_ATTACHMENT_COUNT } from '../../../../domain/files/StagedUpload';
+import { isRestricted } from '../../../../domain/mail/MailItem';
+import { canWriteForUnit } from '../../../../domain/mail/permissions';
+import { useMailOptions } from '../../../components/mail/useMailOptions';
+import {
+  Columns,
+  Divider,
+  FormChoiceField,
+  FormSwitchRow,
+  FormTextField,
+  Stack,
+} from '../../../components/ui';
+import { useSession } from '../../../context/SessionContext';
+import { AttachmentField } from '../../files/AttachmentField';
+import { AttachmentGallery } from '../../files/AttachmentGallery';
+import { FormUnitField } from '../../organisation/UnitPicker';
+import { useLanguageOptions } from '../useLanguageOptions';
+import { RecipientFields } from './RecipientFields';
+import { TemplateButton } from './TemplateButton';
+import type { LetterFormState } from './useLetterForm';
+
+interface ComposerFieldsProps {
+  state: LetterFormState;
+  isNewLetter: boolean;
+  hasOriginal: boolean;
+}
+
+export function ComposerFields({
+  state,
+  isNewLetter,
+  hasOriginal,
+}: ComposerFieldsProps) {
+  const { t } = useTranslation('letters');
+  const { user } = useSession();
+  const { priorities, confidentialities } = useMailOptions();
+  const languages = useLanguageOptions();
+  const { control, draft, keptAttachments } = state;
+  return (
+    <>
+      <RecipientFields control={control} />
+      <FormTextField
+        control={control}
+        name="subject"
+        label={t('fields.subject')}
+      />
+      <Stack gap="xxs">
+        <FormTextField
+          multiline
+          minLineCount={8}
+          control={control}
+          name="body"
+          label={t('fields.body')}
+        />
+        <TemplateButton onSelect={state.applyTemplate} />
+      </Stack>
+      <AttachmentField
+        optional
+        files={draft.files}
+        maxCount={MAX_ATTACHMENT_COUNT - keptAttachments.length}
+        onChange={state.setFiles}
+      >
+        <AttachmentGallery
+          files={keptAttachments}
+          isRestricted={isRestricted(draft.form)}
+          onRemove={state.removeAttachment}
+        />
+      </AttachmentField>
+      <Divider />
+      {isNewLetter && (
+        <FormUnitField
+          control={control}
+          name="ownerUnitId"
+          label={t('fields.unit')}
+          siteIds={user.siteIds}
+          isSelectable={unit => canWriteForUnit(user, unit)}
+        />
+      )}
+      <Columns>
+        <FormTextField
+          optional
+          control={control}
+          name="externalRef"
+          label={t('fields.externalRef')}
+          autoCorrect={false}
+        />
+        <FormChoiceField
+          control={control}
+          name="language"
+          label={t('fields.language')}
+          options={languages}
+        />
+      </Columns>
+      <Columns>
+        <FormChoiceField
+          control={control}
+          name="priority"
+          label={t('fields.priority')}
+          options={priorities}
+        />
+        {isNewLetter && (
+          <FormChoiceField
+            control={control}
+            name="confidentiality"
+            label={t('fields.confidentiality')}
+            options={confidentialities}
+          />
+        )}
+      </Columns>
+      {hasOriginal && (
+        <FormSwitchRow
+          control={control}
+          name="isInterim"
+          label={t('fields.interim')}
+          description={t('fields.interimHint')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { isRestricted } from '../../../../domain/mail/MailItem';
+import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
+import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
+import type { ComposerSetup } from './useComposerSetup';
+
+const DEBOUNCE_MS = 400;
+
+export type DraftStatus = 'unchanged' | 'saved' | 'restricted' | 'failed';
+
+/** Stores `draft` as it changes. If it can't be stored, leaving the screen asks first. */
+export function useDraftAutosave(
+  { repository, blankDraft }: ComposerSetup,
+  draft: LetterDraft,
+) {
+  const [hasFailed, setHasFailed] = useState(false);
+  const isClosedRef = useRef(false);
+  const draftJson = JSON.stringify(draft);
+  const isChanged = draftJson !== JSON.stringify(blankDraft);
+
+  function getStatus(): DraftStatus {
+    if (!isChanged) {
+      return 'unchanged';
+    }
+    if (isRestricted(draft.form)) {
+      return 'restricted';
+    }
+    return hasFailed ? 'failed' : 'saved';
+  }
+  const status = getStatus();
+  const { allowLeaving } = useUnsavedChangesGuard(
+    status === 'restricted' || status === 'failed',
+  );
+
+  const saveDraft = useEffectEvent(() => {
+    if (!isClosedRef.current) {
+      const write = isChanged
+        ? repository.writeDraft(draft)
+        : repository.removeDraft();
+      write.then(
+        () => setHasFailed(false),
+        () => setHasFailed(true),
+      );
+    }
+  });
+
+  useEffect(() => {
+    const timeout = setTimeout(() => saveDraft(), DEBOUNCE_MS);
+    return () => clearTimeout(timeout);
+  }, [draftJson]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () => saveDraft());
+    return () => {
+      subscription.remove();
+      saveDraft();
+    };
+  }, []);
+
+  /** Removes the draft and lets the screen close. A failed removal must not hide a successful submission. */
+  async function closeDraft(): Promise<void> {
+    isClosedRef.current = true;
+    await repository.removeDraft().catch(() => undefined);
+    allowLeaving();
+  }
+
+  return { status, closeDraft };
+}
