@@ -164,5 +164,9 @@ service cloud.firestore {
     match /routingRuleSets/{siteId} {
       allow get: if hasAnyRoleAtSite(siteId, ['admin']);
     }
+
+    match /letterTemplates/{templateId} {
+      allow read: if isActive() && hasMailRole(getCaller());
+    }
   }
 }
