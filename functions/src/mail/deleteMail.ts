@@ -9,6 +9,7 @@ import {
 } from '../../../domain/mail/MailItem';
 import { authorizeMove } from '../../../domain/mail/permissions';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
+import { planReturnToTray } from '../intake/tray/planReturnToTray';
 import { getDocumentRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
@@ -52,7 +53,7 @@ export const deleteMail = defineCallable(
   deleteMailContract,
   { roles: ['clerk'], prefetch: prefetchMailItem },
   async (callContext, { commandId, mailId, version }) => {
-    let attachments: Attachment[] = [];
+    let orphanedFiles: Attachment[] = [];
     await runCommand(callContext, commandId, async context => {
       const { firestore, reader } = context;
       const item = await reader.get(MAIL_ITEMS, mailId);
@@ -62,7 +63,12 @@ export const deleteMail = defineCallable(
         { action: 'delete', version },
         context.now,
       );
-      attachments = await listMailAttachments(context, mailId);
+      const [attachments, stageReturnToTray] = await Promise.all([
+        listMailAttachments(context, mailId),
+        planReturnToTray(context, item),
+      ]);
+      // A tray entry shares its stored files with the item.
+      orphanedFiles = stageReturnToTray ? [] : attachments;
       return {
         stage(batch: WriteBatch) {
           stageMailDeletion(context, batch, item);
@@ -71,11 +77,12 @@ export const deleteMail = defineCallable(
             buildCancelledReference(context, item),
           );
           stageRemovedAttachments(context, batch, attachments);
+          stageReturnToTray?.(batch);
           return null;
         },
       };
     });
-    await removeAttachmentFiles(callContext, attachments);
+    await removeAttachmentFiles(callContext, orphanedFiles);
     return null;
   },
 );
