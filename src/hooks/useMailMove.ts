@@ -50,12 +50,11 @@ export function useMailMove(
         seenVersion.current = null;
       }
     },
-    onSuccess,
   });
 
   const hasConflict = mutation.error?.kind === 'conflict';
   return {
-    sendMove: mutation.mutate,
+    sendMove: (request: MoveRequest) => mutation.mutate(request, { onSuccess }),
     isPending: mutation.isPending,
     error: mutation.error,
     missedEvents: hasConflict

@@ -26,6 +26,8 @@ export interface CommentSheetProps {
   picker?: ReactNode;
   /** Fields above the comment. */
   children?: ReactNode;
+  /** True when `children` hold input that closing would lose. */
+  hasUnsavedInput?: boolean;
   onSubmit: (comment: string) => void;
   onClose: () => void;
 }
@@ -43,6 +45,7 @@ export function CommentSheet({
   error,
   picker,
   children,
+  hasUnsavedInput = false,
   onSubmit,
   onClose,
 }: CommentSheetProps) {
@@ -54,7 +57,8 @@ export function CommentSheet({
   const isMissing = isCommentRequired && comment === '';
 
   const requestClose = async () => {
-    if (!busy && (comment === '' || (await confirmDiscard()))) {
+    const hasInput = comment !== '' || hasUnsavedInput;
+    if (!busy && (!hasInput || (await confirmDiscard()))) {
       onClose();
     }
   };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { isRestricted, type MailItem } from '../../../domain/mail/MailItem';
 import { getCorrespondentLabel } from '../../../domain/mail/MailSummary';
+import { PaperLabelChip } from '../offline/PaperLabelChip';
 import { Chip, Row, Stack, Text } from '../ui';
 import { DueLabel } from './DueLabel';
 import { MailStatusChip } from './MailStatusChip';
@@ -31,6 +32,7 @@ export function MailHeading({ item, now }: { item: MailItem; now: number }) {
           <Chip icon="lock" label={t('confidentiality.restricted')} />
         )}
         {item.letter?.isInterim && <Chip label={t('detail.interim')} />}
+        {item.paperLabel !== null && <PaperLabelChip label={item.paperLabel} />}
         <DueLabel mail={item} now={now} />
       </Row>
     </Stack>

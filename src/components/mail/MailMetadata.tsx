@@ -28,7 +28,6 @@ export function MailMetadata({ item }: { item: MailItem }) {
     ['externalRef', item.externalRef],
     ['sendingUnit', item.sendingUnitName],
     ['trackingNumber', dispatch?.trackingNumber],
-    ['paperLabel', item.paperLabel],
     ['correspondentFax', item.correspondentFax],
   ] as const;
   return (

@@ -22,7 +22,8 @@ export type MailRowData = Pick<
   | 'dueDate'
   | 'closedAt'
   | 'timeZone'
->;
+> &
+  Partial<Pick<MailSummary, 'paperLabel'>>;
 
 interface MailRowProps extends Omit<
   RowCardProps,
@@ -53,7 +54,9 @@ export function MailRow({
       {...cardProps}
     >
       <ReferenceLine
-        reference={mail.reference}
+        reference={[mail.reference, mail.paperLabel]
+          .filter(Boolean)
+          .join(' · ')}
         icon={DIRECTION_ICONS[mail.direction]}
         iconLabel={t(`direction.${mail.direction}`)}
         isUrgent={mail.priority === 'urgent'}

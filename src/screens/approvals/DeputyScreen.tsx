@@ -58,12 +58,14 @@ export function DeputyScreen({ navigation, route }: ScreenProps<'Deputy'>) {
   });
   const { allowLeaving } = useUnsavedChangesGuard(formState.isDirty);
   const { mutate, isPending, error } = useCommand(setDeputyContract, {
-    onSuccess: (_output, { deputy }) => {
-      showToast(t(deputy ? 'deputy.saved' : 'deputy.removed'));
-      allowLeaving();
-      navigation.goBack();
-    },
+    onSuccess: (_output, { deputy }) =>
+      showToast(t(deputy ? 'deputy.saved' : 'deputy.removed')),
   });
+
+  const closeScreen = () => {
+    allowLeaving();
+    navigation.goBack();
+  };
 
   const removeDeputy = async () => {
     if (
@@ -74,7 +76,7 @@ export function DeputyScreen({ navigation, route }: ScreenProps<'Deputy'>) {
         destructive: true,
       })
     ) {
-      mutate({ deputy: null });
+      mutate({ deputy: null }, { onSuccess: closeScreen });
     }
   };
 
@@ -84,7 +86,9 @@ export function DeputyScreen({ navigation, route }: ScreenProps<'Deputy'>) {
       <Button
         label={t('common:actions.save')}
         busy={isPending}
-        onPress={handleSubmit(deputy => mutate({ deputy }))}
+        onPress={handleSubmit(deputy =>
+          mutate({ deputy }, { onSuccess: closeScreen }),
+        )}
       />
     </>
   );

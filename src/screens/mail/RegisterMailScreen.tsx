@@ -1,6 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RegistrationReceipt } from '../../../domain/mail/contracts';
+import { DomainError } from '../../../domain/common/DomainError';
+import type { Registration } from '../../../domain/mail/schemas';
 import {
   Button,
   ErrorNotice,
@@ -9,68 +11,68 @@ import {
   SplitView,
 } from '../../components/ui';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
-import { useRegisterMail } from '../../hooks/useRegisterMail';
 import { useRegistrationForm } from '../../hooks/useRegistrationForm';
+import { useRegistrationQueue } from '../../hooks/useRegistrationQueue';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { LocalFile } from '../../services/LocalFile';
+import type { RegistrationOutcome } from '../../usecases/queue/saveRegistration';
 import { AttachmentField } from '../files/AttachmentField';
 import { LocalFilesPreview } from '../files/LocalFilesPreview';
 import { InvalidFieldsNotice } from './registration/InvalidFieldsNotice';
 import { RegistrationFields } from './registration/RegistrationFields';
+import { RegistrationReadText } from './registration/RegistrationReadText';
 import { RegistrationReceiptView } from './registration/RegistrationReceiptView';
 
 export function RegisterMailScreen({
   navigation,
+  route,
 }: ScreenProps<'RegisterMail'>) {
   const { t } = useTranslation(['mail', 'common']);
-  const form = useRegistrationForm();
-  const [files, setFiles] = useState<LocalFile[]>([]);
-  const {
-    mutate: registerMail,
-    data: receipt,
-    error,
-    isPending,
-  } = useRegisterMail();
+  const queue = useRegistrationQueue(route.params?.queueEntryId);
+  // A copy, because the queue withdraws its draft while that is being sent again.
+  const [draft] = useState(queue.draft);
+  const form = useRegistrationForm(draft?.registration);
+  const [files, setFiles] = useState<LocalFile[]>(draft?.files ?? []);
   const { allowLeaving } = useUnsavedChangesGuard(
-    form.hasInput || files.length > 0,
+    form.hasInput || (files.length > 0 && files !== draft?.files),
   );
+  const saving = useMutation({
+    mutationFn: (registration: Registration) =>
+      queue.saveRegistration(registration, files),
+  });
 
-  const handleRegistered = ({
-    mailId,
-    reference,
-    canRead,
-  }: RegistrationReceipt) => {
+  const handleSaved = (outcome: RegistrationOutcome) => {
     allowLeaving();
-    if (canRead) {
-      showToast(t('register.done', { reference }));
-      navigation.replace('MailDetail', { mailId });
+    if (outcome.status === 'queued') {
+      navigation.replace('QueuedMail', { entryId: outcome.entryId });
+    } else if (outcome.receipt.canRead) {
+      showToast(t('register.done', { reference: outcome.receipt.reference }));
+      navigation.replace('MailDetail', { mailId: outcome.receipt.mailId });
     }
   };
   const submitForm = form.handleSubmit(registration =>
-    registerMail({ registration, files }, { onSuccess: handleRegistered }),
+    saving.mutate(registration, { onSuccess: handleSaved }),
   );
 
-  if (receipt && !receipt.canRead) {
+  if (saving.data?.status === 'registered' && !saving.data.receipt.canRead) {
     return (
       <RegistrationReceiptView
-        receipt={receipt}
+        receipt={saving.data.receipt}
         onRegisterAnother={() => navigation.replace('RegisterMail')}
         onDone={navigation.goBack}
       />
     );
   }
 
+  const draftError =
+    draft?.error && new DomainError(draft.error.code, draft.error.params);
   const footer = (
     <>
       <InvalidFieldsNotice form={form} />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={saving.isIdle ? draftError : saving.error} />
       <Button
-        label={t(
-          error?.kind === 'unavailable'
-            ? 'common:actions.retry'
-            : 'common:actions.save',
-        )}
-        busy={isPending}
+        label={t('common:actions.save')}
+        busy={saving.isPending}
         onPress={submitForm}
       />
     </>
@@ -85,6 +87,11 @@ export function RegisterMailScreen({
           footer={footer}
         >
           <AttachmentField files={files} onChange={setFiles} />
+          <RegistrationReadText
+            form={form}
+            files={files}
+            onFilesChange={setFiles}
+          />
           <RegistrationFields form={form} />
         </Screen>
       }

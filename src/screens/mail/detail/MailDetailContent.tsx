@@ -15,6 +15,7 @@ import { Columns, Notice, Section, Stack } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
+import { DispatchPanel } from '../../letters/DispatchPanel';
 import { MailDocuments } from './MailDocuments';
 import { OriginalMail } from './OriginalMail';
 
@@ -25,9 +26,10 @@ export function MailDetailContent({ record }: { record: MailRecord }) {
   const navigation = useAppNavigation();
   const { user } = useSession();
   const now = useNow();
-  const { item, events } = record;
+  const { item, events, attachments } = record;
   const openMail = (mailId: string) =>
     navigation.push('MailDetail', { mailId });
+  const hasDocuments = Boolean(item.body) || attachments.length > 0;
   const isUnderReview =
     getPendingStep(item.approval) !== null &&
     item.approval?.requesterId !== user.id;
@@ -39,10 +41,14 @@ export function MailDetailContent({ record }: { record: MailRecord }) {
       )}
       <RoutingNote record={record} />
       <PendingReplyNotice record={record} onOpenMail={openMail} />
+      <DispatchPanel item={item} attachments={attachments} />
       <Columns minColumnWidth={MIN_COLUMN_WIDTH}>
         <Stack>
-          <MailDocuments record={record} />
-          {!isUnderReview && <MailMetadata item={item} />}
+          {hasDocuments ? (
+            <MailDocuments record={record} />
+          ) : (
+            <MailMetadata item={item} />
+          )}
         </Stack>
         <Stack>
           {isUnderReview && item.pairedMailId !== null && (
@@ -53,7 +59,7 @@ export function MailDetailContent({ record }: { record: MailRecord }) {
               <ApprovalTrail approval={item.approval} />
             </Section>
           )}
-          {isUnderReview && <MailMetadata item={item} />}
+          {hasDocuments && <MailMetadata item={item} />}
           <LinkedMail record={record} onOpenMail={openMail} />
           <Section title={t('timeline.title')}>
             <MailTimeline events={events} timeZone={item.timeZone} />

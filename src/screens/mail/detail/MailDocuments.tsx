@@ -1,31 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import type { MailRecord } from '../../../../domain/mail/contracts';
-import { isRestricted } from '../../../../domain/mail/MailItem';
+import { LetterPreview } from '../../../components/letters/LetterPreview';
 import { Section, Text } from '../../../components/ui';
-import { AttachmentGallery } from '../../files/AttachmentGallery';
+import { MailFiles } from './MailFiles';
 
 /** The letter as it will leave, or the text of a message, then the item's files. */
-export function MailDocuments({
-  record: { item, attachments },
-}: {
-  record: MailRecord;
-}) {
+export function MailDocuments({ record }: { record: MailRecord }) {
   const { t } = useTranslation('mail');
+  const { item, attachments } = record;
   return (
     <>
+      <LetterPreview item={item} attachments={attachments} />
       {!item.letter && item.body ? (
         <Section title={t('detail.message')}>
           <Text selectable>{item.body}</Text>
         </Section>
       ) : null}
-      {attachments.length > 0 && (
-        <Section title={t('detail.files')}>
-          <AttachmentGallery
-            files={attachments}
-            isRestricted={isRestricted(item)}
-          />
-        </Section>
-      )}
+      <MailFiles record={record} />
     </>
   );
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { isRestricted } from '../../../../domain/mail/MailItem';
 import { getCorrespondentLabel } from '../../../../domain/mail/MailSummary';
 import {
   ErrorNotice,
@@ -9,7 +8,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useMailRecord } from '../../../hooks/useMailRecord';
-import { AttachmentGallery } from '../../files/AttachmentGallery';
+import { MailFiles } from './MailFiles';
 
 /** The item that a reply answers, for the approver to read beside the reply. */
 export function OriginalMail({ mailId }: { mailId: string }) {
@@ -22,7 +21,7 @@ export function OriginalMail({ mailId }: { mailId: string }) {
       <SkeletonList rowCount={1} />
     );
   }
-  const { item, attachments } = record;
+  const { item } = record;
   return (
     <Section title={t('detail.original')} description={item.reference}>
       <Stack gap="xxs">
@@ -36,12 +35,7 @@ export function OriginalMail({ mailId }: { mailId: string }) {
           {item.body}
         </Text>
       ) : null}
-      {attachments.length > 0 && (
-        <AttachmentGallery
-          files={attachments}
-          isRestricted={isRestricted(item)}
-        />
-      )}
+      <MailFiles record={record} />
     </Section>
   );
 }

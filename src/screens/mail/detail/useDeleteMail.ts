@@ -10,10 +10,7 @@ export function useDeleteMail(onDeleted: () => void) {
   const { describeError } = useErrorText();
   const confirm = useConfirm();
   const { mutate, isPending } = useCommand(deleteMailContract, {
-    onSuccess: () => {
-      showToast(t('actions.delete.done'));
-      onDeleted();
-    },
+    onSuccess: () => showToast(t('actions.delete.done')),
     onError: error => showToast(describeError(error), 'danger'),
   });
 
@@ -29,7 +26,7 @@ export function useDeleteMail(onDeleted: () => void) {
       destructive: true,
     });
     if (isConfirmed) {
-      mutate({ mailId: id, version });
+      mutate({ mailId: id, version }, { onSuccess: () => onDeleted() });
     }
   };
 

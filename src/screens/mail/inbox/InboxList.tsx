@@ -2,23 +2,25 @@ import { useTranslation } from 'react-i18next';
 import type { MailSummary } from '../../../../domain/mail/MailSummary';
 import { hasRole } from '../../../../domain/organisation/User';
 import { MailRow } from '../../../components/mail/MailRow';
+import { CachedNotice } from '../../../components/offline/CachedNotice';
 import {
   Checkbox,
   PagedList,
-  Text,
+  Stack,
   type EmptyStateProps,
   type IconName,
 } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useNow } from '../../../hooks/useNow';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { useFormatters } from '../../../i18n/useFormatters';
+import { useQueueEntries } from '../../../hooks/useQueueState';
 import {
   buildInboxQuery,
   countActiveFilters,
   type InboxFilters,
   type InboxTab,
 } from '../../../repositories/mailRepository';
+import { PendingRegistrations } from '../../offline/PendingRegistrations';
 import type { MailSelection } from './useMailSelection';
 
 const EMPTY_ICONS: Record<InboxTab, IconName> = {
@@ -45,7 +47,8 @@ export function InboxList({
   onResetFilters,
 }: InboxListProps) {
   const { t } = useTranslation('mail');
-  const { formatDateTime } = useFormatters();
+  const hasPendingRows =
+    useQueueEntries('registration').length > 0 && tab === 'ToProcess';
   const { user } = useSession();
   const now = useNow();
   const result = usePagedQuery(buildInboxQuery(user, tab, filters), {
@@ -78,10 +81,14 @@ export function InboxList({
         />
       );
     }
-    return cachedAt === null ? null : (
-      <Text variant="caption" color="muted">
-        {t('inbox.cachedAt', { time: formatDateTime(cachedAt) })}
-      </Text>
+    if (cachedAt === null && !hasPendingRows) {
+      return null;
+    }
+    return (
+      <Stack gap="sm">
+        <CachedNotice cachedAt={cachedAt} />
+        {hasPendingRows && <PendingRegistrations />}
+      </Stack>
     );
   };
 
