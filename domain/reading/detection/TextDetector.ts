@@ -6,7 +6,7 @@ import { fitBoxes } from './fitBoxes';
 import { RegionFinder, type Region } from './RegionFinder';
 
 /** The page is scaled to about this many pixels, whatever its shape. */
-const MAP_AREA = 770_000;
+const MAP_AREA = 1_000_000;
 const MAX_MAP_SIDE = 2048;
 const MAX_ENLARGEMENT = 2;
 /** The detector accepts only sides that are multiples of this. */

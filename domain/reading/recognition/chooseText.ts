@@ -10,11 +10,12 @@ interface Hypothesis {
   cost: number;
 }
 
-const BEAM_WIDTH = 24;
+const BEAM_WIDTH = 16;
 const BEAM_COST_RANGE = 8;
 const LEXICON_WEIGHT = 0.3;
+const PENDING_LETTER_COST = 0.5;
 /** The model was trained mostly on text without spaces, and underrates them by about this factor. */
-const SPACE_ODDS_FACTOR = 100;
+const SPACE_ODDS_FACTOR = 40;
 const MIN_SPACE_PROBABILITY = 0.00002;
 const WORD_CHARACTER_PATTERN = /[0-9A-Za-zÀ-ÿ]/;
 
@@ -37,6 +38,11 @@ function appendCandidate(
   );
 }
 
+/** Charges an unfinished word in advance. Otherwise a long run without spaces would crowd out its splits. */
+function estimateCost({ word, cost }: Hypothesis): number {
+  return cost + word.length * PENDING_LETTER_COST;
+}
+
 function advanceBeam(
   beam: Hypothesis[],
   candidates: Candidate[],
@@ -44,12 +50,12 @@ function advanceBeam(
 ): Hypothesis[] {
   const hypotheses = candidates
     .flatMap(candidate => appendCandidate(beam, candidate, lexicon))
-    .sort((a, b) => a.cost - b.cost);
-  const maxCost = (hypotheses[0]?.cost ?? 0) + BEAM_COST_RANGE;
+    .sort((a, b) => estimateCost(a) - estimateCost(b));
+  const maxCost = Math.min(...hypotheses.map(estimateCost)) + BEAM_COST_RANGE;
   // Hypotheses that share their last word have the same future, so only the best is kept.
   const bestByWord = new Map<string, Hypothesis>();
   for (const hypothesis of hypotheses) {
-    if (hypothesis.cost > maxCost || bestByWord.size === BEAM_WIDTH) {
+    if (estimateCost(hypothesis) > maxCost || bestByWord.size === BEAM_WIDTH) {
       break;
     }
     if (!bestByWord.has(hypothesis.word)) {

@@ -21,17 +21,13 @@ const FRAME_WIDTH = 8;
 const MIN_FRAME_COUNT = 2;
 const MAX_FRAME_COUNT = 400;
 const MIN_COUNTED_PROBABILITY = 0.3;
-/** Narrow or tightly set text often reads better when widened. */
-const RETRY_CONFIDENCE = 0.95;
-const RETRY_STRETCH = 1.4;
 
 async function recognizeBox(
   engine: OcrEngine,
   image: GrayImage,
   box: Box,
-  stretch = 1,
 ): Promise<Recognition> {
-  const scaledWidth = (box.width / box.height) * INPUT_HEIGHT * stretch;
+  const scaledWidth = (box.width / box.height) * INPUT_HEIGHT;
   const frameCount = Math.min(
     Math.max(Math.round(scaledWidth / FRAME_WIDTH), MIN_FRAME_COUNT),
     MAX_FRAME_COUNT,
@@ -63,12 +59,7 @@ export async function recognizeLine(
   box: Box,
 ): Promise<Recognition> {
   if (!isVertical(box)) {
-    const first = await recognizeBox(engine, image, box);
-    if (first.confidence >= RETRY_CONFIDENCE || first.confidence < 0.6) {
-      return first;
-    }
-    const second = await recognizeBox(engine, image, box, RETRY_STRETCH);
-    return second.confidence > first.confidence ? second : first;
+    return recognizeBox(engine, image, box);
   }
   const downward = await recognizeBox(engine, image, turnBox(box));
   const upward = await recognizeBox(engine, image, flipBox(turnBox(box)));
