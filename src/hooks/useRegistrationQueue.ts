@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import type { RegistrationInput } from '../../domain/mail/schemas';
 import { useQueue } from '../context/QueueContext';
 import { useAdapters } from '../services/AdaptersContext';
-import type { FileToQueue } from '../sync/QueueEntry';
+import type { LocalFile } from '../services/LocalFile';
 import { saveRegistration } from '../usecases/queue/saveRegistration';
 import { useQueueEntries } from './useQueueState';
 
@@ -27,7 +27,7 @@ export function useRegistrationQueue(queueEntryId?: string) {
       : null,
     async saveRegistration(
       registration: RegistrationInput,
-      files: readonly FileToQueue[],
+      files: readonly LocalFile[],
     ) {
       entryIdRef.current ??= failedEntry?.id ?? createUuid();
       const outcome = await saveRegistration(

@@ -5,12 +5,8 @@ import type { LocalFile } from '../services/LocalFile';
 
 export type QueueKind = 'registration' | 'formDraft';
 
-export interface FileToQueue extends LocalFile {
-  ocrText?: string | null;
-}
-
 /** The queue's own durable copy of a file. */
-export interface QueuedFile extends FileToQueue {
+export interface QueuedFile extends LocalFile {
   /** The file that was copied. Saving it again reuses this copy and its upload. */
   sourceUri: string;
   /** Set once the file is on the server. */
@@ -24,7 +20,7 @@ export interface QueueRequest<Payload = unknown> {
   /** Shown in lists. Null for restricted content. */
   title: string | null;
   payload: Payload;
-  files: FileToQueue[];
+  files: LocalFile[];
 }
 
 export interface QueueEntry<Payload = unknown> extends QueueRequest<Payload> {

@@ -2,7 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import { DomainError } from '../../domain/common/DomainError';
 import { getExtension } from '../services/fileNames';
 import type { DirectoryEntry, FileSystem } from '../services/FileSystem';
-import type { FileToQueue, QueuedFile } from './QueueEntry';
+import type { LocalFile } from '../services/LocalFile';
+import type { QueuedFile } from './QueueEntry';
 
 /** The files of one user's queue, in one directory for each entry. */
 export class QueueFiles {
@@ -14,10 +15,10 @@ export class QueueFiles {
   /** Returns the copy in `existingFiles` if there is one, and otherwise makes one. */
   async copyFile(
     entryId: string,
-    file: FileToQueue,
+    file: LocalFile,
     existingFiles: QueuedFile[],
   ): Promise<QueuedFile> {
-    const { fileName, mime, sizeBytes, ocrText = null } = file;
+    const { fileName, mime, sizeBytes, ocrText } = file;
     const existingFile = existingFiles.find(
       ({ uri, sourceUri }) => file.uri === uri || file.uri === sourceUri,
     );

@@ -5,7 +5,7 @@ import type { RegistrationInput } from '../../../domain/mail/schemas';
 import type { FileSystem } from '../../services/FileSystem';
 import { TEMPORARY_DIRECTORY_URI } from '../../services/fileUris';
 import type { OfflineQueue } from '../../sync/OfflineQueue';
-import type { FileToQueue } from '../../sync/QueueEntry';
+import type { LocalFile } from '../../services/LocalFile';
 
 /** After this long the clerk gets a paper label and goes on, while sending continues. */
 const REFERENCE_TIMEOUT_MS = 15_000;
@@ -17,7 +17,7 @@ export type RegistrationOutcome =
 /** The queue has its own copies, and a restricted scan must not outlive them. */
 async function removeTemporaryFiles(
   fileSystem: FileSystem,
-  files: readonly FileToQueue[],
+  files: readonly LocalFile[],
 ) {
   const uris = files
     .flatMap(file => [file.uri, file.previewUri])
@@ -31,7 +31,7 @@ export async function saveRegistration(
   { queue, fileSystem }: { queue: OfflineQueue; fileSystem: FileSystem },
   entryId: string,
   registration: RegistrationInput,
-  files: readonly FileToQueue[],
+  files: readonly LocalFile[],
 ): Promise<RegistrationOutcome> {
   const outcome = await queue.saveEntryAndWait(
     {

@@ -22,6 +22,8 @@ import {
   createMemoryKeyValueStore,
 } from './memoryStorage';
 
+const POLL_INTERVAL_MS = 20;
+
 export const DISK_STEPS = ['copyFile', 'writeRecord', 'removeFiles'];
 export const NETWORK_STEPS = ['createUploadLinks', 'putFile', 'registerMail'];
 
@@ -67,7 +69,7 @@ export class SimulatedDevice {
   async runQueue(isDone = () => !this.hasWaitingEntries()): Promise<void> {
     while (!isDone()) {
       this.setOnline(true);
-      await sleep(1);
+      await sleep(POLL_INTERVAL_MS);
     }
   }
 

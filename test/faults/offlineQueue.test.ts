@@ -1,12 +1,17 @@
-import { expect, test } from 'vitest';
-import { SeededRandom } from '../../../dev/SeededRandom';
-import { ATTACHMENTS } from '../../../domain/files/Attachment';
-import { MAIL_ITEMS } from '../../../domain/mail/MailItem';
-import type { QueueRequest } from '../../../src/sync/QueueEntry';
-import { setUpBackend } from '../../support/setUpBackend';
-import { DISK_STEPS, NETWORK_STEPS, SimulatedDevice } from './SimulatedDevice';
+import { beforeAll, expect, test } from 'vitest';
+import { SeededRandom } from '../../dev/SeededRandom';
+import { ATTACHMENTS } from '../../domain/files/Attachment';
+import { MAIL_ITEMS, type MailItem } from '../../domain/mail/MailItem';
+import type { QueueRequest } from '../../src/sync/QueueEntry';
+import { setUpBackend } from '../support/setUpBackend';
+import {
+  DISK_STEPS,
+  NETWORK_STEPS,
+  SimulatedDevice,
+} from '../app/offline/SimulatedDevice';
 
 const REGISTRATION_COUNT = 500;
+const TIMEOUT_MS = 400_000;
 const BATCH_SIZE = 20;
 const SCAN_COUNTS = [0, 0, 1, 2];
 const FAULT_PROBABILITY = 0.1;
@@ -83,8 +88,13 @@ async function registerUnderFaults() {
   return { subjects, fileHashes };
 }
 
-const expected = await registerUnderFaults();
-const items = await backend.listDocuments(MAIL_ITEMS);
+let expected: { subjects: string[]; fileHashes: string[] };
+let items: MailItem[];
+
+beforeAll(async () => {
+  expected = await registerUnderFaults();
+  items = await backend.listDocuments(MAIL_ITEMS);
+}, TIMEOUT_MS);
 
 test('each kind of fault was injected at each step', () => {
   const expectedFaults = [
