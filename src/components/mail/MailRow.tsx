@@ -5,6 +5,7 @@ import { isRestricted } from '../../../domain/mail/MailItem';
 import type { MailSummary } from '../../../domain/mail/MailSummary';
 import { Icon, Row, RowCard, Stack, Text, type RowCardProps } from '../ui';
 import { DueLabel } from './DueLabel';
+import { HighlightedText } from './HighlightedText';
 import { DIRECTION_ICONS } from './mailAppearance';
 import { MailStatusChip, useStatusAppearance } from './MailStatusChip';
 import { ReferenceLine } from './ReferenceLine';
@@ -35,6 +36,8 @@ interface MailRowProps extends Omit<
   assigneeName?: string | null;
   /** Shown below the correspondent, such as a search excerpt. */
   children?: ReactNode;
+  /** Search tokens whose matches are marked. */
+  highlightTokens?: string[];
 }
 
 export function MailRow({
@@ -42,6 +45,7 @@ export function MailRow({
   now,
   assigneeName,
   children,
+  highlightTokens = [],
   ...cardProps
 }: MailRowProps) {
   const { t } = useTranslation('mail');
@@ -64,11 +68,18 @@ export function MailRow({
       />
       <Stack gap="xxs">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {mail.subject ?? t('restricted.title')}
+          {mail.subject === null ? (
+            t('restricted.title')
+          ) : (
+            <HighlightedText text={mail.subject} tokens={highlightTokens} />
+          )}
         </Text>
         {mail.correspondentLabel ? (
           <Text variant="bodySmall" color="secondary" numberOfLines={1}>
-            {mail.correspondentLabel}
+            <HighlightedText
+              text={mail.correspondentLabel}
+              tokens={highlightTokens}
+            />
           </Text>
         ) : null}
         {mail.subject === null && (
