@@ -1,7 +1,6 @@
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type ReportsDestinationParams = {
-  Dashboard: undefined;
   RegisterBook: undefined;
 };
 
