@@ -1,9 +1,13 @@
 import './dev/backend/silenceDebugLogs';
+import { register } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/driver/chromium';
 import type { E2eOptions } from './test/support/e2e';
 
 const FUNCTIONS_EMULATOR_SPEC = 'core.spec.ts';
+
+register('./test/support/dynamicImportHooks.mjs', pathToFileURL(__filename));
 
 export default defineConfig<E2eOptions>({
   testDir: 'test/e2e',

@@ -35,10 +35,10 @@ type IndexField = Index['fields'][number];
 
 /**
  * The emulator reports `a == x && b == y` and `a == x order by b` alike. A last
- * field counts as ordered, unless its name shows an id, a flag or an enum.
+ * field counts as ordered, unless its name shows a map key, an id, a flag or an enum.
  */
 const EQUALITY_FIELD_PATTERN =
-  /(Id|Key|Type|State)$|^(is|has)[A-Z]|^(active|channel|direction|kind|role|state|status|type)$/;
+  /\.|(Id|Key|Type|State)$|^(is|has)[A-Z]|^(active|channel|direction|kind|role|state|status|type)$/;
 
 /** Drops a last `__name__` that has the direction Firestore would give it anyway. */
 export function removeImplicitNameField(index: Index): Index {
