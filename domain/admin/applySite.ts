@@ -6,10 +6,13 @@ import { grantSite } from './applyUser';
 import type { OrganisationDraft } from './OrganisationDraft';
 import { MAX_SITE_COUNT, type SiteFields } from './schemas';
 
-async function assertCodeIsFree(draft: OrganisationDraft, code: string): Promise<void> {
+async function assertCodeIsFree(
+  draft: OrganisationDraft,
+  code: string,
+): Promise<void> {
   const [holder] = await draft.sites.listByKey(code);
   if (holder) {
-    throw new DomainError('admin.siteCodeTaken', { field: 'code', name: holder.name });
+    throw new DomainError('admin.siteCodeTaken', { field: 'code' });
   }
 }
 
@@ -22,27 +25,42 @@ async function addSite(draft: OrganisationDraft, site: Site): Promise<void> {
   }
   const admins = await draft.listOrganisationAdmins();
   await draft.addSite(site);
-  for (const userId of removeDuplicates([draft.callerId, ...admins.map(({ id }) => id)])) {
+  for (const userId of removeDuplicates([
+    draft.callerId,
+    ...admins.map(({ id }) => id),
+  ])) {
     await grantSite(draft, userId, site.id);
   }
 }
 
-async function changeSite(draft: OrganisationDraft, before: Site, site: Site): Promise<void> {
+async function changeSite(
+  draft: OrganisationDraft,
+  before: Site,
+  site: Site,
+): Promise<void> {
   await draft.assertAdminOf([site.id]);
   if (site.code !== before.code) {
     if (await draft.source.isSiteCodeUsed(before.code)) {
-      throw new DomainError('admin.siteCodeFrozen', { field: 'code', siteCode: before.code });
+      throw new DomainError('admin.siteCodeFrozen', { field: 'code' });
     }
     await assertCodeIsFree(draft, site.code);
   }
-  if (before.active && !site.active && (await draft.source.hasActiveUnits(site.id))) {
+  if (
+    before.active &&
+    !site.active &&
+    (await draft.source.hasActiveUnits(site.id))
+  ) {
     throw new DomainError('admin.siteHasUnits');
   }
   draft.sites.putDocument(site);
 }
 
 /** Adds a site, or changes `before`. */
-export async function applySite(draft: OrganisationDraft, before: Site | null, fields: SiteFields): Promise<Site> {
+export async function applySite(
+  draft: OrganisationDraft,
+  before: Site | null,
+  fields: SiteFields,
+): Promise<Site> {
   const site: Site = {
     id: before?.id ?? draft.createId(),
     ...fields,

@@ -5,10 +5,21 @@ import type { Unit } from '../organisation/Unit';
 import { canManageAtSite } from './adminScope';
 import type { OrganisationDraft } from './OrganisationDraft';
 import type { UnitFields } from './schemas';
-import { assertDepth, countLevelsBelow, setManager, setMembership, setParent } from './unitTree';
+import {
+  assertDepth,
+  countLevelsBelow,
+  setManager,
+  setMembership,
+  setParent,
+} from './unitTree';
 
 /** The unit with its own fields set. It keeps its parent and manager, which involve other documents. */
-function buildUnit(id: string, before: Unit | null, fields: UnitFields, active: boolean): Unit {
+function buildUnit(
+  id: string,
+  before: Unit | null,
+  fields: UnitFields,
+  active: boolean,
+): Unit {
   return {
     id,
     parentUnitId: null,
@@ -27,20 +38,35 @@ function buildUnit(id: string, before: Unit | null, fields: UnitFields, active: 
   };
 }
 
-async function assertSiteAccepts(draft: OrganisationDraft, unit: Unit): Promise<void> {
+async function assertSiteAccepts(
+  draft: OrganisationDraft,
+  unit: Unit,
+): Promise<void> {
   const site = await draft.sites.getById(unit.siteId);
   if (unit.active && !site.active) {
-    throw new DomainError('admin.siteNotActive', { field: 'siteId', name: site.name });
+    throw new DomainError('admin.siteNotActive', {
+      field: 'siteId',
+      name: site.name,
+    });
   }
   const namesakes = await draft.units.listByKey(unit.sortName);
-  if (namesakes.some(({ id, siteId }) => id !== unit.id && siteId === site.id)) {
-    throw new DomainError('admin.unitNameTaken', { field: 'name', name: site.name });
+  if (
+    namesakes.some(({ id, siteId }) => id !== unit.id && siteId === site.id)
+  ) {
+    throw new DomainError('admin.unitNameTaken', { field: 'name' });
   }
 }
 
-async function assertParentAccepts(draft: OrganisationDraft, unit: Unit, parent: Unit): Promise<void> {
+async function assertParentAccepts(
+  draft: OrganisationDraft,
+  unit: Unit,
+  parent: Unit,
+): Promise<void> {
   if (unit.active && !parent.active) {
-    throw new DomainError('admin.unitNotActive', { field: 'parentUnitId', name: parent.name });
+    throw new DomainError('admin.unitNotActive', {
+      field: 'parentUnitId',
+      name: parent.name,
+    });
   }
   if (parent.id === unit.parentUnitId) {
     return;
@@ -52,12 +78,20 @@ async function assertParentAccepts(draft: OrganisationDraft, unit: Unit, parent:
 }
 
 /** A move changes what the managers above read, so the caller must hold both parents' sites. */
-async function assertAdminOfParents(draft: OrganisationDraft, parentIds: (string | null)[]): Promise<void> {
-  const parents = await Promise.all(parentIds.filter(isPresent).map(id => draft.units.getById(id)));
+async function assertAdminOfParents(
+  draft: OrganisationDraft,
+  parentIds: (string | null)[],
+): Promise<void> {
+  const parents = await Promise.all(
+    parentIds.filter(isPresent).map(id => draft.units.getById(id)),
+  );
   await draft.assertAdminOf(parents.map(({ siteId }) => siteId));
 }
 
-async function assertStepUnitsExist(draft: OrganisationDraft, { approvalSteps }: Unit): Promise<void> {
+async function assertStepUnitsExist(
+  draft: OrganisationDraft,
+  { approvalSteps }: Unit,
+): Promise<void> {
   const unitIds = approvalSteps.map(step => step.unitId).filter(isPresent);
   await Promise.all(unitIds.map(id => draft.units.getById(id)));
 }
@@ -70,9 +104,18 @@ export async function applyUnit(
   { active } = { active: true },
 ): Promise<Unit> {
   await draft.assertAdminOf([before?.siteId, fields.siteId].filter(isPresent));
-  const unit = buildUnit(before?.id ?? draft.createId(), before, fields, active);
-  const parent = fields.parentUnitId ? await draft.units.getById(fields.parentUnitId) : null;
-  const manager = fields.managerUserId ? await draft.users.getById(fields.managerUserId) : null;
+  const unit = buildUnit(
+    before?.id ?? draft.createId(),
+    before,
+    fields,
+    active,
+  );
+  const parent = fields.parentUnitId
+    ? await draft.units.getById(fields.parentUnitId)
+    : null;
+  const manager = fields.managerUserId
+    ? await draft.users.getById(fields.managerUserId)
+    : null;
   await assertSiteAccepts(draft, unit);
   await assertStepUnitsExist(draft, unit);
   if (fields.parentUnitId !== unit.parentUnitId) {
@@ -81,9 +124,13 @@ export async function applyUnit(
   if (parent) {
     await assertParentAccepts(draft, unit, parent);
   }
-  const isNewAppointment = manager?.id !== before?.managerUserId || unit.siteId !== before?.siteId;
+  const isNewAppointment =
+    manager?.id !== before?.managerUserId || unit.siteId !== before?.siteId;
   if (manager && isNewAppointment && !canManageAtSite(manager, unit.siteId)) {
-    throw new DomainError('admin.invalidManager', { field: 'managerUserId', name: manager.displayName });
+    throw new DomainError('admin.invalidManager', {
+      field: 'managerUserId',
+      name: manager.displayName,
+    });
   }
 
   draft.units.putDocument(unit);

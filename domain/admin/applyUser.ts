@@ -8,39 +8,62 @@ import { buildUser } from './buildUser';
 import type { OrganisationDraft } from './OrganisationDraft';
 import type { UserFields } from './schemas';
 
-export function grantSite(draft: OrganisationDraft, userId: string, siteId: string): Promise<void> {
+export function grantSite(
+  draft: OrganisationDraft,
+  userId: string,
+  siteId: string,
+): Promise<void> {
   return draft.users.updateById(userId, user => {
     const siteIds = removeDuplicates([...user.siteIds, siteId]);
     return { siteIds, ...buildUserSearchable({ ...user, siteIds }) };
   });
 }
 
-async function assertEmailIsFree(draft: OrganisationDraft, user: User): Promise<void> {
+async function assertEmailIsFree(
+  draft: OrganisationDraft,
+  user: User,
+): Promise<void> {
   const holders = await draft.users.listByKey(user.email);
-  const holder = holders.find(({ id }) => id !== user.id);
-  if (holder) {
-    throw new DomainError('admin.emailTaken', { field: 'email', name: holder.displayName });
+  if (holders.some(({ id }) => id !== user.id)) {
+    throw new DomainError('admin.emailTaken', { field: 'email' });
   }
 }
 
-async function assertUnitFits(draft: OrganisationDraft, before: User | null, user: User, unit: Unit): Promise<void> {
+async function assertUnitFits(
+  draft: OrganisationDraft,
+  before: User | null,
+  user: User,
+  unit: Unit,
+): Promise<void> {
   const staysInactiveMember = !user.active && before?.unitId === unit.id;
   if (!unit.active && !staysInactiveMember) {
-    throw new DomainError('admin.unitNotActive', { field: 'unitId', name: unit.name });
+    throw new DomainError('admin.unitNotActive', {
+      field: 'unitId',
+      name: unit.name,
+    });
   }
   if (!user.siteIds.includes(unit.siteId)) {
     const site = await draft.sites.getById(unit.siteId);
-    throw new DomainError('admin.unitSiteMissing', { field: 'siteIds', name: unit.name, siteCode: site.code });
+    throw new DomainError('admin.unitSiteMissing', {
+      field: 'siteIds',
+      name: unit.name,
+      siteCode: site.code,
+    });
   }
 }
 
 /** One active admin must remain, and one who holds every site. */
-async function assertAdminRemains(draft: OrganisationDraft, before: User, user: User): Promise<void> {
+async function assertAdminRemains(
+  draft: OrganisationDraft,
+  before: User,
+  user: User,
+): Promise<void> {
   const keepsScope = isActiveAdmin(user) && hasEverySite(user, before.siteIds);
   if (!isActiveAdmin(before) || keepsScope) {
     return;
   }
-  const isOnlyOne = (admins: User[]) => admins.length === 1 && admins[0]?.id === user.id;
+  const isOnlyOne = (admins: User[]) =>
+    admins.length === 1 && admins[0]?.id === user.id;
   if (!isActiveAdmin(user) && isOnlyOne(await draft.listActiveAdmins())) {
     throw new DomainError('admin.lastAdmin');
   }
@@ -49,14 +72,23 @@ async function assertAdminRemains(draft: OrganisationDraft, before: User, user: 
   }
 }
 
-async function removeDeputy(draft: OrganisationDraft, principalId: string, deputyId: string): Promise<void> {
+async function removeDeputy(
+  draft: OrganisationDraft,
+  principalId: string,
+  deputyId: string,
+): Promise<void> {
   await draft.users.updateById(principalId, () => ({ deputy: null }));
   await draft.users.updateById(deputyId, ({ deputyFor }) => ({
-    deputyFor: Object.fromEntries(Object.entries(deputyFor).filter(([id]) => id !== principalId)),
+    deputyFor: Object.fromEntries(
+      Object.entries(deputyFor).filter(([id]) => id !== principalId),
+    ),
   }));
 }
 
-async function removeDeputyRelations(draft: OrganisationDraft, user: User): Promise<void> {
+async function removeDeputyRelations(
+  draft: OrganisationDraft,
+  user: User,
+): Promise<void> {
   if (user.deputy) {
     await removeDeputy(draft, user.id, user.deputy.userId);
   }
@@ -65,7 +97,10 @@ async function removeDeputyRelations(draft: OrganisationDraft, user: User): Prom
   }
 }
 
-async function propagateName(draft: OrganisationDraft, user: User): Promise<void> {
+async function propagateName(
+  draft: OrganisationDraft,
+  user: User,
+): Promise<void> {
   await Promise.all([
     ...user.managedUnitIds.map(unitId =>
       draft.units.updateById(unitId, () => ({ managerName: user.displayName })),
@@ -79,7 +114,11 @@ async function propagateName(draft: OrganisationDraft, user: User): Promise<void
 }
 
 /** Adds a user, or changes `before`. The caller must hold all of the user's sites, old and new. */
-export async function applyUser(draft: OrganisationDraft, before: User | null, fields: UserFields): Promise<User> {
+export async function applyUser(
+  draft: OrganisationDraft,
+  before: User | null,
+  fields: UserFields,
+): Promise<User> {
   await draft.assertAdminOf([...(before?.siteIds ?? []), ...fields.siteIds]);
   const unit = fields.unitId ? await draft.units.getById(fields.unitId) : null;
   const user = buildUser(before?.id ?? draft.createId(), fields, unit, before);

@@ -1,12 +1,12 @@
 import isEqual from 'fast-deep-equal';
 import { splitIntoChunks } from '../common/arrays';
+import { MAX_DISJUNCTION_COUNT } from '../common/queryLimits';
 import type { Unit } from '../organisation/Unit';
 import { hasRole, type User } from '../organisation/User';
 import { canHandleMail } from './adminScope';
 import type { DocumentChange } from './DraftTable';
 import type { OrganisationChanges } from './OrganisationDraft';
 
-export const MAX_DISJUNCTION_COUNT = 30;
 export const REORGANISE_JOB_KIND = 'reorganise';
 
 /** The mail items whose `field` is, or contains, one of `ids`. */
@@ -26,9 +26,16 @@ export interface ApprovalsScope {
 /** One query's worth of work that a change to the organisation may affect. */
 export type WorkScope = MailScope | ApprovalsScope;
 
-export const ALL_APPROVALS: ApprovalsScope = { type: 'approvals', approverKeys: null };
+export const ALL_APPROVALS: ApprovalsScope = {
+  type: 'approvals',
+  approverKeys: null,
+};
 
-export function buildMailScopes(field: MailScope['field'], ids: string[], statuses: 'open' | 'all'): MailScope[] {
+export function buildMailScopes(
+  field: MailScope['field'],
+  ids: string[],
+  statuses: 'open' | 'all',
+): MailScope[] {
   return splitIntoChunks(ids, MAX_DISJUNCTION_COUNT).map(chunk => ({
     type: 'mail',
     field,
@@ -38,9 +45,14 @@ export function buildMailScopes(field: MailScope['field'], ids: string[], status
 }
 
 /** The changes to existing documents in which one of `fields` differs. */
-function filterChanges<Document>(changes: DocumentChange<Document>[], fields: (keyof Document)[]) {
+function filterChanges<Document>(
+  changes: DocumentChange<Document>[],
+  fields: (keyof Document)[],
+) {
   return changes.flatMap(({ before, after }) =>
-    before && fields.some(field => !isEqual(before[field], after[field])) ? [{ before, after }] : [],
+    before && fields.some(field => !isEqual(before[field], after[field]))
+      ? [{ before, after }]
+      : [],
   );
 }
 
@@ -49,14 +61,21 @@ function listIds(changes: { after: { id: string } }[]): string[] {
 }
 
 function listAccessChanges(changes: DocumentChange<User>[]) {
-  return filterChanges(changes, ['role', 'extraRoles', 'siteIds', 'active']).filter(
-    ({ before, after }) => canHandleMail(before) || after.managedUnitIds.length > 0,
+  return filterChanges(changes, [
+    'role',
+    'extraRoles',
+    'siteIds',
+    'active',
+  ]).filter(
+    ({ before, after }) =>
+      canHandleMail(before) || after.managedUnitIds.length > 0,
   );
 }
 
 /** The work to bring in line with `changes`. Empty if they affect none. */
 export function listWorkScopes(changes: OrganisationChanges): WorkScope[] {
-  const listUnitIds = (...fields: (keyof Unit)[]) => listIds(filterChanges(changes.units, fields));
+  const listUnitIds = (...fields: (keyof Unit)[]) =>
+    listIds(filterChanges(changes.units, fields));
   const accessChanges = listAccessChanges(changes.users);
   const userIds = listIds(accessChanges);
   const managerChangeUnitIds = [
@@ -70,12 +89,23 @@ export function listWorkScopes(changes: OrganisationChanges): WorkScope[] {
     accessChanges.some(({ before }) => hasRole(before, 'admin'));
   const approvalScopes: ApprovalsScope[] = affectsAnyApproval
     ? [ALL_APPROVALS]
-    : splitIntoChunks(userIds, MAX_DISJUNCTION_COUNT).map(approverKeys => ({ type: 'approvals', approverKeys }));
+    : splitIntoChunks(userIds, MAX_DISJUNCTION_COUNT).map(approverKeys => ({
+        type: 'approvals',
+        approverKeys,
+      }));
   return [
     ...buildMailScopes('assigneeId', userIds, 'open'),
-    ...buildMailScopes('ownerUnitId', listUnitIds('name', 'path', 'siteId', 'successorUnitId'), 'all'),
+    ...buildMailScopes(
+      'ownerUnitId',
+      listUnitIds('name', 'path', 'siteId', 'successorUnitId'),
+      'all',
+    ),
     ...buildMailScopes('unitPath', managerChangeUnitIds, 'open'),
-    ...buildMailScopes('siteId', listIds(filterChanges(changes.sites, ['timeZone'])), 'open'),
+    ...buildMailScopes(
+      'siteId',
+      listIds(filterChanges(changes.sites, ['timeZone'])),
+      'open',
+    ),
     ...approvalScopes,
   ];
 }

@@ -6,6 +6,7 @@ export const TABLE_KINDS = ['sites', 'units', 'users'] as const;
 export type TableKind = (typeof TABLE_KINDS)[number];
 
 export const IMPORT_JOB_KIND = 'importTable';
+export const DRY_RUN_JOB_KIND = 'checkTable';
 
 /** `incomplete` rows are applied except for one cell, and also count under their own outcome. */
 export const REPORT_GROUPS = [

@@ -40,7 +40,7 @@ type UnitRow = z.output<typeof unitRowSchema>;
 const ALIASES: Record<keyof UnitRow, string[]> = {
   name: ['unit', 'unit name', 'nom', 'unité', 'service'],
   site: ['site code', 'code du site', 'code site'],
-  parent: ['parent unit', 'unité parente', 'rattachement'],
+  parent: ['parent unit', 'unité parente', 'service de rattachement'],
   manager: ['manager email', 'responsable'],
   processors_can_send: ['envoi direct'],
   active: ['actif'],

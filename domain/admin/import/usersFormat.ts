@@ -44,7 +44,7 @@ const ALIASES: Record<keyof UserRow, string[]> = {
   email: ['email address', 'mail', 'courriel', 'adresse e-mail'],
   name: ['display name', 'full name', 'nom', 'nom complet'],
   role: ['main role'],
-  unit: ['unit name', 'unité'],
+  unit: ['unit name', 'unité', 'service'],
   sites: ['site', 'site codes'],
   active: ['actif'],
   extra_roles: ['other roles', 'autres rôles'],

@@ -8,7 +8,7 @@ import {
   saveUser,
 } from './commands';
 import { exportTable } from './exportTable';
-import { importJob, startImport } from './importJob';
+import { dryRunJob, importJob, startImport } from './importJob';
 import { countOpenWork, listAuditEntries } from './queries';
 import { reorganiseJob } from './reorganiseJob';
 
@@ -23,6 +23,7 @@ export const adminEndpoints: Endpoint[] = [
   listAuditEntries,
   startImport,
   exportTable,
+  dryRunJob,
   importJob,
   reorganiseJob,
 ];

@@ -12,6 +12,7 @@ import {
 } from '../../../domain/admin/import/applyRows';
 import {
   addToReport,
+  DRY_RUN_JOB_KIND,
   EMPTY_REPORT,
   IMPORT_JOB_KIND,
   type ImportReport,
@@ -29,7 +30,11 @@ import { readStagedUpload } from '../files/readStagedUpload';
 import { buildJob } from '../jobs/buildJob';
 import { getDocumentRef } from '../runtime/collections';
 import { retryOnContention } from '../runtime/contention';
-import { defineCallable, defineJob } from '../runtime/Endpoint';
+import {
+  defineCallable,
+  defineJob,
+  type JobStepResult,
+} from '../runtime/Endpoint';
 import { deriveId, runCommand } from '../runtime/runCommand';
 import type { WorkContext } from '../runtime/Services';
 import { decodeCsvFile } from './decodeCsvFile';
@@ -109,43 +114,46 @@ function importRows(
 }
 
 /** A dry run is one step, because later rows depend on earlier ones that it doesn't store. */
-export const importJob = defineJob(
-  IMPORT_JOB_KIND,
-  async (context, job: Job<ImportInput, ImportCursor, ImportReport>) => {
-    const { input } = job;
-    const content = await readStagedUpload(
-      context,
-      input.actorId,
-      input.upload,
-      'csvImport',
-    );
-    const { rows, refusedRows } = parseTable(
-      TABLE_FORMATS[input.kind],
-      decodeCsvFile(content),
-    );
-    const cursor = job.cursor ?? {
-      rowIndex: 0,
-      report: addToReport(EMPTY_REPORT, refusedRows.map(toRefusedOutcome)),
-    };
-    const rowIndex = input.isDryRun
-      ? rows.length
-      : cursor.rowIndex + STEP_ROW_COUNT;
-    const outcomes = await importRows(
-      context,
-      input,
-      rows.slice(cursor.rowIndex, rowIndex),
-    );
-    const report = addToReport(cursor.report, outcomes);
-    return rowIndex >= rows.length
-      ? { isDone: true, result: report }
-      : {
-          isDone: false,
-          cursor: { rowIndex, report },
-          doneCount: rowIndex,
-          totalCount: rows.length,
-        };
-  },
-);
+async function runImportStep(
+  context: WorkContext,
+  job: Job<ImportInput, ImportCursor, ImportReport>,
+): Promise<JobStepResult<ImportCursor, ImportReport>> {
+  const { input } = job;
+  const content = await readStagedUpload(
+    context,
+    input.actorId,
+    input.upload,
+    'csvImport',
+  );
+  const { rows, refusedRows } = parseTable(
+    TABLE_FORMATS[input.kind],
+    decodeCsvFile(content),
+  );
+  const cursor = job.cursor ?? {
+    rowIndex: 0,
+    report: addToReport(EMPTY_REPORT, refusedRows.map(toRefusedOutcome)),
+  };
+  const rowIndex = input.isDryRun
+    ? rows.length
+    : cursor.rowIndex + STEP_ROW_COUNT;
+  const outcomes = await importRows(
+    context,
+    input,
+    rows.slice(cursor.rowIndex, rowIndex),
+  );
+  const report = addToReport(cursor.report, outcomes);
+  return rowIndex >= rows.length
+    ? { isDone: true, result: report }
+    : {
+        isDone: false,
+        cursor: { rowIndex, report },
+        doneCount: rowIndex,
+        totalCount: rows.length,
+      };
+}
+
+export const importJob = defineJob(IMPORT_JOB_KIND, runImportStep);
+export const dryRunJob = defineJob(DRY_RUN_JOB_KIND, runImportStep);
 
 export const startImport = defineCallable(
   startImportContract,
@@ -153,7 +161,7 @@ export const startImport = defineCallable(
   (callContext, { commandId, ...input }) =>
     runCommand(callContext, commandId, async context => {
       assertFileSize(input.upload, 'csvImport');
-      const job = buildJob(importJob, {
+      const job = buildJob(input.isDryRun ? dryRunJob : importJob, {
         id: deriveId(context, commandId, 'job'),
         input: { ...input, actorId: context.caller.id },
         createdBy: context.caller.id,

@@ -8,7 +8,7 @@ import {
   countOpenWorkContract,
   listAuditEntriesContract,
 } from '../../../domain/admin/contracts';
-import { MAX_DISJUNCTION_COUNT } from '../../../domain/admin/workScopes';
+import { MAX_DISJUNCTION_COUNT } from '../../../domain/common/queryLimits';
 import { splitIntoChunks } from '../../../domain/common/arrays';
 import { DomainError } from '../../../domain/common/DomainError';
 import { SITES } from '../../../domain/organisation/Site';

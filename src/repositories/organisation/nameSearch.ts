@@ -10,7 +10,7 @@ import type { Searchable } from '../../../domain/organisation/Searchable';
 import { toDomainError } from '../../api/toDomainError';
 import type { Filter, ListQuery } from '../ListQuery';
 import { buildQueries } from '../paging/firestoreQueries';
-import { MAX_DISJUNCTION_COUNT } from '../paging/planQueries';
+import { MAX_DISJUNCTION_COUNT } from '../../../domain/common/queryLimits';
 
 export const NAME_PAGE_SIZE = 20;
 

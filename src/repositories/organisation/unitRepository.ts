@@ -1,5 +1,5 @@
 import { UNITS, type Unit } from '../../../domain/organisation/Unit';
-import type { Filter, ListQuery } from '../ListQuery';
+import type { Filter } from '../ListQuery';
 import {
   fitsOneQuery,
   listTokenFilters,
@@ -34,12 +34,15 @@ export function buildUnitSearch(
 }
 
 /** The root units when `parentUnitId` is null. */
-export function buildChildUnitsQuery(
+export function buildChildUnitSearch(
   parentUnitId: string | null,
-): ListQuery<Unit> {
+): NameSearch<Unit> {
   return {
-    collection: UNITS,
-    filters: [['parentUnitId', '==', parentUnitId]],
-    orderBy: [['sortName', 'asc']],
+    listQuery: {
+      collection: UNITS,
+      filters: [['parentUnitId', '==', parentUnitId]],
+      orderBy: [['sortName', 'asc']],
+    },
+    isMatch: () => true,
   };
 }

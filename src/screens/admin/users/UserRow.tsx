@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import type { User } from '../../../../domain/organisation/User';
+import { Avatar, Chip, ListRow } from '../../../components/ui';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useDescribeUser } from '../../organisation/UserPicker';
+
+export function UserRow({ user }: { user: User }) {
+  const { t } = useTranslation('admin');
+  const navigation = useAppNavigation();
+  const describeUser = useDescribeUser();
+  return (
+    <ListRow
+      title={user.displayName}
+      subtitle={describeUser(user)}
+      leading={<Avatar name={user.displayName} />}
+      trailing={user.active ? undefined : <Chip label={t('users.inactive')} />}
+      onPress={() => navigation.navigate('UserEditor', { userId: user.id })}
+    />
+  );
+}
