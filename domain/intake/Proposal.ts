@@ -1,7 +1,7 @@
 import { removeDuplicates } from '../common/arrays';
 import { REFERENCE_PREFIXES } from '../common/reference';
 import type { Confidentiality, Priority } from '../mail/MailItem';
-import { registrationSchema, type Registration } from '../mail/schemas';
+import type { Registration } from '../mail/schemas';
 import { getEntryText, type IntakeEntry, type MailLink } from './IntakeEntry';
 
 const OUTGOING_REFERENCE_PATTERN = new RegExp(
@@ -25,7 +25,7 @@ export interface ProposedRoute {
 
 export type Duplicate =
   | ({ kind: 'sameFile' | 'sameReference' | 'sameMessage' } & MailLink)
-  | { kind: 'inTray'; entryId: string; subject: string };
+  | { kind: 'inTray'; entryId: string };
 
 /** What the office's records say about an entry. */
 export interface Proposal {
@@ -69,30 +69,4 @@ export function buildProposedRegistration(
     sendingUnitId: null,
     paperLabel: null,
   };
-}
-
-export type ReviewReason =
-  'problem' | 'duplicate' | 'automatic' | 'unitMissing' | 'incomplete';
-
-/** Why an entry must be opened rather than registered with many others. Null if it needn't be. */
-export function findReviewReason(
-  entry: IntakeEntry,
-  proposal: Proposal,
-  registration: Registration,
-): ReviewReason | null {
-  if (entry.problem) {
-    return 'problem';
-  }
-  if (proposal.duplicates.length > 0) {
-    return 'duplicate';
-  }
-  if (entry.mark) {
-    return 'automatic';
-  }
-  if (!registration.ownerUnitId) {
-    return 'unitMissing';
-  }
-  return registrationSchema.safeParse(registration).success
-    ? null
-    : 'incomplete';
 }

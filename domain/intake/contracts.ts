@@ -83,7 +83,6 @@ export const listIntakeProposalsContract = defineContract<Proposal[]>()(
   z.object({ entryIds: entryIdsSchema }),
 );
 
-/** The item's `receivedAt` is the entry's, unless the entry is a scan, which may be made days after the paper came. */
 const entryRegistrationSchema = z.object({
   entryId: idSchema,
   registration: registrationSchema,

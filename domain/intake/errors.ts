@@ -21,6 +21,7 @@ export const INTAKE_ERRORS = {
   'intake.alreadyRegistered': 'conflict',
   'intake.entryClosed': 'conflict',
   'intake.entrySetAside': 'conflict',
+  'intake.receivedAfterArrival': 'invalid',
 
   'intake.batchWrongType': 'invalid',
   'intake.batchAlreadyImported': 'refused',

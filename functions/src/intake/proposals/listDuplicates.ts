@@ -71,11 +71,7 @@ async function listTrayDuplicates(
   );
   return entries
     .filter(({ id }) => id !== entry.id)
-    .map(({ id, draft }) => ({
-      kind: 'inTray',
-      entryId: id,
-      subject: draft.subject,
-    }));
+    .map(({ id }) => ({ kind: 'inTray', entryId: id }));
 }
 
 export async function listDuplicates(

@@ -1,4 +1,5 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
+import { getDateInTimeZone } from '../../../../domain/common/calendar';
 import {
   DomainError,
   toErrorDetails,
@@ -10,7 +11,7 @@ import {
   type EntryOutcome,
   type EntryRegistration,
 } from '../../../../domain/intake/contracts';
-import { INTAKE_ENTRIES } from '../../../../domain/intake/IntakeEntry';
+import { INTAKE_ENTRIES, type IntakeEntry } from '../../../../domain/intake/IntakeEntry';
 import type { RegistrationReceipt } from '../../../../domain/mail/contracts';
 import { planRegistration } from '../../mail/planRegistration';
 import { getDocumentRef } from '../../runtime/collections';
@@ -25,6 +26,17 @@ import {
   stagePageLock,
 } from './entryStore';
 
+/** The time of arrival, unless the clerk gives an earlier day, as for paper that was scanned late. */
+async function resolveReceivedAt({ directory }: CallContext, entry: IntakeEntry, enteredAt: number): Promise<number> {
+  const { timeZone } = await directory.getSite(entry.siteId);
+  const arrivalDate = getDateInTimeZone(entry.receivedAt, timeZone);
+  const enteredDate = getDateInTimeZone(enteredAt, timeZone);
+  if (enteredDate > arrivalDate) {
+    throw new DomainError('intake.receivedAfterArrival', { field: 'receivedAt' });
+  }
+  return enteredDate === arrivalDate ? entry.receivedAt : enteredAt;
+}
+
 /** The item, its reference and the closing of the entry are one commit, so only one clerk can succeed. */
 function registerEntry(
   callContext: CallContext,
@@ -38,8 +50,7 @@ function registerEntry(
       throw new DomainError('intake.entrySetAside');
     }
     const mailId = deriveId(context, commandId, 'mail');
-    const { receivedAt } =
-      entry.draft.channel === 'paper' ? registration : entry;
+    const receivedAt = await resolveReceivedAt(context, entry, registration.receivedAt);
     const plan = await planRegistration(context, {
       mailId,
       registration: { ...registration, receivedAt, body: entry.draft.body },
