@@ -2,7 +2,14 @@ import { registrationSchema, type Registration } from '../mail/schemas';
 import type { IntakeEntry } from './IntakeEntry';
 import { buildProposedRegistration, type Proposal } from './Proposal';
 
-export type ReviewReason = 'gone' | 'problem' | 'duplicate' | 'automatic' | 'reading' | 'unitMissing' | 'incomplete';
+export type ReviewReason =
+  | 'gone'
+  | 'problem'
+  | 'duplicate'
+  | 'automatic'
+  | 'reading'
+  | 'unitMissing'
+  | 'incomplete';
 
 export interface BulkLine {
   entry: IntakeEntry;
@@ -12,7 +19,11 @@ export interface BulkLine {
   reviewReason: ReviewReason | null;
 }
 
-function findReviewReason(entry: IntakeEntry, proposal: Proposal | null, registration: Registration): ReviewReason | null {
+function findReviewReason(
+  entry: IntakeEntry,
+  proposal: Proposal | null,
+  registration: Registration,
+): ReviewReason | null {
   const checks: [ReviewReason, boolean][] = [
     ['gone', proposal === null],
     ['problem', entry.problem !== null],
@@ -32,7 +43,8 @@ export function planBulkRegistration(
   fallbackUnit: { id: string; name: string } | null,
 ): BulkLine[] {
   return entries.map(entry => {
-    const proposal = proposals.find(({ entryId }) => entryId === entry.id) ?? null;
+    const proposal =
+      proposals.find(({ entryId }) => entryId === entry.id) ?? null;
     const registration = {
       ...buildProposedRegistration(entry, proposal),
       ownerUnitId: proposal?.route?.unitId ?? fallbackUnit?.id ?? '',

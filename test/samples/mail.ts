@@ -1,5 +1,5 @@
 /**
- * Compares the message parser with a directory of .eml files and its
+ * Compares the message parser with the .eml files of DIRECTORY/mail and their
  * expected.json, in which null at any level means "do not assert".
  * Usage: npx tsx test/samples/mail.ts DIRECTORY
  */
@@ -77,6 +77,6 @@ const [directory] = process.argv.slice(2);
 if (!directory) {
   throw new Error('Usage: tsx test/samples/mail.ts DIRECTORY');
 }
-checkSamples(directory).then(hasPassed => {
+checkSamples(path.join(directory, 'mail')).then(hasPassed => {
   process.exitCode = hasPassed ? 0 : 1;
 });

@@ -23,15 +23,25 @@ export function BulkLineRow({ line, outcome }: BulkLineRowProps) {
     outcome?.reference,
     unitName,
     registration.priority === 'urgent' && t('mail:priority.urgent'),
-    registration.confidentiality === 'restricted' && t('mail:confidentiality.restricted'),
+    registration.confidentiality === 'restricted' &&
+      t('mail:confidentiality.restricted'),
   ];
   const readyIcon = outcome ? 'check-circle' : 'arrow-right-circle-outline';
   return (
     <Row align="flex-start">
-      <Icon name={obstacle ? 'alert-outline' : readyIcon} tone={obstacle ? 'warning' : 'success'} />
+      <Icon
+        name={obstacle ? 'alert-outline' : readyIcon}
+        tone={obstacle ? 'warning' : 'success'}
+      />
       <Stack fill gap="xxs">
-        <Text variant="label" numberOfLines={2}>{getTitle(entry)}</Text>
-        <Text variant="bodySmall" color="secondary" tone={obstacle ? 'warning' : undefined}>
+        <Text variant="label" numberOfLines={2}>
+          {getTitle(entry)}
+        </Text>
+        <Text
+          variant="bodySmall"
+          color="secondary"
+          tone={obstacle ? 'warning' : undefined}
+        >
           {obstacle ?? facts.filter(Boolean).join(' · ')}
         </Text>
       </Stack>

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import type { AutomaticMark, IntakeEntry } from '../../../domain/intake/IntakeEntry';
+import type {
+  AutomaticMark,
+  IntakeEntry,
+} from '../../../domain/intake/IntakeEntry';
 import { useErrorText } from '../../i18n/useErrorText';
 import { Notice, Text } from '../ui';
 import { useEntryText } from './useEntryText';
@@ -10,10 +13,20 @@ interface EntryNoticesProps {
   onOpenBatch(batchId: string): void;
 }
 
-function MarkNotice({ mark, onOpenMail }: { mark: AutomaticMark } & Pick<EntryNoticesProps, 'onOpenMail'>) {
+function MarkNotice({
+  mark,
+  onOpenMail,
+}: { mark: AutomaticMark } & Pick<EntryNoticesProps, 'onOpenMail'>) {
   const { t } = useTranslation('intake');
   if (mark.kind === 'autoReply') {
-    return <Notice tone="neutral" icon="reply-outline" title={t('mark.autoReply')} message={t('mark.autoReplyHint')} />;
+    return (
+      <Notice
+        tone="neutral"
+        icon="reply-outline"
+        title={t('mark.autoReply')}
+        message={t('mark.autoReplyHint')}
+      />
+    );
   }
   const { letter, diagnostic } = mark;
   return (
@@ -21,39 +34,75 @@ function MarkNotice({ mark, onOpenMail }: { mark: AutomaticMark } & Pick<EntryNo
       tone="warning"
       icon="email-alert-outline"
       title={t('mark.bounce')}
-      message={letter ? t('mark.bounceOfLetter', { reference: letter.reference }) : t('mark.bounceHint')}
+      message={
+        letter
+          ? t('mark.bounceOfLetter', { reference: letter.reference })
+          : t('mark.bounceHint')
+      }
       action={
         letter
-          ? { label: t('entry.openMail', { reference: letter.reference }), onPress: () => onOpenMail(letter.mailId) }
+          ? {
+              label: t('entry.openMail', { reference: letter.reference }),
+              onPress: () => onOpenMail(letter.mailId),
+            }
           : undefined
       }
     >
-      {diagnostic ? <Text variant="caption" tone="warning" selectable>{diagnostic}</Text> : null}
+      {diagnostic ? (
+        <Text variant="caption" tone="warning" selectable>
+          {diagnostic}
+        </Text>
+      ) : null}
     </Notice>
   );
 }
 
 /** What the clerk should know about the entry itself before registering it. */
-export function EntryNotices({ entry, onOpenMail, onOpenBatch }: EntryNoticesProps) {
+export function EntryNotices({
+  entry,
+  onOpenMail,
+  onOpenBatch,
+}: EntryNoticesProps) {
   const { t } = useTranslation('intake');
   const { describeDetails } = useErrorText();
   const { describeSetAside } = useEntryText();
   const { setAside, problem, mark, scan, forwardedBy } = entry;
   return (
     <>
-      {setAside && <Notice tone="neutral" icon="archive-outline" message={describeSetAside(setAside)} />}
-      {problem && <Notice tone="danger" title={t('entry.problem')} message={describeDetails(problem)} />}
+      {setAside && (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          message={describeSetAside(setAside)}
+        />
+      )}
+      {problem && (
+        <Notice
+          tone="danger"
+          title={t('entry.problem')}
+          message={describeDetails(problem)}
+        />
+      )}
       {mark && <MarkNotice mark={mark} onOpenMail={onOpenMail} />}
       {forwardedBy ? (
-        <Notice tone="neutral" icon="share-outline" message={t('entry.forwardedBy', { address: forwardedBy })} />
+        <Notice
+          tone="neutral"
+          icon="share-outline"
+          message={t('entry.forwardedBy', { address: forwardedBy })}
+        />
       ) : null}
-      {entry.isAwaitingText && <Notice icon="text-recognition" message={t('entry.readingHint')} />}
+      {entry.isAwaitingText && (
+        <Notice icon="text-recognition" message={t('entry.readingHint')} />
+      )}
       {scan && scan.blankPageCount > 0 && (
         <Notice
           tone="warning"
           icon="file-hidden"
           message={t('batch.blankPages', { count: scan.blankPageCount })}
-          action={{ label: t('batch.review'), onPress: () => onOpenBatch(scan.batchId) }}
+          action={{
+            label: t('batch.review'),
+            onPress: () => onOpenBatch(scan.batchId),
+          }}
         />
       )}
     </>

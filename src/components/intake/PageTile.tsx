@@ -19,7 +19,13 @@ function getPageState({ kind, isDropped }: BatchPage) {
   return kind === 'blank' ? 'blank' : null;
 }
 
-export function PageTile({ page, pageIndex, thumbnailUrl, isSelected, onPress }: PageTileProps) {
+export function PageTile({
+  page,
+  pageIndex,
+  thumbnailUrl,
+  isSelected,
+  onPress,
+}: PageTileProps) {
   const { t } = useTranslation('intake');
   const styles = useStyles();
   const state = getPageState(page);
@@ -28,13 +34,30 @@ export function PageTile({ page, pageIndex, thumbnailUrl, isSelected, onPress }:
     { scale: page.quarterTurns % 2 === 0 ? 1 : Math.SQRT1_2 },
   ];
   return (
-    <Touchable role="radio" aria-checked={isSelected} style={[styles.tile, isSelected && styles.selected]} onPress={onPress}>
-      <Thumbnail url={thumbnailUrl} style={[{ transform }, page.isDropped && styles.dropped]} />
-      <Text variant="captionStrong" align="center" color="secondary" style={page.isDropped && styles.struck}>
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.tile, isSelected && styles.selected]}
+      onPress={onPress}
+    >
+      <Thumbnail
+        url={thumbnailUrl}
+        style={[{ transform }, page.isDropped && styles.dropped]}
+      />
+      <Text
+        variant="captionStrong"
+        align="center"
+        color="secondary"
+        style={page.isDropped && styles.struck}
+      >
         {t('batch.page', { pageNumber: pageIndex + 1 })}
       </Text>
       {state && (
-        <Text variant="caption" align="center" tone={state === 'blank' ? 'warning' : 'neutral'}>
+        <Text
+          variant="caption"
+          align="center"
+          tone={state === 'blank' ? 'warning' : 'neutral'}
+        >
           {t(`batch.pageState.${state}`)}
         </Text>
       )}
@@ -42,16 +65,21 @@ export function PageTile({ page, pageIndex, thumbnailUrl, isSelected, onPress }:
   );
 }
 
-const useStyles = createThemedStyles(({ colors, opacity, radii, sizes, spacing, tones }) => ({
-  tile: {
-    flexGrow: 1,
-    gap: spacing.xxs,
-    padding: spacing.sm,
-    borderRadius: radii.lg,
-    borderWidth: sizes.focusRing,
-    borderColor: colors.transparent,
-  },
-  selected: { borderColor: colors.brandText, backgroundColor: tones.brand.tint },
-  dropped: { opacity: opacity.disabled },
-  struck: { textDecorationLine: 'line-through' },
-}));
+const useStyles = createThemedStyles(
+  ({ colors, opacity, radii, sizes, spacing, tones }) => ({
+    tile: {
+      flexGrow: 1,
+      gap: spacing.xxs,
+      padding: spacing.sm,
+      borderRadius: radii.lg,
+      borderWidth: sizes.focusRing,
+      borderColor: colors.transparent,
+    },
+    selected: {
+      borderColor: colors.brandText,
+      backgroundColor: tones.brand.tint,
+    },
+    dropped: { opacity: opacity.disabled },
+    struck: { textDecorationLine: 'line-through' },
+  }),
+);

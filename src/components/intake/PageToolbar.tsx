@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { listLetters, type BatchLayout } from '../../../domain/intake/batchLayout';
+import {
+  listLetters,
+  type BatchLayout,
+} from '../../../domain/intake/batchLayout';
 import type { PageAction } from '../../../domain/intake/pageActions';
 import { Button, Row, type IconName } from '../ui';
 
@@ -20,9 +23,15 @@ interface PageToolbarProps {
 export function PageToolbar({ layout, pageIndex, onAction }: PageToolbarProps) {
   const { t } = useTranslation('intake');
   const isDropped = layout.pages[pageIndex]?.isDropped ?? false;
-  const startedLetterIndex = listLetters(layout).findIndex(([firstPage]) => firstPage.pageIndex === pageIndex);
+  const startedLetterIndex = listLetters(layout).findIndex(
+    ([firstPage]) => firstPage.pageIndex === pageIndex,
+  );
   const boundaryAction = startedLetterIndex > 0 ? 'join' : 'split';
-  const actions: PageAction[] = [boundaryAction, 'rotate', isDropped ? 'keep' : 'drop'];
+  const actions: PageAction[] = [
+    boundaryAction,
+    'rotate',
+    isDropped ? 'keep' : 'drop',
+  ];
   return (
     <Row wrap>
       {actions.map(action => (
@@ -32,8 +41,12 @@ export function PageToolbar({ layout, pageIndex, onAction }: PageToolbarProps) {
           variant="outline"
           icon={ACTION_ICONS[action]}
           label={t(`batch.actions.${action}.label`)}
-          accessibilityLabel={t(`batch.actions.${action}.description`, { pageNumber: pageIndex + 1 })}
-          disabled={action === boundaryAction && (isDropped || startedLetterIndex === 0)}
+          accessibilityLabel={t(`batch.actions.${action}.description`, {
+            pageNumber: pageIndex + 1,
+          })}
+          disabled={
+            action === boundaryAction && (isDropped || startedLetterIndex === 0)
+          }
           onPress={() => onAction(action)}
         />
       ))}

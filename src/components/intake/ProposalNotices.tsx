@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import type { Duplicate, Proposal, ProposedRoute } from '../../../domain/intake/Proposal';
+import type {
+  Duplicate,
+  Proposal,
+  ProposedRoute,
+} from '../../../domain/intake/Proposal';
 import { Checkbox, Notice } from '../ui';
 
 interface ProposalNoticesProps {
@@ -34,21 +38,33 @@ export function ProposalNotices({
     <>
       {duplicates.map(duplicate => (
         <Notice
-          key={duplicate.kind === 'inTray' ? duplicate.entryId : duplicate.mailId}
+          key={
+            duplicate.kind === 'inTray' ? duplicate.entryId : duplicate.mailId
+          }
           tone="warning"
           icon="content-duplicate"
           title={t('duplicate.title')}
           message={t(`duplicate.${duplicate.kind}`, { ...duplicate })}
-          action={{ label: t('duplicate.compare'), onPress: () => onOpenDuplicate(duplicate) }}
+          action={{
+            label: t('duplicate.compare'),
+            onPress: () => onOpenDuplicate(duplicate),
+          }}
         />
       ))}
       {route && <RouteNotice route={route} />}
       {answeredLetter && (
-        <Notice icon="link-variant" message={t('proposal.answers', { reference: answeredLetter.reference })}>
+        <Notice
+          icon="link-variant"
+          message={t('proposal.answers', {
+            reference: answeredLetter.reference,
+          })}
+        >
           <Checkbox
             label={t('proposal.link')}
             value={isLinked}
-            onChange={isChecked => onLinkChange(isChecked ? answeredLetter.mailId : null)}
+            onChange={isChecked =>
+              onLinkChange(isChecked ? answeredLetter.mailId : null)
+            }
           />
         </Notice>
       )}

@@ -13,28 +13,55 @@ interface RuleRowProps {
   onDelete(): void;
 }
 
-export function RuleRow({ rule, sourceName, canMoveUp, canMoveDown, onMove, onEdit, onDelete }: RuleRowProps) {
+export function RuleRow({
+  rule,
+  sourceName,
+  canMoveUp,
+  canMoveDown,
+  onMove,
+  onEdit,
+  onDelete,
+}: RuleRowProps) {
   const { t } = useTranslation(['intake', 'mail']);
   const { name, senders, phrases, sourceId } = rule;
   const conditions = [
     senders && t('rules.whenSender', { senders }),
     phrases && t('rules.whenPhrase', { phrases }),
-    sourceId && t('rules.whenSource', { name: sourceName ?? t('rules.removedSource') }),
+    sourceId &&
+      t('rules.whenSource', { name: sourceName ?? t('rules.removedSource') }),
   ];
   const footer = (
     <Row justify="flex-end" gap="xxs">
-      <IconButton icon="arrow-up" label={t('rules.moveUp', { name })} disabled={!canMoveUp} onPress={() => onMove(-1)} />
-      <IconButton icon="arrow-down" label={t('rules.moveDown', { name })} disabled={!canMoveDown} onPress={() => onMove(1)} />
-      <IconButton icon="delete-outline" label={t('rules.delete', { name })} onPress={onDelete} />
+      <IconButton
+        icon="arrow-up"
+        label={t('rules.moveUp', { name })}
+        disabled={!canMoveUp}
+        onPress={() => onMove(-1)}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('rules.moveDown', { name })}
+        disabled={!canMoveDown}
+        onPress={() => onMove(1)}
+      />
+      <IconButton
+        icon="delete-outline"
+        label={t('rules.delete', { name })}
+        onPress={onDelete}
+      />
     </Row>
   );
   return (
     <RowCard tone="brand" footer={footer} onPress={onEdit}>
       <Text variant="bodyStrong">{name}</Text>
-      <Text variant="bodySmall" color="secondary">{conditions.filter(Boolean).join('\n')}</Text>
+      <Text variant="bodySmall" color="secondary">
+        {conditions.filter(Boolean).join('\n')}
+      </Text>
       <Row wrap gap="xs">
         <Chip tone="brand" icon="arrow-right" label={rule.unitName} />
-        {rule.priority === 'urgent' && <Chip tone="danger" label={t('mail:priority.urgent')} />}
+        {rule.priority === 'urgent' && (
+          <Chip tone="danger" label={t('mail:priority.urgent')} />
+        )}
       </Row>
     </RowCard>
   );

@@ -4,11 +4,24 @@ import { useErrorText } from '../../i18n/useErrorText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { Chip, Icon, Row, RowCard, Stack, Text, type IconName } from '../ui';
 
-export const SOURCE_ICONS: Record<SourceKind, IconName> = { email: 'at', fax: 'fax', scanner: 'scanner' };
+export const SOURCE_ICONS: Record<SourceKind, IconName> = {
+  email: 'at',
+  fax: 'fax',
+  scanner: 'scanner',
+};
 
-const HEALTH_TONES = { paused: 'neutral', failing: 'danger', unchecked: 'info', working: 'success' } as const;
+const HEALTH_TONES = {
+  paused: 'neutral',
+  failing: 'danger',
+  unchecked: 'info',
+  working: 'success',
+} as const;
 
-function getHealth({ active, lastError, lastCheckedAt }: MailSource): keyof typeof HEALTH_TONES {
+function getHealth({
+  active,
+  lastError,
+  lastCheckedAt,
+}: MailSource): keyof typeof HEALTH_TONES {
   if (!active) {
     return 'paused';
   }
@@ -18,7 +31,13 @@ function getHealth({ active, lastError, lastCheckedAt }: MailSource): keyof type
   return lastCheckedAt === null ? 'unchecked' : 'working';
 }
 
-export function SourceRow({ source, onPress }: { source: MailSource; onPress?: () => void }) {
+export function SourceRow({
+  source,
+  onPress,
+}: {
+  source: MailSource;
+  onPress?: () => void;
+}) {
   const { t } = useTranslation('intake');
   const { formatDateTime } = useFormatters();
   const { describeDetails } = useErrorText();
@@ -29,12 +48,23 @@ export function SourceRow({ source, onPress }: { source: MailSource; onPress?: (
       <Row gap="xs">
         <Icon name={SOURCE_ICONS[kind]} size="sm" color="muted" />
         <Stack fill>
-          <Text variant="eyebrow" color="muted">{t(`sources.kind.${kind}`)}</Text>
+          <Text variant="eyebrow" color="muted">
+            {t(`sources.kind.${kind}`)}
+          </Text>
         </Stack>
-        <Chip tone={HEALTH_TONES[health]} label={t(`sources.health.${health}`)} />
+        <Chip
+          tone={HEALTH_TONES[health]}
+          label={t(`sources.health.${health}`)}
+        />
       </Row>
-      <Text variant="bodyStrong" numberOfLines={2}>{source.name}</Text>
-      {lastError && <Text variant="bodySmall" color="danger">{describeDetails(lastError)}</Text>}
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {source.name}
+      </Text>
+      {lastError && (
+        <Text variant="bodySmall" color="danger">
+          {describeDetails(lastError)}
+        </Text>
+      )}
       {lastSuccessAt !== null && (
         <Text variant="bodySmall" color="muted">
           {t('sources.lastSuccess', { time: formatDateTime(lastSuccessAt) })}

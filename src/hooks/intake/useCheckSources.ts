@@ -1,6 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { checkMailSourcesContract, type SourceCheck } from '../../../domain/intake/contracts';
+import {
+  checkMailSourcesContract,
+  type SourceCheck,
+} from '../../../domain/intake/contracts';
 import { TRANSFER_TIMEOUT_MS } from '../../api/timeouts';
 import { showToast } from '../../components/ui';
 import { useApi } from '../../context/ApiContext';
@@ -17,20 +20,35 @@ export function useCheckSources() {
     const count = checks.reduce((sum, check) => sum + check.newMessageCount, 0);
     if (failed?.error) {
       const cause = describeDetails(failed.error);
-      showToast(t('check.failed', { name: failed.sourceName, cause }), 'danger');
+      showToast(
+        t('check.failed', { name: failed.sourceName, cause }),
+        'danger',
+      );
     } else if (checks.length === 0) {
       showToast(t('check.noSources'), 'danger');
     } else if (checks.some(({ hasMore }) => hasMore)) {
       showToast(t('check.partial', { count }));
     } else {
-      showToast(count === 0 ? t('check.nothingNew') : t('check.done', { count }));
+      showToast(
+        count === 0 ? t('check.nothingNew') : t('check.done', { count }),
+      );
     }
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: () => api.call(checkMailSourcesContract, {}, { timeoutMs: TRANSFER_TIMEOUT_MS }),
+    mutationFn: () =>
+      api.call(
+        checkMailSourcesContract,
+        {},
+        { timeoutMs: TRANSFER_TIMEOUT_MS },
+      ),
     onSuccess: reportChecks,
     onError: error => showToast(describeError(error), 'danger'),
   });
-  return { label: t('check.action'), icon: 'sync' as const, busy: isPending, onPress: () => mutate() };
+  return {
+    label: t('check.action'),
+    icon: 'sync' as const,
+    busy: isPending,
+    onPress: () => mutate(),
+  };
 }

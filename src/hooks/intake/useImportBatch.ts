@@ -11,17 +11,25 @@ import { useFileServices } from '../useFileServices';
 export function useImportBatch() {
   const { filePicker } = useAdapters();
   const services = useFileServices();
-  const command = useCommand(importScanBatchContract, { timeoutMs: TRANSFER_TIMEOUT_MS });
+  const command = useCommand(importScanBatchContract, {
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+  });
   const [progress, setProgress] = useState(0);
 
   async function importBatch(siteId: string): Promise<boolean> {
     setProgress(0);
-    const [file] = await filePicker.pickFiles({ category: 'attachment', allowMultiple: false });
+    const [file] = await filePicker.pickFiles({
+      category: 'attachment',
+      allowMultiple: false,
+    });
     if (!file) {
       return false;
     }
     try {
-      const upload = await uploadFile(services, file, { kind: 'scanBatch', onProgress: setProgress });
+      const upload = await uploadFile(services, file, {
+        kind: 'scanBatch',
+        onProgress: setProgress,
+      });
       await command.mutateAsync({ siteId, upload });
       return true;
     } finally {

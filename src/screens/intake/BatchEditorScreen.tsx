@@ -8,5 +8,9 @@ import { PendingScreen } from './PendingScreen';
 export function BatchEditorScreen({ route }: ScreenProps<'BatchEditor'>) {
   const { t } = useTranslation('intake');
   const document = useLiveDocument(SCAN_BATCHES, route.params.batchId);
-  return document.data ? <BatchEditor batch={document.data} /> : <PendingScreen title={t('batch.title')} document={document} />;
+  return document.data ? (
+    <BatchEditor batch={document.data} />
+  ) : (
+    <PendingScreen title={t('batch.title')} document={document} />
+  );
 }

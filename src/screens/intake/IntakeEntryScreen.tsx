@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { INTAKE_ENTRIES, type IntakeEntry } from '../../../domain/intake/IntakeEntry';
+import {
+  INTAKE_ENTRIES,
+  type IntakeEntry,
+} from '../../../domain/intake/IntakeEntry';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { ClosedEntryView } from './entry/ClosedEntryView';
@@ -21,7 +24,11 @@ function LiveEntry({ entryId }: { entryId: string }) {
   if (openEntry) {
     return <EntryWorkspace entry={openEntry} closedEntry={closedEntry} />;
   }
-  return closedEntry ? <ClosedEntryView entry={closedEntry} /> : <PendingScreen title={t('entry.title')} document={document} />;
+  return closedEntry ? (
+    <ClosedEntryView entry={closedEntry} />
+  ) : (
+    <PendingScreen title={t('entry.title')} document={document} />
+  );
 }
 
 export function IntakeEntryScreen({ route }: ScreenProps<'IntakeEntry'>) {

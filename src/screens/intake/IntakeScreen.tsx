@@ -31,7 +31,9 @@ export function IntakeScreen() {
         primary={<TrayPane scannerActions={scannerActions} />}
         secondary={<SourcesPane scannerActions={scannerActions} />}
       />
-      {isImporting && <ImportBatchSheet onClose={() => setIsImporting(false)} />}
+      {isImporting && (
+        <ImportBatchSheet onClose={() => setIsImporting(false)} />
+      )}
     </>
   );
 }

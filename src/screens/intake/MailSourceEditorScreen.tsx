@@ -1,12 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAIL_SOURCES, type MailSource } from '../../../domain/intake/MailSource';
+import {
+  MAIL_SOURCES,
+  type MailSource,
+} from '../../../domain/intake/MailSource';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { PendingScreen } from './PendingScreen';
 import { SourceEditor } from './sources/SourceEditor';
 
-export function MailSourceEditorScreen({ route }: ScreenProps<'MailSourceEditor'>) {
+export function MailSourceEditorScreen({
+  route,
+}: ScreenProps<'MailSourceEditor'>) {
   const { t } = useTranslation('intake');
   const sourceId = route.params?.sourceId ?? null;
   // Read once: the editor must outlive the document when it removes it.
@@ -15,5 +20,9 @@ export function MailSourceEditorScreen({ route }: ScreenProps<'MailSourceEditor'
   if (document.data && !source) {
     setSource(document.data);
   }
-  return sourceId && !source ? <PendingScreen title={t('sources.title')} document={document} /> : <SourceEditor source={source} />;
+  return sourceId && !source ? (
+    <PendingScreen title={t('sources.title')} document={document} />
+  ) : (
+    <SourceEditor source={source} />
+  );
 }

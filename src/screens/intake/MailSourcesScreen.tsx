@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { SourceRow } from '../../components/intake/SourceRow';
-import { FloatingButton, IconButton, PagedList, Screen } from '../../components/ui';
+import {
+  FloatingButton,
+  IconButton,
+  PagedList,
+  Screen,
+} from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useCheckSources } from '../../hooks/intake/useCheckSources';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
@@ -12,17 +17,35 @@ export function MailSourcesScreen({ navigation }: ScreenProps<'MailSources'>) {
   const list = usePagedQuery(buildMailSourcesQuery(useSession().user.siteIds));
   const checkAction = useCheckSources();
   const hasSources = list.rows.length > 0;
-  const addAction = { label: t('sources.add'), onPress: () => navigation.navigate('MailSourceEditor') };
+  const addAction = {
+    label: t('sources.add'),
+    onPress: () => navigation.navigate('MailSourceEditor'),
+  };
   return (
-    <Screen scroll={false} title={t('sources.title')} onBack={navigation.goBack} actions={hasSources && <IconButton {...checkAction} />}>
+    <Screen
+      scroll={false}
+      title={t('sources.title')}
+      onBack={navigation.goBack}
+      actions={hasSources && <IconButton {...checkAction} />}
+    >
       <PagedList
         hasFloatingButton
         list={{ ...list, items: list.rows }}
         getKey={source => source.id}
         renderItem={source => (
-          <SourceRow source={source} onPress={() => navigation.navigate('MailSourceEditor', { sourceId: source.id })} />
+          <SourceRow
+            source={source}
+            onPress={() =>
+              navigation.navigate('MailSourceEditor', { sourceId: source.id })
+            }
+          />
         )}
-        empty={{ icon: 'email-sync-outline', title: t('sources.emptyTitle'), message: t('sources.emptyMessage'), action: addAction }}
+        empty={{
+          icon: 'email-sync-outline',
+          title: t('sources.emptyTitle'),
+          message: t('sources.emptyMessage'),
+          action: addAction,
+        }}
       />
       {hasSources && <FloatingButton {...addAction} />}
     </Screen>

@@ -2,10 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileLocator } from '../../../domain/files/contracts';
-import { getMessagePartLinkContract, listOtherPartsContract } from '../../../domain/intake/contracts';
+import {
+  getMessagePartLinkContract,
+  listOtherPartsContract,
+} from '../../../domain/intake/contracts';
 import type { OtherPart } from '../../../domain/intake/IntakeEntry';
 import { TRANSFER_TIMEOUT_MS } from '../../api/timeouts';
-import { Button, ErrorNotice, IconButton, ListRow, Section, showToast } from '../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  ListRow,
+  Section,
+  showToast,
+} from '../../components/ui';
 import { useCallableQuery } from '../../hooks/useCallableQuery';
 import { useFileServices } from '../../hooks/useFileServices';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -23,18 +33,35 @@ interface OtherPartsSectionProps {
   original: FileLocator | null;
 }
 
-function SavePartButton({ part: { partIndex, fileName }, original }: { part: OtherPart; original: FileLocator }) {
+function SavePartButton({
+  part: { partIndex, fileName },
+  original,
+}: {
+  part: OtherPart;
+  original: FileLocator;
+}) {
   const { t } = useTranslation('intake');
   const { describeError } = useErrorText();
   const services = useFileServices();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const link = await services.api.call(getMessagePartLinkContract, { ...original, partIndex }, { timeoutMs: TRANSFER_TIMEOUT_MS });
+      const link = await services.api.call(
+        getMessagePartLinkContract,
+        { ...original, partIndex },
+        { timeoutMs: TRANSFER_TIMEOUT_MS },
+      );
       await shareDownload(services, link);
     },
     onError: error => showToast(describeError(error), 'danger'),
   });
-  return <IconButton icon="download-outline" label={t('parts.save', { fileName })} busy={isPending} onPress={() => mutate()} />;
+  return (
+    <IconButton
+      icon="download-outline"
+      label={t('parts.save', { fileName })}
+      busy={isPending}
+      onPress={() => mutate()}
+    />
+  );
 }
 
 export function OtherPartsSection({ parts, original }: OtherPartsSectionProps) {
@@ -45,27 +72,52 @@ export function OtherPartsSection({ parts, original }: OtherPartsSectionProps) {
     return null;
   }
   return (
-    <Section flush title={t('parts.title')} description={t(original ? 'parts.description' : 'parts.onlyInMailbox')}>
+    <Section
+      flush
+      title={t('parts.title')}
+      description={t(original ? 'parts.description' : 'parts.onlyInMailbox')}
+    >
       {parts.slice(0, shownCount).map(part => (
         <ListRow
           key={part.partIndex}
           icon={part.reason === 'logo' ? 'image-outline' : 'file-outline'}
           title={part.fileName}
           subtitle={`${formatFileSize(part.sizeBytes)} · ${t(`parts.reason.${part.reason}`)}`}
-          trailing={original && <SavePartButton part={part} original={original} />}
+          trailing={
+            original && <SavePartButton part={part} original={original} />
+          }
         />
       ))}
-      {shownCount < parts.length && <Button variant="text" label={t('entry.showAll')} onPress={() => setShownCount(parts.length)} />}
+      {shownCount < parts.length && (
+        <Button
+          variant="text"
+          label={t('entry.showAll')}
+          onPress={() => setShownCount(parts.length)}
+        />
+      )}
     </Section>
   );
 }
 
 /** For Mail Detail: the parts of a registered e-mail that didn't become attachments. */
-export function OriginalMessageParts({ attachments }: { attachments: Attachment[] }) {
+export function OriginalMessageParts({
+  attachments,
+}: {
+  attachments: Attachment[];
+}) {
   const isOnline = useIsOnline();
-  const message = attachments.find(({ purpose }) => purpose === 'originalMessage');
+  const message = attachments.find(
+    ({ purpose }) => purpose === 'originalMessage',
+  );
   const original = message && isOnline ? getFileLocator(message) : null;
-  const { data = [], error, refetch } = useCallableQuery(listOtherPartsContract, original, { gcTime: 0, timeoutMs: TRANSFER_TIMEOUT_MS });
+  const {
+    data = [],
+    error,
+    refetch,
+  } = useCallableQuery(listOtherPartsContract, original, {
+    gcTime: 0,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
+  });
   return (
     <>
       <ErrorNotice error={error} onRetry={refetch} />

@@ -8,11 +8,21 @@ interface PendingScreenProps {
 }
 
 /** Stands in for a stacked screen whose document is loading, missing or failed to load. */
-export function PendingScreen({ title, document: { isLoading, error, retry } }: PendingScreenProps) {
+export function PendingScreen({
+  title,
+  document: { isLoading, error, retry },
+}: PendingScreenProps) {
   const navigation = useAppNavigation();
   return (
     <Screen title={title} onBack={navigation.goBack}>
-      {isLoading ? <SkeletonList /> : <ErrorState error={error ?? new DomainError('common.notFound')} onRetry={retry} />}
+      {isLoading ? (
+        <SkeletonList />
+      ) : (
+        <ErrorState
+          error={error ?? new DomainError('common.notFound')}
+          onRetry={retry}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,13 @@ import { restoreIntakeEntriesContract } from '../../../domain/intake/contracts';
 import { Button, ErrorNotice, showToast } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 
-export function RestoreButton({ entryIds, onDone }: { entryIds: string[]; onDone?(): void }) {
+export function RestoreButton({
+  entryIds,
+  onDone,
+}: {
+  entryIds: string[];
+  onDone?(): void;
+}) {
   const { t } = useTranslation('intake');
   const command = useCommand(restoreIntakeEntriesContract, {
     onSuccess: (_result, input) => {

@@ -5,11 +5,22 @@ import { buildSeparatorGraphic } from '../../../domain/intake/buildSeparatorGrap
 import type { PrintDocument } from '../../../domain/letters/PrintDocument';
 import type { Unit } from '../../../domain/organisation/Unit';
 import { PrintPreview } from '../../components/letters/print/PrintPreview';
-import { Button, Columns, ErrorNotice, Row, Screen, Section, Text } from '../../components/ui';
+import {
+  Button,
+  Columns,
+  ErrorNotice,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFileServices } from '../../hooks/useFileServices';
-import { shareTemporaryFile, type ShareMode } from '../../usecases/files/shareFile';
+import {
+  shareTemporaryFile,
+  type ShareMode,
+} from '../../usecases/files/shareFile';
 import { usePdfRenderer } from '../letters/usePdfRenderer';
 import { UnitField } from '../organisation/UnitPicker';
 
@@ -21,17 +32,28 @@ function useSeparatorDocument(unit: Unit | null): PrintDocument {
       letterhead: null,
       blocks: [
         { kind: 'title', text: t('separator.title'), align: 'center' },
-        { kind: 'text', text: t('separator.instructions'), style: 'muted', align: 'center' },
+        {
+          kind: 'text',
+          text: t('separator.instructions'),
+          style: 'muted',
+          align: 'center',
+        },
         { kind: 'space', lineCount: 6 },
         buildSeparatorGraphic(unit?.id ?? null),
-        { kind: 'title', text: unit?.name ?? t('separator.anyUnit'), align: 'center' },
+        {
+          kind: 'title',
+          text: unit?.name ?? t('separator.anyUnit'),
+          align: 'center',
+        },
       ],
     }),
     [t, unit],
   );
 }
 
-export function SeparatorSheetScreen({ navigation }: ScreenProps<'SeparatorSheet'>) {
+export function SeparatorSheetScreen({
+  navigation,
+}: ScreenProps<'SeparatorSheet'>) {
   const { t } = useTranslation('intake');
   const { user } = useSession();
   const services = useFileServices();
@@ -39,22 +61,39 @@ export function SeparatorSheetScreen({ navigation }: ScreenProps<'SeparatorSheet
   const [unit, setUnit] = useState<Unit | null>(null);
   const document = useSeparatorDocument(unit);
   const { mutate, isPending, error } = useMutation({
-    mutationFn: async (mode: ShareMode) => shareTemporaryFile(services, await createPdf(document), mode),
+    mutationFn: async (mode: ShareMode) =>
+      shareTemporaryFile(services, await createPdf(document), mode),
   });
 
   const footer = (
     <>
       <ErrorNotice error={error} />
       <Row wrap>
-        <Button variant="outline" icon="share-variant-outline" label={t('separator.share')} disabled={isPending} onPress={() => mutate('share')} />
-        <Button grow icon="printer-outline" label={t('separator.print')} busy={isPending} onPress={() => mutate('print')} />
+        <Button
+          variant="outline"
+          icon="share-variant-outline"
+          label={t('separator.share')}
+          disabled={isPending}
+          onPress={() => mutate('share')}
+        />
+        <Button
+          grow
+          icon="printer-outline"
+          label={t('separator.print')}
+          busy={isPending}
+          onPress={() => mutate('print')}
+        />
       </Row>
     </>
   );
 
   return (
     <>
-      <Screen title={t('separator.title')} onBack={navigation.goBack} footer={footer}>
+      <Screen
+        title={t('separator.title')}
+        onBack={navigation.goBack}
+        footer={footer}
+      >
         <Columns minColumnWidth={300}>
           <Section>
             <Text color="secondary">{t('separator.description')}</Text>

@@ -5,7 +5,13 @@ import { CommentSheet } from '../../components/mail/CommentSheet';
 import { Button, ChoiceField, showToast } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 
-const REASONS = ['advertising', 'duplicate', 'automatic', 'misaddressed', 'other'] as const;
+const REASONS = [
+  'advertising',
+  'duplicate',
+  'automatic',
+  'misaddressed',
+  'other',
+] as const;
 
 interface SetAsideButtonProps {
   entryIds: string[];
@@ -23,11 +29,17 @@ export function SetAsideButton({ entryIds, onDone }: SetAsideButtonProps) {
       onDone();
     },
   });
-  const reasonText = reason && reason !== 'other' ? t(`setAside.reasons.${reason}`) : '';
+  const reasonText =
+    reason && reason !== 'other' ? t(`setAside.reasons.${reason}`) : '';
 
   return (
     <>
-      <Button variant="outline" label={t('setAside.action')} disabled={entryIds.length === 0} onPress={() => setIsOpen(true)} />
+      <Button
+        variant="outline"
+        label={t('setAside.action')}
+        disabled={entryIds.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <CommentSheet
           title={t('setAside.action')}
@@ -36,12 +48,20 @@ export function SetAsideButton({ entryIds, onDone }: SetAsideButtonProps) {
           isCommentRequired={reasonText === ''}
           busy={command.isPending}
           error={command.error}
-          onSubmit={comment => command.mutate({ entryIds, reason: [reasonText, comment].filter(Boolean).join(' – ') })}
+          onSubmit={comment =>
+            command.mutate({
+              entryIds,
+              reason: [reasonText, comment].filter(Boolean).join(' – '),
+            })
+          }
           onClose={() => setIsOpen(false)}
         >
           <ChoiceField
             label={t('setAside.reason')}
-            options={REASONS.map(value => ({ value, label: t(`setAside.reasons.${value}`) }))}
+            options={REASONS.map(value => ({
+              value,
+              label: t(`setAside.reasons.${value}`),
+            }))}
             value={reason}
             onChange={setReason}
           />

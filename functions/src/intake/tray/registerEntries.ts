@@ -11,7 +11,10 @@ import {
   type EntryOutcome,
   type EntryRegistration,
 } from '../../../../domain/intake/contracts';
-import { INTAKE_ENTRIES, type IntakeEntry } from '../../../../domain/intake/IntakeEntry';
+import {
+  INTAKE_ENTRIES,
+  type IntakeEntry,
+} from '../../../../domain/intake/IntakeEntry';
 import type { RegistrationReceipt } from '../../../../domain/mail/contracts';
 import { planRegistration } from '../../mail/planRegistration';
 import { getDocumentRef } from '../../runtime/collections';
@@ -27,12 +30,18 @@ import {
 } from './entryStore';
 
 /** The time of arrival, unless the clerk gives an earlier day, as for paper that was scanned late. */
-async function resolveReceivedAt({ directory }: CallContext, entry: IntakeEntry, enteredAt: number): Promise<number> {
+async function resolveReceivedAt(
+  { directory }: CallContext,
+  entry: IntakeEntry,
+  enteredAt: number,
+): Promise<number> {
   const { timeZone } = await directory.getSite(entry.siteId);
   const arrivalDate = getDateInTimeZone(entry.receivedAt, timeZone);
   const enteredDate = getDateInTimeZone(enteredAt, timeZone);
   if (enteredDate > arrivalDate) {
-    throw new DomainError('intake.receivedAfterArrival', { field: 'receivedAt' });
+    throw new DomainError('intake.receivedAfterArrival', {
+      field: 'receivedAt',
+    });
   }
   return enteredDate === arrivalDate ? entry.receivedAt : enteredAt;
 }
@@ -50,7 +59,11 @@ function registerEntry(
       throw new DomainError('intake.entrySetAside');
     }
     const mailId = deriveId(context, commandId, 'mail');
-    const receivedAt = await resolveReceivedAt(context, entry, registration.receivedAt);
+    const receivedAt = await resolveReceivedAt(
+      context,
+      entry,
+      registration.receivedAt,
+    );
     const plan = await planRegistration(context, {
       mailId,
       registration: { ...registration, receivedAt, body: entry.draft.body },

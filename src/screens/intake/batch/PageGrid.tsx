@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { BatchLayout, LetterPage } from '../../../../domain/intake/batchLayout';
+import type {
+  BatchLayout,
+  LetterPage,
+} from '../../../../domain/intake/batchLayout';
 import { PageTile } from '../../../components/intake/PageTile';
 import { Chip, Notice, PagedList, Row, Text } from '../../../components/ui';
 import { useThumbnail } from '../../../hooks/usePageImages';
@@ -19,7 +22,12 @@ interface PageGridProps {
   onSelect(pageIndex: number): void;
 }
 
-function LoadedPageTile({ page, source, selectedIndex, onSelect }: { page: LetterPage } & Omit<PageGridProps, 'layout' | 'header'>) {
+function LoadedPageTile({
+  page,
+  source,
+  selectedIndex,
+  onSelect,
+}: { page: LetterPage } & Omit<PageGridProps, 'layout' | 'header'>) {
   const { pageIndex } = page;
   return (
     <PageTile
@@ -41,11 +49,19 @@ export function PageGrid({ layout, header, ...tileProps }: PageGridProps) {
   function renderRow(row: GridRow) {
     switch (row.kind) {
       case 'registered':
-        return <Notice tone="neutral" icon="lock-outline" message={t('batch.registeredPages')} />;
+        return (
+          <Notice
+            tone="neutral"
+            icon="lock-outline"
+            message={t('batch.registeredPages')}
+          />
+        );
       case 'letter':
         return (
           <Row justify="space-between" style={styles.heading}>
-            <Text role="heading" variant="bodyStrong">{t('batch.letter', { letterNumber: row.letterNumber })}</Text>
+            <Text role="heading" variant="bodyStrong">
+              {t('batch.letter', { letterNumber: row.letterNumber })}
+            </Text>
             <Chip label={t('pageCount', { count: row.pageCount })} />
           </Row>
         );
@@ -53,7 +69,10 @@ export function PageGrid({ layout, header, ...tileProps }: PageGridProps) {
         return (
           <View style={styles.pages}>
             {row.pages.map(page => (
-              <View key={page.pageIndex} style={{ width: `${100 / columnCount}%` }}>
+              <View
+                key={page.pageIndex}
+                style={{ width: `${100 / columnCount}%` }}
+              >
                 <LoadedPageTile page={page} {...tileProps} />
               </View>
             ))}
@@ -68,12 +87,19 @@ export function PageGrid({ layout, header, ...tileProps }: PageGridProps) {
       header={header}
       getKey={row => row.key}
       renderItem={renderRow}
-      empty={{ icon: 'content-cut', title: t('tray.splitting', { fileName: tileProps.source.fileName }) }}
+      empty={{
+        icon: 'content-cut',
+        title: t('tray.splitting', { fileName: tileProps.source.fileName }),
+      }}
     />
   );
 }
 
 const useStyles = createThemedStyles(({ colors, sizes, spacing }) => ({
-  heading: { paddingVertical: spacing.sm, borderBottomWidth: sizes.border, borderColor: colors.border },
+  heading: {
+    paddingVertical: spacing.sm,
+    borderBottomWidth: sizes.border,
+    borderColor: colors.border,
+  },
   pages: { flexDirection: 'row' },
 }));

@@ -12,7 +12,11 @@ interface PagePreviewProps {
   quarterTurns: number;
 }
 
-export function PagePreview({ source, pageIndex, quarterTurns }: PagePreviewProps) {
+export function PagePreview({
+  source,
+  pageIndex,
+  quarterTurns,
+}: PagePreviewProps) {
   const { t } = useTranslation(['intake', 'files']);
   const { DocumentView } = useAdapters();
   const { colors } = useTheme();
@@ -21,14 +25,24 @@ export function PagePreview({ source, pageIndex, quarterTurns }: PagePreviewProp
     return <ErrorState error={error} onRetry={refetch} />;
   }
   if (!data) {
-    return <Stack fill justify="center"><Spinner size="large" /></Stack>;
+    return (
+      <Stack fill justify="center">
+        <Spinner size="large" />
+      </Stack>
+    );
   }
   if (!data.image) {
-    return <EmptyState icon="file-eye-outline" title={t('files:viewer.noPreview')} />;
+    return (
+      <EmptyState icon="file-eye-outline" title={t('files:viewer.noPreview')} />
+    );
   }
   return (
     <DocumentView
-      html={buildPageHtml(data.image, { zoom: 1, rotation: quarterTurns * 90 }, colors.surfaceAlt)}
+      html={buildPageHtml(
+        data.image,
+        { zoom: 1, rotation: quarterTurns * 90 },
+        colors.surfaceAlt,
+      )}
       accessibilityLabel={t('batch.page', { pageNumber: pageIndex + 1 })}
     />
   );

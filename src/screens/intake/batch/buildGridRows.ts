@@ -1,4 +1,9 @@
-import { isPageLocked, listLetters, type BatchLayout, type LetterPage } from '../../../../domain/intake/batchLayout';
+import {
+  isPageLocked,
+  listLetters,
+  type BatchLayout,
+  type LetterPage,
+} from '../../../../domain/intake/batchLayout';
 
 export type GridRow = { key: string } & (
   | { kind: 'letter'; letterNumber: number; pageCount: number }
@@ -7,7 +12,10 @@ export type GridRow = { key: string } & (
 );
 
 /** Flattens a batch into headings and rows of at most `columnCount` pages, for a virtualised list. */
-export function buildGridRows(layout: BatchLayout, columnCount: number): GridRow[] {
+export function buildGridRows(
+  layout: BatchLayout,
+  columnCount: number,
+): GridRow[] {
   const { pages } = layout;
   const headingsByPageIndex = new Map<number, GridRow>();
   listLetters(layout).forEach((letter, letterIndex) => {
@@ -16,7 +24,12 @@ export function buildGridRows(layout: BatchLayout, columnCount: number): GridRow
     while (isDroppedSeparator(layout, pageIndex - 1)) {
       pageIndex -= 1;
     }
-    headingsByPageIndex.set(pageIndex, { key: `letter-${pageIndex}`, kind: 'letter', letterNumber: letterIndex + 1, pageCount: letter.length });
+    headingsByPageIndex.set(pageIndex, {
+      key: `letter-${pageIndex}`,
+      kind: 'letter',
+      letterNumber: letterIndex + 1,
+      pageCount: letter.length,
+    });
   });
 
   const rows: GridRow[] = [];
@@ -30,10 +43,17 @@ export function buildGridRows(layout: BatchLayout, columnCount: number): GridRow
       if (lastRow?.kind !== 'registered') {
         rows.push({ key: `registered-${pageIndex}`, kind: 'registered' });
       }
-    } else if (lastRow?.kind === 'pages' && lastRow.pages.length < columnCount) {
+    } else if (
+      lastRow?.kind === 'pages' &&
+      lastRow.pages.length < columnCount
+    ) {
       lastRow.pages.push({ ...page, pageIndex });
     } else {
-      rows.push({ key: `pages-${pageIndex}`, kind: 'pages', pages: [{ ...page, pageIndex }] });
+      rows.push({
+        key: `pages-${pageIndex}`,
+        kind: 'pages',
+        pages: [{ ...page, pageIndex }],
+      });
     }
   });
   return rows;
@@ -41,5 +61,7 @@ export function buildGridRows(layout: BatchLayout, columnCount: number): GridRow
 
 function isDroppedSeparator(layout: BatchLayout, pageIndex: number): boolean {
   const page = layout.pages[pageIndex];
-  return page?.kind === 'separator' && page.isDropped && !isPageLocked(layout, page);
+  return (
+    page?.kind === 'separator' && page.isDropped && !isPageLocked(layout, page)
+  );
 }

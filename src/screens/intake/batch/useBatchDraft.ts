@@ -11,7 +11,10 @@ import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 export function useBatchDraft(batch: ScanBatch) {
   const { t } = useTranslation('intake');
   const openDestination = useOpenDestination();
-  const [draft, setDraft] = useState<Pick<ScanBatch, 'pages' | 'version'> | null>(null);
+  const [draft, setDraft] = useState<Pick<
+    ScanBatch,
+    'pages' | 'version'
+  > | null>(null);
   const { allowLeaving } = useUnsavedChangesGuard(draft !== null);
   const command = useCommand(saveBatchLayoutContract);
   const { pages, version } = draft ?? batch;
@@ -27,8 +30,13 @@ export function useBatchDraft(batch: ScanBatch) {
     isDirty: draft !== null,
     isSaving: command.isPending,
     error: command.error,
-    setPages: (nextPages: BatchPage[]) => setDraft({ pages: nextPages, version }),
-    saveLayout: () => command.mutate({ batchId: batch.id, version, pages }, { onSuccess: handleSaved }),
+    setPages: (nextPages: BatchPage[]) =>
+      setDraft({ pages: nextPages, version }),
+    saveLayout: () =>
+      command.mutate(
+        { batchId: batch.id, version, pages },
+        { onSuccess: handleSaved },
+      ),
     discardEdits() {
       setDraft(null);
       command.reset();

@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getClosedEntryError, type ClosedIntakeEntry } from '../../../../domain/intake/IntakeEntry';
+import {
+  getClosedEntryError,
+  type ClosedIntakeEntry,
+} from '../../../../domain/intake/IntakeEntry';
 import { EmptyState, Screen } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useErrorText } from '../../../i18n/useErrorText';
@@ -17,7 +20,10 @@ export function ClosedEntryView({ entry }: { entry: ClosedIntakeEntry }) {
         tone="success"
         title={t('entry.gone')}
         message={describeError(getClosedEntryError(entry))}
-        action={{ label: t(hasNext ? 'entry.next' : 'entry.backToTray'), onPress: openNext }}
+        action={{
+          label: t(hasNext ? 'entry.next' : 'entry.backToTray'),
+          onPress: openNext,
+        }}
       />
     </Screen>
   );

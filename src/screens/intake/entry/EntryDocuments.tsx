@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IntakeEntry } from '../../../../domain/intake/IntakeEntry';
 import { useEntryText } from '../../../components/intake/useEntryText';
-import { EmptyState, Screen, ScrollArea, SegmentedControl } from '../../../components/ui';
+import {
+  EmptyState,
+  Screen,
+  ScrollArea,
+  SegmentedControl,
+} from '../../../components/ui';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import type { RemoteFile } from '../../../usecases/files/RemoteFile';
 import { AttachmentGallery } from '../../files/AttachmentGallery';
@@ -14,12 +19,22 @@ import { MessageSection } from './MessageSection';
 function getViewerProps({ id, files }: IntakeEntry) {
   return {
     isRestricted: true,
-    files: files.map((file): RemoteFile => ({ ...file, parentType: 'intake', parentId: id })),
+    files: files.map((file): RemoteFile => ({
+      ...file,
+      parentType: 'intake',
+      parentId: id,
+    })),
   };
 }
 
-function hasMessage({ draft, originalMessage, otherParts }: IntakeEntry): boolean {
-  return draft.body !== null || originalMessage !== null || otherParts.length > 0;
+function hasMessage({
+  draft,
+  originalMessage,
+  otherParts,
+}: IntakeEntry): boolean {
+  return (
+    draft.body !== null || originalMessage !== null || otherParts.length > 0
+  );
 }
 
 /** For a narrow window, above the form. */
@@ -39,7 +54,9 @@ export function DocumentPane({ entry }: { entry: IntakeEntry }) {
   const { getTitle } = useEntryText();
   const { files, otherParts } = entry;
   const [tab, setTab] = useState(files.length > 0 ? 'files' : 'message');
-  const unattachedCount = otherParts.filter(({ reason }) => reason !== 'logo').length;
+  const unattachedCount = otherParts.filter(
+    ({ reason }) => reason !== 'logo',
+  ).length;
   return (
     <Screen compact scroll={false} title={getTitle(entry)}>
       {files.length > 0 && hasMessage(entry) && (
@@ -48,7 +65,14 @@ export function DocumentPane({ entry }: { entry: IntakeEntry }) {
             label={getTitle(entry)}
             options={[
               { value: 'files', label: t('entry.files'), count: files.length },
-              { value: 'message', label: t(unattachedCount > 0 ? 'entry.messageAndParts' : 'entry.message') },
+              {
+                value: 'message',
+                label: t(
+                  unattachedCount > 0
+                    ? 'entry.messageAndParts'
+                    : 'entry.message',
+                ),
+              },
             ]}
             value={tab}
             onChange={setTab}
@@ -59,7 +83,11 @@ export function DocumentPane({ entry }: { entry: IntakeEntry }) {
         <FileViewer {...getViewerProps(entry)} />
       ) : (
         <ScrollArea>
-          {hasMessage(entry) ? <MessageSection entry={entry} /> : <EmptyState icon="file-hidden" title={t('entry.nothingToShow')} />}
+          {hasMessage(entry) ? (
+            <MessageSection entry={entry} />
+          ) : (
+            <EmptyState icon="file-hidden" title={t('entry.nothingToShow')} />
+          )}
         </ScrollArea>
       )}
     </Screen>

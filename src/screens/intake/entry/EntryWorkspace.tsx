@@ -1,9 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import type { ClosedIntakeEntry, IntakeEntry } from '../../../../domain/intake/IntakeEntry';
+import type {
+  ClosedIntakeEntry,
+  IntakeEntry,
+} from '../../../../domain/intake/IntakeEntry';
 import type { Duplicate } from '../../../../domain/intake/Proposal';
 import { EntryNotices } from '../../../components/intake/EntryNotices';
 import { ProposalNotices } from '../../../components/intake/ProposalNotices';
-import { Button, ErrorNotice, IconButton, Row, Screen, SplitView } from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  Row,
+  Screen,
+  SplitView,
+} from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useLayout } from '../../../theme/useLayout';
@@ -21,9 +31,16 @@ interface EntryWorkspaceProps {
   closedEntry: ClosedIntakeEntry | null;
 }
 
-function RegisterFooter({ entryId, registration }: { entryId: string; registration: ReturnType<typeof useEntryRegistration> }) {
+function RegisterFooter({
+  entryId,
+  registration,
+}: {
+  entryId: string;
+  registration: ReturnType<typeof useEntryRegistration>;
+}) {
   const { t } = useTranslation('intake');
-  const { form, command, proposal, hasNext, leaveEntry, submitForm } = registration;
+  const { form, command, proposal, hasNext, leaveEntry, submitForm } =
+    registration;
   return (
     <>
       <InvalidFieldsNotice form={form} />
@@ -56,15 +73,31 @@ export function EntryWorkspace({ entry, closedEntry }: EntryWorkspaceProps) {
     return <ClosedEntryView entry={closedEntry} />;
   }
 
-  const openMail = (mailId: string) => navigation.navigate('MailDetail', { mailId });
-  const openBatch = (batchId: string) => navigation.navigate('BatchEditor', { batchId });
+  const openMail = (mailId: string) =>
+    navigation.navigate('MailDetail', { mailId });
+  const openBatch = (batchId: string) =>
+    navigation.navigate('BatchEditor', { batchId });
   const openDuplicate = (duplicate: Duplicate) =>
-    duplicate.kind === 'inTray' ? navigation.push('IntakeEntry', { entryId: duplicate.entryId }) : openMail(duplicate.mailId);
+    duplicate.kind === 'inTray'
+      ? navigation.push('IntakeEntry', { entryId: duplicate.entryId })
+      : openMail(duplicate.mailId);
 
   const actions = (
     <>
-      {scan && <IconButton icon="content-cut" label={t('batch.title')} onPress={() => openBatch(scan.batchId)} />}
-      {registration.hasNext && <IconButton icon="skip-next-outline" label={t('entry.skip')} onPress={registration.skipEntry} />}
+      {scan && (
+        <IconButton
+          icon="content-cut"
+          label={t('batch.title')}
+          onPress={() => openBatch(scan.batchId)}
+        />
+      )}
+      {registration.hasNext && (
+        <IconButton
+          icon="skip-next-outline"
+          label={t('entry.skip')}
+          onPress={registration.skipEntry}
+        />
+      )}
     </>
   );
 
@@ -75,7 +108,11 @@ export function EntryWorkspace({ entry, closedEntry }: EntryWorkspaceProps) {
       onBack={navigation.goBack}
       actions={actions}
       footer={
-        entry.status === 'waiting' ? <RegisterFooter entryId={entry.id} registration={registration} /> : <RestoreButton entryIds={[entry.id]} />
+        entry.status === 'waiting' ? (
+          <RegisterFooter entryId={entry.id} registration={registration} />
+        ) : (
+          <RestoreButton entryIds={[entry.id]} />
+        )
       }
     >
       <ErrorNotice error={proposal.error} onRetry={proposal.refetch} />
@@ -83,15 +120,27 @@ export function EntryWorkspace({ entry, closedEntry }: EntryWorkspaceProps) {
         <ProposalNotices
           proposal={proposal.data}
           isLinked={Boolean(form.watch('linkedMailId'))}
-          onLinkChange={mailId => form.setValue('linkedMailId', mailId, { shouldDirty: true })}
+          onLinkChange={mailId =>
+            form.setValue('linkedMailId', mailId, { shouldDirty: true })
+          }
           onOpenDuplicate={openDuplicate}
         />
       )}
-      <EntryNotices entry={entry} onOpenMail={openMail} onOpenBatch={openBatch} />
+      <EntryNotices
+        entry={entry}
+        onOpenMail={openMail}
+        onOpenBatch={openBatch}
+      />
       {!isWide && <DocumentSections entry={entry} />}
       <RegistrationFields form={form} />
     </Screen>
   );
 
-  return <SplitView primaryWidth="48%" primary={formPane} secondary={<DocumentPane entry={entry} />} />;
+  return (
+    <SplitView
+      primaryWidth="48%"
+      primary={formPane}
+      secondary={<DocumentPane entry={entry} />}
+    />
+  );
 }

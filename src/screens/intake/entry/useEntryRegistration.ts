@@ -14,7 +14,9 @@ export function useEntryRegistration(entry: IntakeEntry, isClosed: boolean) {
   const { t } = useTranslation('intake');
   const confirmDiscard = useConfirmDiscard();
   const proposal = useProposal(entry);
-  const form = useRegistrationForm(buildProposedRegistration(entry, proposal.data ?? null));
+  const form = useRegistrationForm(
+    buildProposedRegistration(entry, proposal.data ?? null),
+  );
   const { allowLeaving } = useUnsavedChangesGuard(form.hasInput && !isClosed);
   const { hasNext, openNext } = useNextEntry(entry);
 
@@ -24,7 +26,8 @@ export function useEntryRegistration(entry: IntakeEntry, isClosed: boolean) {
   }
 
   const command = useCommand(registerIntakeEntryContract, {
-    onSuccess: ({ reference, ownerUnitName }) => showToast(t('entry.registered', { reference, unitName: ownerUnitName })),
+    onSuccess: ({ reference, ownerUnitName }) =>
+      showToast(t('entry.registered', { reference, unitName: ownerUnitName })),
   });
 
   return {
@@ -34,7 +37,10 @@ export function useEntryRegistration(entry: IntakeEntry, isClosed: boolean) {
     hasNext,
     leaveEntry,
     submitForm: form.handleSubmit(registration =>
-      command.mutate({ entryId: entry.id, registration }, { onSuccess: leaveEntry }),
+      command.mutate(
+        { entryId: entry.id, registration },
+        { onSuccess: leaveEntry },
+      ),
     ),
     async skipEntry() {
       if (!form.hasInput || (await confirmDiscard())) {

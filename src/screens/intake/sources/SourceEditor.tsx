@@ -1,10 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deleteMailSourceContract, saveMailSourceContract, testMailSourceContract, type MailSourceInput } from '../../../../domain/intake/contracts';
+import {
+  deleteMailSourceContract,
+  saveMailSourceContract,
+  testMailSourceContract,
+  type MailSourceInput,
+} from '../../../../domain/intake/contracts';
 import type { MailSource } from '../../../../domain/intake/MailSource';
 import { TRANSFER_TIMEOUT_MS } from '../../../api/timeouts';
-import { Button, ErrorNotice, IconButton, Notice, Row, Screen, showToast, useConfirm } from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  Notice,
+  Row,
+  Screen,
+  showToast,
+  useConfirm,
+} from '../../../components/ui';
 import { useApi } from '../../../context/ApiContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
@@ -16,10 +30,16 @@ import { useSourceForm, type SourceForm } from './useSourceForm';
 function useConnectionTest({ subscribe }: SourceForm) {
   const api = useApi();
   const test = useMutation({
-    mutationFn: (input: MailSourceInput) => api.call(testMailSourceContract, input, { timeoutMs: TRANSFER_TIMEOUT_MS }),
+    mutationFn: (input: MailSourceInput) =>
+      api.call(testMailSourceContract, input, {
+        timeoutMs: TRANSFER_TIMEOUT_MS,
+      }),
   });
   const { reset } = test;
-  useEffect(() => subscribe({ formState: { values: true }, callback: reset }), [subscribe, reset]);
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: reset }),
+    [subscribe, reset],
+  );
   return test;
 }
 
@@ -47,21 +67,38 @@ export function SourceEditor({ source }: { source: MailSource | null }) {
       destructive: true,
     });
     if (isConfirmed) {
-      removal.mutate({ sourceId: id }, { onSuccess: () => leaveEditor(t('sources.removed')) });
+      removal.mutate(
+        { sourceId: id },
+        { onSuccess: () => leaveEditor(t('sources.removed')) },
+      );
     }
   }
 
   const footer = (
     <>
-      {test.data && <Notice tone="success" message={t('sources.testPassed', { count: test.data.messageCount })} />}
+      {test.data && (
+        <Notice
+          tone="success"
+          message={t('sources.testPassed', { count: test.data.messageCount })}
+        />
+      )}
       <ErrorNotice error={test.error ?? save.error ?? removal.error} />
       <Row wrap>
-        <Button variant="outline" label={t('sources.test')} busy={test.isPending} onPress={form.handleSubmit(input => test.mutate(input))} />
+        <Button
+          variant="outline"
+          label={t('sources.test')}
+          busy={test.isPending}
+          onPress={form.handleSubmit(input => test.mutate(input))}
+        />
         <Button
           grow
           label={t('common:actions.save')}
           busy={save.isPending}
-          onPress={form.handleSubmit(input => save.mutate(input, { onSuccess: () => leaveEditor(t('sources.saved')) }))}
+          onPress={form.handleSubmit(input =>
+            save.mutate(input, {
+              onSuccess: () => leaveEditor(t('sources.saved')),
+            }),
+          )}
         />
       </Row>
     </>
@@ -71,7 +108,16 @@ export function SourceEditor({ source }: { source: MailSource | null }) {
     <Screen
       title={source?.name ?? t('sources.add')}
       onBack={navigation.goBack}
-      actions={source && <IconButton icon="delete-outline" label={t('sources.remove')} busy={removal.isPending} onPress={() => removeSource(source)} />}
+      actions={
+        source && (
+          <IconButton
+            icon="delete-outline"
+            label={t('sources.remove')}
+            busy={removal.isPending}
+            onPress={() => removeSource(source)}
+          />
+        )
+      }
       footer={footer}
     >
       <SourceFields form={form} />

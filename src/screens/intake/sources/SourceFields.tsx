@@ -1,13 +1,30 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { DEFAULT_PORTS, SECURITY_MODES, SOURCE_KINDS, type SecurityMode } from '../../../../domain/intake/MailSource';
+import {
+  DEFAULT_PORTS,
+  SECURITY_MODES,
+  SOURCE_KINDS,
+  type SecurityMode,
+} from '../../../../domain/intake/MailSource';
 import { SOURCE_ICONS } from '../../../components/intake/SourceRow';
-import { ChoiceField, Columns, FormChoiceField, FormDateField, FormSwitchRow, FormTextField, Section } from '../../../components/ui';
+import {
+  ChoiceField,
+  Columns,
+  FormChoiceField,
+  FormDateField,
+  FormSwitchRow,
+  FormTextField,
+  Section,
+} from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { FormSiteField } from '../../organisation/SitePicker';
 import type { SourceForm } from './useSourceForm';
 
-const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
+const VERBATIM_INPUT = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
 
 function PurposeSection({ form: { control } }: { form: SourceForm }) {
   const { t } = useTranslation('intake');
@@ -15,15 +32,28 @@ function PurposeSection({ form: { control } }: { form: SourceForm }) {
   const kind = useWatch({ control, name: 'settings.kind' });
   return (
     <Section title={t('sources.mailbox')}>
-      <FormTextField control={control} name="settings.name" label={t('sources.fields.name')} />
+      <FormTextField
+        control={control}
+        name="settings.name"
+        label={t('sources.fields.name')}
+      />
       <FormChoiceField
         control={control}
         name="settings.kind"
         label={t('sources.fields.kind')}
         hint={t(`sources.kindHint.${kind}`)}
-        options={SOURCE_KINDS.map(value => ({ value, label: t(`sources.kind.${value}`), icon: SOURCE_ICONS[value] }))}
+        options={SOURCE_KINDS.map(value => ({
+          value,
+          label: t(`sources.kind.${value}`),
+          icon: SOURCE_ICONS[value],
+        }))}
       />
-      <FormSiteField control={control} name="settings.siteId" label={t('site')} siteIds={user.siteIds} />
+      <FormSiteField
+        control={control}
+        name="settings.siteId"
+        label={t('site')}
+        siteIds={user.siteIds}
+      />
     </Section>
   );
 }
@@ -43,24 +73,48 @@ function ServerSection({ form }: { form: SourceForm }) {
 
   return (
     <Section title={t('sources.server')}>
-      <FormTextField {...VERBATIM_INPUT} control={control} name="settings.host" inputMode="url" label={t('sources.fields.host')} />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="settings.host"
+        inputMode="url"
+        label={t('sources.fields.host')}
+      />
       <Columns>
         <ChoiceField
           label={t('sources.fields.security')}
-          options={SECURITY_MODES.map(value => ({ value, label: t(`sources.security.${value}`) }))}
+          options={SECURITY_MODES.map(value => ({
+            value,
+            label: t(`sources.security.${value}`),
+          }))}
           value={security}
           onChange={changeSecurity}
         />
-        <FormTextField control={control} name="settings.port" inputMode="numeric" label={t('sources.fields.port')} />
+        <FormTextField
+          control={control}
+          name="settings.port"
+          inputMode="numeric"
+          label={t('sources.fields.port')}
+        />
       </Columns>
-      <FormTextField {...VERBATIM_INPUT} control={control} name="settings.username" inputMode="email" label={t('sources.fields.username')} />
+      <FormTextField
+        {...VERBATIM_INPUT}
+        control={control}
+        name="settings.username"
+        inputMode="email"
+        label={t('sources.fields.username')}
+      />
       <FormTextField
         {...VERBATIM_INPUT}
         secureTextEntry
         control={control}
         name="password"
         label={t('sources.fields.password')}
-        hint={t(getValues('sourceId') ? 'sources.keepPasswordHint' : 'sources.passwordHint')}
+        hint={t(
+          getValues('sourceId')
+            ? 'sources.keepPasswordHint'
+            : 'sources.passwordHint',
+        )}
       />
     </Section>
   );
@@ -73,12 +127,30 @@ export function SourceFields({ form }: { form: SourceForm }) {
     <>
       <PurposeSection form={form} />
       <ServerSection form={form} />
-      <Section title={t('sources.collection')} description={t('sources.collectionHint')}>
+      <Section
+        title={t('sources.collection')}
+        description={t('sources.collectionHint')}
+      >
         <Columns>
-          <FormTextField {...VERBATIM_INPUT} control={control} name="settings.mailboxPath" label={t('sources.fields.mailboxPath')} />
-          <FormDateField optional control={control} name="settings.startDate" label={t('sources.fields.startDate')} hint={t('sources.startDateHint')} />
+          <FormTextField
+            {...VERBATIM_INPUT}
+            control={control}
+            name="settings.mailboxPath"
+            label={t('sources.fields.mailboxPath')}
+          />
+          <FormDateField
+            optional
+            control={control}
+            name="settings.startDate"
+            label={t('sources.fields.startDate')}
+            hint={t('sources.startDateHint')}
+          />
         </Columns>
-        <FormSwitchRow control={control} name="settings.active" label={t('sources.fields.active')} />
+        <FormSwitchRow
+          control={control}
+          name="settings.active"
+          label={t('sources.fields.active')}
+        />
       </Section>
     </>
   );

@@ -2,7 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { mailSourceInputSchema } from '../../../../domain/intake/contracts';
-import { DEFAULT_PORTS, isSameAccount, mailSourceSettingsSchema, type MailSource } from '../../../../domain/intake/MailSource';
+import {
+  DEFAULT_PORTS,
+  isSameAccount,
+  mailSourceSettingsSchema,
+  type MailSource,
+} from '../../../../domain/intake/MailSource';
 import { useSession } from '../../../context/SessionContext';
 
 const NEW_SOURCE = {
@@ -19,13 +24,20 @@ const NEW_SOURCE = {
 
 /** The contract's input, with the port as typed text. */
 function createFormSchema(source: MailSource | null) {
-  const port = z.string().transform(Number).pipe(mailSourceSettingsSchema.shape.port);
+  const port = z
+    .string()
+    .transform(Number)
+    .pipe(mailSourceSettingsSchema.shape.port);
   return mailSourceInputSchema
     .extend({ settings: mailSourceSettingsSchema.extend({ port }) })
-    .refine(({ password, settings }) => password !== '' || (source !== null && isSameAccount(source, settings)), {
-      path: ['password'],
-      error: 'intake.passwordRequired',
-    });
+    .refine(
+      ({ password, settings }) =>
+        password !== '' || (source !== null && isSameAccount(source, settings)),
+      {
+        path: ['password'],
+        error: 'intake.passwordRequired',
+      },
+    );
 }
 
 export function useSourceForm(source: MailSource | null) {
@@ -33,7 +45,11 @@ export function useSourceForm(source: MailSource | null) {
   const settings = source ?? { ...NEW_SOURCE, siteId: user.siteIds[0] ?? '' };
   return useForm({
     resolver: zodResolver(createFormSchema(source)),
-    defaultValues: { sourceId: source?.id ?? null, password: '', settings: { ...settings, port: String(settings.port) } },
+    defaultValues: {
+      sourceId: source?.id ?? null,
+      password: '',
+      settings: { ...settings, port: String(settings.port) },
+    },
   });
 }
 

@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { BYTES_PER_MEGABYTE } from '../../../../domain/files/limits';
 import { MAX_BYTES_BY_UPLOAD_KIND } from '../../../../domain/files/StagedUpload';
 import { MAX_BATCH_PAGE_COUNT } from '../../../../domain/intake/ScanBatch';
-import { Button, ErrorNotice, ProgressBar, Sheet, showToast, Text } from '../../../components/ui';
+import {
+  Button,
+  ErrorNotice,
+  ProgressBar,
+  Sheet,
+  showToast,
+  Text,
+} from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useImportBatch } from '../../../hooks/intake/useImportBatch';
 import { SiteField } from '../../organisation/SitePicker';
@@ -24,7 +31,9 @@ export function ImportBatchSheet({ onClose }: { onClose(): void }) {
   const footer = (
     <>
       <ErrorNotice error={error} />
-      {isPending && <ProgressBar label={t('importBatch.sending')} progress={progress} />}
+      {isPending && (
+        <ProgressBar label={t('importBatch.sending')} progress={progress} />
+      )}
       <Button
         icon="file-upload-outline"
         label={t('importBatch.pick')}
@@ -36,14 +45,24 @@ export function ImportBatchSheet({ onClose }: { onClose(): void }) {
   );
 
   return (
-    <Sheet visible title={t('importBatch.title')} footer={footer} onClose={() => !isPending && onClose()}>
+    <Sheet
+      visible
+      title={t('importBatch.title')}
+      footer={footer}
+      onClose={() => !isPending && onClose()}
+    >
       <Text color="secondary">
         {t('importBatch.description', {
           maxPageCount: MAX_BATCH_PAGE_COUNT,
           maxMegabytes: MAX_BYTES_BY_UPLOAD_KIND.scanBatch / BYTES_PER_MEGABYTE,
         })}
       </Text>
-      <SiteField label={t('site')} siteIds={user.siteIds} value={siteId} onChange={setSiteId} />
+      <SiteField
+        label={t('site')}
+        siteIds={user.siteIds}
+        value={siteId}
+        onChange={setSiteId}
+      />
     </Sheet>
   );
 }

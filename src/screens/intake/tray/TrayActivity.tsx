@@ -12,18 +12,30 @@ export function TrayActivity() {
   const { t } = useTranslation('intake');
   const { user } = useSession();
   const { data: sources = [] } = useMailSources(user.siteIds);
-  const { data: batches = [] } = useLiveQuery(buildUnfinishedBatchesQuery(user), { limit: MAX_SHOWN_BATCH_COUNT });
-  const failingNames = sources.filter(({ active, lastError }) => active && lastError).map(({ name }) => name);
+  const { data: batches = [] } = useLiveQuery(
+    buildUnfinishedBatchesQuery(user),
+    { limit: MAX_SHOWN_BATCH_COUNT },
+  );
+  const failingNames = sources
+    .filter(({ active, lastError }) => active && lastError)
+    .map(({ name }) => name);
   return (
     <>
       {failingNames.length > 0 && (
-        <Notice tone="warning" message={t('tray.failingSources', { names: failingNames.join(', ') })} />
+        <Notice
+          tone="warning"
+          message={t('tray.failingSources', { names: failingNames.join(', ') })}
+        />
       )}
       {batches.map(({ id, file, pages }) => {
         const message = t('tray.splitting', { fileName: file.fileName });
         return (
           <Notice key={id} icon="content-cut" message={message}>
-            <ProgressBar tone="info" label={message} progress={pages.length / file.pageCount} />
+            <ProgressBar
+              tone="info"
+              label={message}
+              progress={pages.length / file.pageCount}
+            />
           </Notice>
         );
       })}

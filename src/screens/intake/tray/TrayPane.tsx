@@ -1,8 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TRAY_STATUSES, type IntakeEntry, type TrayStatus } from '../../../../domain/intake/IntakeEntry';
+import {
+  TRAY_STATUSES,
+  type IntakeEntry,
+  type TrayStatus,
+} from '../../../../domain/intake/IntakeEntry';
 import { EntryRow } from '../../../components/intake/EntryRow';
-import { ActionMenu, Button, IconButton, PagedList, Screen, SegmentedControl, Stack, type MenuAction } from '../../../components/ui';
+import {
+  ActionMenu,
+  Button,
+  IconButton,
+  PagedList,
+  Screen,
+  SegmentedControl,
+  Stack,
+  type MenuAction,
+} from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useCheckSources } from '../../../hooks/intake/useCheckSources';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -25,12 +38,24 @@ export function TrayPane({ scannerActions }: { scannerActions: MenuAction[] }) {
 
   const actions = isSelecting ? (
     <>
-      <IconButton icon="select-all" label={t('tray.selectAll')} onPress={selection.selectAll} />
-      <Button variant="text" label={t('common:actions.cancel')} onPress={selection.endSelection} />
+      <IconButton
+        icon="select-all"
+        label={t('tray.selectAll')}
+        onPress={selection.selectAll}
+      />
+      <Button
+        variant="text"
+        label={t('common:actions.cancel')}
+        onPress={selection.endSelection}
+      />
     </>
   ) : (
     <>
-      {isWide ? <Button variant="text" {...checkAction} /> : <IconButton {...checkAction} />}
+      {isWide ? (
+        <Button variant="text" {...checkAction} />
+      ) : (
+        <IconButton {...checkAction} />
+      )}
       <IconButton
         icon="checkbox-multiple-marked-outline"
         label={t('tray.select')}
@@ -45,7 +70,10 @@ export function TrayPane({ scannerActions }: { scannerActions: MenuAction[] }) {
     <Stack gap="sm">
       <SegmentedControl
         label={t('tray.title')}
-        options={TRAY_STATUSES.map(value => ({ value, label: t(`tray.status.${value}`) }))}
+        options={TRAY_STATUSES.map(value => ({
+          value,
+          label: t(`tray.status.${value}`),
+        }))}
         value={status}
         onChange={setStatus}
       />
@@ -59,7 +87,9 @@ export function TrayPane({ scannerActions }: { scannerActions: MenuAction[] }) {
       checked={isSelecting ? selectedEntries.includes(entry) : undefined}
       onLongPress={() => selection.toggleEntry(entry)}
       onPress={() =>
-        isSelecting ? selection.toggleEntry(entry) : navigation.navigate('IntakeEntry', { entryId: entry.id })
+        isSelecting
+          ? selection.toggleEntry(entry)
+          : navigation.navigate('IntakeEntry', { entryId: entry.id })
       }
     />
   );
@@ -67,9 +97,21 @@ export function TrayPane({ scannerActions }: { scannerActions: MenuAction[] }) {
   return (
     <Screen
       scroll={false}
-      title={isSelecting ? t('tray.selected', { count: selectedEntries.length }) : t('tray.title')}
+      title={
+        isSelecting
+          ? t('tray.selected', { count: selectedEntries.length })
+          : t('tray.title')
+      }
       actions={actions}
-      footer={isSelecting && <SelectionBar status={status} entries={selectedEntries} onFinished={selection.endSelection} />}
+      footer={
+        isSelecting && (
+          <SelectionBar
+            status={status}
+            entries={selectedEntries}
+            onFinished={selection.endSelection}
+          />
+        )
+      }
     >
       <PagedList
         list={{ ...list, items: list.rows }}

@@ -8,7 +8,9 @@ export function useEntrySelection(entries: readonly IntakeEntry[]) {
   const [selectedIds, setSelectedIds] = useState<string[] | null>(null);
   const selectedEntries = entries.filter(({ id }) => selectedIds?.includes(id));
   const selectEntries = (nextEntries: readonly IntakeEntry[]) =>
-    setSelectedIds(nextEntries.slice(0, MAX_BULK_ENTRY_COUNT).map(({ id }) => id));
+    setSelectedIds(
+      nextEntries.slice(0, MAX_BULK_ENTRY_COUNT).map(({ id }) => id),
+    );
   return {
     isSelecting: selectedIds !== null,
     selectedEntries,
