@@ -1,13 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { useUnitCacheRefresh } from '../hooks/organisation/useUnitChoices';
 import { usePreferencesSync } from '../hooks/usePreferences';
 import { SyncStatusFrame } from '../screens/offline/SyncStatusFrame';
 import { useTheme } from '../theme/ThemeProvider';
 import { createLazyScreens } from './createLazyScreen';
 import { HomeNavigator } from './HomeNavigator';
 import { LINKING } from './linking';
+import { OfflinePrefetch } from './OfflinePrefetch';
 import { STACK_ROUTES } from './routeTable';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
@@ -34,10 +34,10 @@ export function RootNavigator({
   opensLaunchLink: boolean;
 }) {
   usePreferencesSync();
-  useUnitCacheRefresh();
   const theme = useNavigationTheme();
   return (
     <ScreenErrorBoundary>
+      <OfflinePrefetch />
       <NavigationContainer
         theme={theme}
         linking={LINKING}
