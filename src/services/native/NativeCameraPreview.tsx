@@ -56,7 +56,7 @@ export function NativeCameraPreview({
       // The orientation sensor is unreliable when the device is flat above a desk.
       outputOrientation="preview"
       torch={isTorchOn && device.hasTorch ? 'on' : 'off'}
-      onInitialized={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={() => onReady({ hasTorch: device.hasTorch })}
       onError={onError}
     />
   );
