@@ -1,5 +1,5 @@
 import './dev/backend/silenceDebugLogs';
-import { register } from 'node:module';
+import nodeModule from 'node:module';
 import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from './dev/driver/chromium';
@@ -7,7 +7,13 @@ import type { E2eOptions } from './test/support/e2e';
 
 const FUNCTIONS_EMULATOR_SPEC = 'core.spec.ts';
 
-register('./test/support/dynamicImportHooks.mjs', pathToFileURL(__filename));
+// Playwright needs no help on versions of Node that have synchronous hooks.
+if (!('registerHooks' in nodeModule)) {
+  nodeModule.register(
+    './test/support/dynamicImportHooks.mjs',
+    pathToFileURL(__filename),
+  );
+}
 
 export default defineConfig<E2eOptions>({
   testDir: 'test/e2e',

@@ -1,5 +1,5 @@
 import './backend/silenceDebugLogs';
-import { createWriteStream, mkdirSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { User } from '../domain/organisation/User';
 import type { Backend } from './backend/startBackend';
@@ -69,11 +69,10 @@ runMain(async () => {
 
   console.log('Starting the emulators…');
   mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  const log = createWriteStream(LOG_PATH);
   const backend = await startEmulatedBackend({
     jobRunner: 'inProcess',
     ports: DEV_PORTS,
-    onLogLine: line => log.write(`${line}\n`),
+    logPath: LOG_PATH,
   });
   addCleanup(backend.close);
 

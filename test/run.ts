@@ -1,5 +1,5 @@
 import { findChromium } from '../dev/driver/chromium';
-import { addCleanup, runMain } from '../dev/runMain';
+import { runMain } from '../dev/runMain';
 import { SetupError } from '../dev/servers/prerequisites';
 import { ensureEmulators } from '../dev/servers/startEmulators';
 import { startIndexCheck } from './support/indexes/indexUsage';
@@ -64,7 +64,7 @@ runMain(async () => {
   if (suite.needsBrowser) {
     findChromium();
   }
-  addCleanup((await ensureEmulators()).stop);
+  await ensureEmulators();
 
   const checkIndexes = startIndexCheck();
   const counts = await suite.run(args);

@@ -12,7 +12,7 @@ interface EmulatedBackendOptions {
   jobRunner: 'emulator' | 'inProcess';
   /** Defaults to free ports. */
   ports?: typeof DEV_PORTS;
-  onLogLine?(line: string): void;
+  logPath?: string;
 }
 
 export interface EmulatedBackend extends Backend {
@@ -24,7 +24,7 @@ export interface EmulatedBackend extends Backend {
 export async function startEmulatedBackend({
   jobRunner,
   ports,
-  onLogLine,
+  logPath,
 }: EmulatedBackendOptions): Promise<EmulatedBackend> {
   const servers = await startStandInServers(ports?.files);
   const sourceDirectory = createCacheDirectory('functions');
@@ -38,7 +38,7 @@ export async function startEmulatedBackend({
       port: functionsPort,
       runsTriggers: jobRunner === 'emulator',
     },
-    onLogLine,
+    logPath,
   });
   const inProcess = await startBackend({
     projectId: EMULATOR_PROJECT_ID,

@@ -26,7 +26,10 @@ interface SampleModule {
 }
 
 /** Loads the sample organisation, then the data of each `dev/sample/AREA.ts`. */
-export async function loadSampleData(backend: Backend): Promise<SampleContext> {
+export async function loadSampleData(
+  backend: Backend,
+  areas = AREAS,
+): Promise<SampleContext> {
   function setDaysAgo(dayCount: number): number {
     backend.clock.setTime(Math.round(Date.now() - dayCount * DAY_MS));
     return backend.clock.getNow();
@@ -41,7 +44,7 @@ export async function loadSampleData(backend: Backend): Promise<SampleContext> {
   };
   backend.clock.reset();
 
-  const modulePaths = AREAS.map(area => path.join(__dirname, `${area}.ts`));
+  const modulePaths = areas.map(area => path.join(__dirname, `${area}.ts`));
   for (const modulePath of modulePaths.filter(existsSync)) {
     const { loadSample }: SampleModule = require(modulePath);
     await loadSample(context);

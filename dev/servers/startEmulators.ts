@@ -1,17 +1,20 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import {
+  closeSync,
   mkdirSync,
   mkdtempSync,
+  openSync,
+  readFileSync,
   realpathSync,
   rmSync,
   writeFileSync,
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 import getPort from 'get-port';
 import pWaitFor from 'p-wait-for';
 import deployConfig from '../../firebase.json';
+import { addCleanup } from '../runMain';
 import {
   EMULATOR_PROJECT_ID,
   getAuthEmulatorUrl,
@@ -23,6 +26,7 @@ import { checkEmulatorPrerequisites } from './prerequisites';
 import { LOOPBACK_HOST } from './startHttpServer';
 
 const READY_MESSAGE = 'All emulators ready';
+const POLL_INTERVAL_MS = 200;
 const START_TIMEOUT_MS = 300_000;
 const STOP_TIMEOUT_MS = 30_000;
 
@@ -32,7 +36,8 @@ export interface EmulatorOptions {
   firestorePort?: number;
   /** Also starts the Functions emulator. */
   functions?: { sourceDirectory: string; port: number; runsTriggers: boolean };
-  onLogLine?(line: string): void;
+  /** Defaults to a temporary file. */
+  logPath?: string;
 }
 
 export interface Emulators {
@@ -86,21 +91,27 @@ async function buildEmulatorArgs({
 }
 
 /** Runs the CLI in `directory`, with no account and none of its online look-ups. */
-function spawnFirebaseCli(directory: string, config: object, args: string[]) {
+function spawnFirebaseCli(
+  directory: string,
+  config: object,
+  args: string[],
+  logPath: string,
+) {
   mkdirSync(path.join(directory, 'configstore'));
   writeFileSync(
     path.join(directory, 'configstore', 'firebase-tools.json'),
     JSON.stringify({ motd: { fetched: Date.now() } }),
   );
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
-  return spawn(
+  const log = openSync(logPath, 'w');
+  const cli = spawn(
     'firebase',
     ['emulators:start', '--project', EMULATOR_PROJECT_ID, ...args],
     {
       cwd: directory,
       // A second SIGINT makes the CLI exit without stopping Java, so it must not also get the terminal's.
       detached: true,
-      stdio: ['ignore', 'pipe', 'pipe'],
+      stdio: ['ignore', log, log],
       env: {
         ...process.env,
         TMPDIR: directory,
@@ -113,13 +124,34 @@ function spawnFirebaseCli(directory: string, config: object, args: string[]) {
       },
     },
   );
+  closeSync(log);
+  return cli;
 }
 
 function hasExited(child: ChildProcess): boolean {
   return child.exitCode !== null || child.signalCode !== null;
 }
 
-/** Starts emulators, and points this process and its later children at them. */
+/** Returns an idempotent function that stops `cli`. The CLI is also interrupted if this process exits first. */
+function registerStop(
+  cli: ChildProcess,
+  directory: string,
+): () => Promise<void> {
+  function interruptCli(): void {
+    if (!cli.killed) {
+      cli.kill('SIGINT');
+    }
+  }
+  async function stop(): Promise<void> {
+    interruptCli();
+    await pWaitFor(() => hasExited(cli), { timeout: STOP_TIMEOUT_MS });
+    rmSync(directory, { recursive: true, force: true });
+  }
+  process.once('exit', interruptCli);
+  return stop;
+}
+
+/** Starts emulators, and points this process and its later children at them. `runMain` stops them when it ends. */
 export async function startEmulators(
   options: EmulatorOptions = {},
 ): Promise<Emulators> {
@@ -131,41 +163,28 @@ export async function startEmulators(
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${auth.host}:${auth.port}`;
   process.env.FIRESTORE_EMULATOR_HOST = `${firestore.host}:${firestore.port}`;
 
+  const { logPath = path.join(directory, 'emulators.log') } = options;
   const cli = spawnFirebaseCli(
     directory,
     config,
     await buildEmulatorArgs(options),
+    logPath,
   );
-  const interruptCli = () => cli.kill('SIGINT');
-  process.once('exit', interruptCli);
+  const stop = registerStop(cli, directory);
+  const readLog = () => readFileSync(logPath, 'utf8');
+  const startEnded = pWaitFor(
+    () => hasExited(cli) || readLog().includes(READY_MESSAGE),
+    {
+      interval: POLL_INTERVAL_MS,
+      timeout: START_TIMEOUT_MS,
+    },
+  );
+  // A CLI that is interrupted while it starts can leave Java running.
+  addCleanup(() => startEnded.finally(stop));
 
-  const startupLines: string[] = [];
-  let isReady = false;
-  for (const input of [cli.stdout, cli.stderr]) {
-    createInterface({ input }).on('line', line => {
-      options.onLogLine?.(line);
-      if (!isReady) {
-        startupLines.push(line);
-        isReady = line.includes(READY_MESSAGE);
-      }
-    });
-  }
-
-  async function stop(): Promise<void> {
-    process.off('exit', interruptCli);
-    interruptCli();
-    await pWaitFor(() => hasExited(cli), { timeout: STOP_TIMEOUT_MS });
-    rmSync(directory, { recursive: true, force: true });
-  }
-
-  await pWaitFor(() => isReady || hasExited(cli), {
-    timeout: START_TIMEOUT_MS,
-  });
-  if (!isReady) {
-    await stop();
-    throw new Error(
-      `The emulators exited during start-up:\n${startupLines.join('\n')}`,
-    );
+  await startEnded;
+  if (hasExited(cli)) {
+    throw new Error(`The emulators exited during start-up:\n${readLog()}`);
   }
   if (options.functions?.runsTriggers === false) {
     await requestEmulator(

@@ -1,10 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { rm } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import cors from 'cors';
 import express, { type ErrorRequestHandler } from 'express';
+import { createCacheDirectory } from '../../createCacheDirectory';
 import { startHttpServer, type HttpServer } from '../startHttpServer';
 import { createBucketRouter, sendXml } from './createBucketRouter';
 import { DirectoryBucket } from './DirectoryBucket';
@@ -39,7 +38,7 @@ export async function startFileServer({
   port,
   getNow = Date.now,
 }: FileServerOptions = {}): Promise<FileServer> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'chancery-files-'));
+  const directory = createCacheDirectory('files');
   const bucket = new DirectoryBucket(directory, getNow);
   const credentials = {
     accessKeyId: 'chancery',

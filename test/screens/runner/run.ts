@@ -19,7 +19,8 @@ import { listScenes } from './listScenes';
 import { openScene, visitVariants } from './openScene';
 import type { Scene } from './Scene';
 
-const USAGE = 'Usage: npm run screens -- DIRECTORY [FILTER] [--language en|fr]';
+const USAGE =
+  'Usage: npm run screens -- DIRECTORY [FILTER] [--language en|fr] [--data AREA,AREA]';
 const MAX_CAPTURE_COUNT = 6;
 
 interface CaptureOptions {
@@ -27,19 +28,29 @@ interface CaptureOptions {
   /** Matches the names, AREA-NAME, of the scenes to capture. */
   filter: RegExp;
   language: Language;
+  /** The areas whose sample data to load. Defaults to all. */
+  dataAreas?: string[];
 }
 
 function parseOptions(): CaptureOptions {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { language: { type: 'string', default: 'en' } },
+    options: {
+      language: { type: 'string', default: 'en' },
+      data: { type: 'string' },
+    },
   });
   const [outputDirectory, filter = ''] = positionals;
   const language = LANGUAGES.find(candidate => candidate === values.language);
   if (!outputDirectory || !language) {
     throw new SetupError(USAGE);
   }
-  return { outputDirectory, filter: new RegExp(filter), language };
+  return {
+    outputDirectory,
+    filter: new RegExp(filter),
+    language,
+    dataAreas: values.data?.split(','),
+  };
 }
 
 /** Captures until two screenshots in a row are equal, so that transitions have ended. */
@@ -103,12 +114,12 @@ runMain(async () => {
   await mkdir(options.outputDirectory, { recursive: true });
   const browser = await launchChromium();
   addCleanup(() => browser.close());
-  addCleanup((await ensureEmulators()).stop);
+  await ensureEmulators();
 
   await captureScenes(
     browser,
     scenes.filter(({ state }) => state !== 'empty'),
-    loadSampleData,
+    backend => loadSampleData(backend, options.dataAreas),
     options,
   );
   await captureScenes(
