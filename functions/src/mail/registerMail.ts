@@ -1,23 +1,30 @@
 import { registerMailContract } from '../../../domain/mail/contracts';
+import type { Registration } from '../../../domain/mail/schemas';
 import {
   ORGANISATION_SETTINGS_ID,
   SETTINGS,
 } from '../../../domain/organisation/OrganisationSettings';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { acceptUploads } from '../files/acceptUploads';
+import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runCommand } from '../runtime/runCommand';
 import { planRegistration } from './planRegistration';
+
+export function prefetchRegistration(
+  reader: DocumentReader,
+  { registration }: { registration: Registration },
+): void {
+  reader.prefetch(UNITS, registration.ownerUnitId);
+  reader.prefetch(SETTINGS, ORGANISATION_SETTINGS_ID);
+}
 
 export const registerMail = defineCallable(
   registerMailContract,
   {
     roles: ['clerk'],
     profile: 'transfer',
-    prefetch(reader, { registration }) {
-      reader.prefetch(UNITS, registration.ownerUnitId);
-      reader.prefetch(SETTINGS, ORGANISATION_SETTINGS_ID);
-    },
+    prefetch: prefetchRegistration,
   },
   (callContext, { commandId, registration, uploads }) =>
     runCommand(callContext, commandId, async context => {
