@@ -41,6 +41,7 @@ const metrics = {
     largeAvatar: 64,
     touchTarget: 44,
     field: 48,
+    pill: 56,
     floatingButton: 56,
     header: 60,
     signInCard: 400,

@@ -1,12 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { useLayout } from '../../theme/useLayout';
 import { ActionMenu, Button, Row, type IconName } from '../ui';
 import { EVENT_APPEARANCES } from './eventAppearance';
 import type { DetailAction, RankedActions } from './mailActions';
 
-const PHONE_BUTTON_COUNT = 2;
-const TABLET_BUTTON_COUNT = 3;
+const NARROW_BUTTON_COUNT = 2;
+const WIDE_BUTTON_COUNT = 3;
 
 function getActionIcon(action: DetailAction): IconName {
   switch (action) {
@@ -34,9 +35,11 @@ export function MailActionBar({
 }: MailActionBarProps) {
   const { t } = useTranslation('mail');
   const { sizes } = useTheme();
-  const isPhone = useLayout().width < sizes.readableWidth;
+  // The bar's own width counts, because a pane beside a list can be as narrow as a phone.
+  const [width, setWidth] = useState(0);
+  const isNarrow = width < sizes.dialog;
   const outlineCount =
-    (isPhone ? PHONE_BUTTON_COUNT : TABLET_BUTTON_COUNT) - (primary ? 1 : 0);
+    (isNarrow ? NARROW_BUTTON_COUNT : WIDE_BUTTON_COUNT) - (primary ? 1 : 0);
 
   const describeAction = (action: DetailAction) => ({
     label: t(`actions.${action}.label`),
@@ -50,22 +53,27 @@ export function MailActionBar({
   }));
 
   return (
-    <Row>
+    <Row
+      justify="flex-end"
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
       <ActionMenu actions={menuActions} />
-      <Row fill wrap justify="flex-end">
+      <Row wrap fill={isNarrow} justify="flex-end" style={styles.buttons}>
         {others
           .slice(0, outlineCount)
           .reverse()
           .map(action => (
             <Button
               key={action}
-              grow={isPhone}
+              grow={isNarrow}
               variant={action === 'reject' ? 'dangerOutline' : 'outline'}
               {...describeAction(action)}
             />
           ))}
-        {primary && <Button grow={isPhone} {...describeAction(primary)} />}
+        {primary && <Button grow={isNarrow} {...describeAction(primary)} />}
       </Row>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexShrink: 1 } });

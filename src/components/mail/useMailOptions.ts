@@ -5,7 +5,6 @@ import {
   DIRECTIONS,
   PRIORITIES,
 } from '../../../domain/mail/MailItem';
-import { DIRECTION_ICONS } from './mailAppearance';
 
 /** The translated options of the choice fields of mail. */
 export function useMailOptions() {
@@ -14,7 +13,6 @@ export function useMailOptions() {
     directions: DIRECTIONS.map(value => ({
       value,
       label: t(`direction.${value}`),
-      icon: DIRECTION_ICONS[value],
     })),
     channels: CHANNELS.map(value => ({ value, label: t(`channel.${value}`) })),
     priorities: PRIORITIES.map(value => ({

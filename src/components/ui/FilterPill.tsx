@@ -41,14 +41,15 @@ export function FilterPill({
   );
 }
 
-const useStyles = createThemedStyles(({ colors, radii, spacing }) => ({
+const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
-    paddingHorizontal: spacing.md,
+    minWidth: sizes.pill,
+    paddingHorizontal: spacing.smd,
     borderRadius: radii.full,
     backgroundColor: colors.surfaceAlt,
   },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image } from 'react-native';
 import type { MailRecord } from '../../../../domain/mail/contracts';
 import { isRestricted } from '../../../../domain/mail/MailItem';
 import { Skeleton, Stack, Touchable } from '../../../components/ui';
@@ -10,10 +10,13 @@ import {
   type ViewableFile,
 } from '../../../hooks/useViewableFiles';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { useLayout } from '../../../theme/useLayout';
 import { AttachmentGallery } from '../../files/AttachmentGallery';
 import { ViewerModal } from '../../files/ViewerModal';
 
 const A4_ASPECT_RATIO = 210 / 297;
+/** A narrow window shows only the top of the page, so that the details below it stay near. */
+const CROPPED_ASPECT_RATIO = 6 / 5;
 
 /** Renders nothing if the page can't be loaded. The file's card still opens the viewer, which says why. */
 function FirstPage({
@@ -25,14 +28,16 @@ function FirstPage({
 }) {
   const { t } = useTranslation('files');
   const styles = useStyles();
+  const { isWide } = useLayout();
   const { data, isPending } = usePageImage(file, 0);
   const image = data?.image;
   if (!image && !isPending) {
     return null;
   }
+  const imageAspectRatio = image ? image.width / image.height : A4_ASPECT_RATIO;
   const aspectRatio = Math.max(
-    A4_ASPECT_RATIO,
-    image ? image.width / image.height : 0,
+    imageAspectRatio,
+    isWide ? A4_ASPECT_RATIO : CROPPED_ASPECT_RATIO,
   );
   return (
     <Touchable
@@ -48,8 +53,7 @@ function FirstPage({
       {image ? (
         <Image
           source={{ uri: image.url }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
+          style={[styles.image, { aspectRatio: imageAspectRatio }]}
         />
       ) : (
         <Skeleton height="100%" />
@@ -91,6 +95,7 @@ export function MailFiles({
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes }) => ({
+  image: { width: '100%' },
   page: {
     overflow: 'hidden',
     borderRadius: radii.lg,

@@ -24,7 +24,7 @@ import { PendingRegistrations } from '../../offline/PendingRegistrations';
 import type { MailSelection } from './useMailSelection';
 
 const EMPTY_ICONS: Record<InboxTab, IconName> = {
-  ToProcess: 'tray',
+  ToProcess: 'inbox-outline',
   AssignedByMe: 'account-arrow-right-outline',
   Closed: 'check-all',
 };
