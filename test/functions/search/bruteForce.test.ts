@@ -104,7 +104,10 @@ function matchesCriteria(item: MailItem, criteria: SearchCriteria): boolean {
   );
   const matchesWord = (word: string) =>
     word === item.body ||
-    item.subject.split(' ').some(subjectWord => subjectWord.startsWith(word));
+    `${item.reference} ${item.subject}`
+      .toLowerCase()
+      .split(/[- ]/)
+      .some(headingWord => headingWord.startsWith(word));
   return (
     criteria.text.split(' ').every(matchesWord) &&
     receivedDate >= (criteria.fromDate ?? receivedDate) &&
