@@ -25,7 +25,10 @@ async function exitAfterCleanup(exitCode: number): Promise<void> {
 /** Runs a command's `main`, then its cleanups, whether it returns, throws or is interrupted. */
 export function runMain(main: () => Promise<void>): void {
   for (const signal of EXIT_SIGNALS) {
-    process.on(signal, () => exitAfterCleanup(128 + constants.signals[signal]));
+    process.on(signal, () => {
+      console.error('Stopping…');
+      exitAfterCleanup(128 + constants.signals[signal]);
+    });
   }
   main().then(
     () => exitAfterCleanup(Number(process.exitCode ?? 0)),

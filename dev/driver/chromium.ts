@@ -24,6 +24,8 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       '--disable-gpu',
+      '--disable-gpu-rasterization',
+      '--disable-software-rasterizer',
       '--disable-quic',
       '--no-proxy-server',
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}, EXCLUDE localhost`,
