@@ -1,6 +1,11 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import {
+  disableNetwork,
+  enableNetwork,
+  getFirestore,
+  type Firestore,
+} from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 export interface FirebaseClients {
@@ -19,4 +24,10 @@ export function createFirebaseClients(
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };
+}
+
+/** Skips Firestore's backoff of up to a minute. In React Native the SDK can't see the network return. */
+export async function reconnectFirestore(firestore: Firestore): Promise<void> {
+  await disableNetwork(firestore);
+  await enableNetwork(firestore);
 }

@@ -42,7 +42,3 @@ export function toDomainError(error: unknown): DomainError {
     error instanceof FirebaseError ? REFUSAL_CODE_BY_STATUS[error.code] : null;
   return new DomainError(refusalCode ?? 'common.unavailable');
 }
-
-export function isTransientError(error: unknown): boolean {
-  return toDomainError(error).kind === 'unavailable';
-}

@@ -7,7 +7,10 @@ import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { createApi } from '../api/Api';
 import { createQueryClient } from '../api/createQueryClient';
-import type { FirebaseClients } from '../api/FirebaseClients';
+import {
+  reconnectFirestore,
+  type FirebaseClients,
+} from '../api/FirebaseClients';
 import { useAdapters } from '../services/AdaptersContext';
 import { ApiContext } from './ApiContext';
 import { FirebaseContext } from './FirebaseContext';
@@ -31,6 +34,16 @@ export function FirebaseProvider({
     onlineManager.setOnline(network.isOnline());
     return network.subscribe(isOnline => onlineManager.setOnline(isOnline));
   }, [network]);
+
+  useEffect(
+    () =>
+      network.subscribe(isOnline => {
+        if (isOnline) {
+          reconnectFirestore(firebase.firestore);
+        }
+      }),
+    [network, firebase],
+  );
 
   return (
     <FirebaseContext value={firebase}>

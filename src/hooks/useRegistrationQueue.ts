@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { v4 as createUuid } from 'uuid';
 import type { RegistrationInput } from '../../domain/mail/schemas';
 import { useQueue } from '../context/QueueContext';
@@ -16,6 +16,9 @@ export function useRegistrationQueue(queueEntryId?: string) {
   );
   // Kept until a save succeeds, so that saving after a refusal replaces the refused entry.
   const entryIdRef = useRef<string | null>(null);
+  useEffect(() => {
+    entryIdRef.current ??= failedEntry?.id ?? null;
+  }, [failedEntry]);
 
   return {
     draft: failedEntry
@@ -29,7 +32,7 @@ export function useRegistrationQueue(queueEntryId?: string) {
       registration: RegistrationInput,
       files: readonly LocalFile[],
     ) {
-      entryIdRef.current ??= failedEntry?.id ?? createUuid();
+      entryIdRef.current ??= createUuid();
       const outcome = await saveRegistration(
         { queue, fileSystem },
         entryIdRef.current,

@@ -22,6 +22,10 @@ export function useSessionState() {
     setState({ status: 'loading' });
     setRetryCount(count => count + 1);
   }, []);
-  const signOut = useCallback(() => firebase.auth.signOut(), [firebase]);
+  const signOut = useCallback(() => {
+    // Firebase Auth may first finish a slow request, and the user's screens must not stay open meanwhile.
+    setState({ status: 'loading' });
+    return firebase.auth.signOut().catch(retry);
+  }, [firebase, retry]);
   return { state, retry, signOut };
 }
