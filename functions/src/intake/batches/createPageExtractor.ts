@@ -53,7 +53,7 @@ function hasSelfContainedPages(pdf: PDFDocument): boolean {
   const imageLists = pages
     .map(page => page.node.Resources()?.lookupMaybe(PDFName.XObject, PDFDict))
     .map(images => images?.values() ?? [])
-    .filter(images => images.length > 1)
+    .filter(images => images.length > 0)
     .map(images => images.join());
   return (
     new Set(imageLists).size === imageLists.length &&

@@ -10,7 +10,7 @@ import {
   type FileDescription,
 } from '../../files/checkDocument';
 import { withDocument } from '../../files/documents/withDocument';
-import type { UnpackedPart } from './unpackMessage';
+import { isContainer, type UnpackedPart } from './unpackMessage';
 
 /** About 400×400, or an 800×200 banner. A pasted screenshot or photo is larger. */
 const MAX_LOGO_PIXEL_COUNT = 160_000;
@@ -43,7 +43,7 @@ async function classifyPart(
   documentCount: number,
 ): Promise<FileDescription | OtherPartReason> {
   const mime = await detectDocumentMime(part.content);
-  if (!mime) {
+  if (!mime || isContainer(part)) {
     return 'type';
   }
   if (await isSignatureLogo(part, mime)) {

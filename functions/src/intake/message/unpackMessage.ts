@@ -54,6 +54,19 @@ function hasExtension(part: MessagePart, extension: string): boolean {
   return part.fileName?.toLowerCase().endsWith(extension) ?? false;
 }
 
+function isAttachedMessage(part: MessagePart): boolean {
+  return part.mime === MESSAGE_MIME || hasExtension(part, '.eml');
+}
+
+function isCms(part: MessagePart): boolean {
+  return CMS_MIME_PATTERN.test(part.mime) || hasExtension(part, '.p7m');
+}
+
+/** A container is never a document itself, even if a PDF inside it makes it look like one. */
+export function isContainer(part: MessagePart): boolean {
+  return isTnef(part.content) || isAttachedMessage(part) || isCms(part);
+}
+
 async function collectContainer(
   part: MessagePart,
   contents: Contents,
@@ -61,13 +74,13 @@ async function collectContainer(
 ): Promise<void> {
   if (isTnef(part.content)) {
     await collectParts(await unpackTnef(part.content), contents, depth);
-  } else if (part.mime === MESSAGE_MIME || hasExtension(part, '.eml')) {
+  } else if (isAttachedMessage(part)) {
     const attached = await parseMessage(part.content);
     const heading = [attached.fromName, attached.fromAddress, attached.subject];
     contents.attachedMessages.push(attached);
     contents.texts.push(`——— ${heading.filter(Boolean).join(' · ')}`);
     await collectMessage(attached, contents, depth);
-  } else if (CMS_MIME_PATTERN.test(part.mime) || hasExtension(part, '.p7m')) {
+  } else if (isCms(part)) {
     const signed = await readSignedContent(part.content);
     if (signed) {
       await collectSignedContent(part, signed, contents, depth);

@@ -81,7 +81,7 @@ async function* listChunks(mailbox: Mailbox, uids: number[]) {
   }
 }
 
-/** A message that couldn't be fetched whole is identified by its place in the folder. */
+/** A message that couldn't be fetched whole is identified by its UID. */
 function getEntryId(session: ImportSession, message: FetchedMessage): string {
   const identity =
     message.source?.length && !isOversized(message)
@@ -151,23 +151,30 @@ export async function* importMailbox(
   const uids = await mailbox.listUidsAfter(
     await findLastImportedUid(session, cursor),
   );
+  const startedImports: Promise<number>[] = [];
   const results = pMapIterable(
     listChunks(mailbox, uids),
-    async chunk => ({
-      lastMessage: chunk.at(-1),
-      newMessageCount: chunk.some(stub => stub.sizeBytes > MAX_CHUNK_BYTES)
-        ? await limitLargeMessages(importChunk, session, chunk)
-        : await importChunk(session, chunk),
-    }),
+    async chunk => {
+      const chunkImport = chunk.some(stub => stub.sizeBytes > MAX_CHUNK_BYTES)
+        ? limitLargeMessages(importChunk, session, chunk)
+        : importChunk(session, chunk);
+      startedImports.push(chunkImport);
+      return { lastMessage: chunk.at(-1), newMessageCount: await chunkImport };
+    },
     { concurrency: CONCURRENT_CHUNK_COUNT },
   );
-  // Results come in mailbox order, so the cursor never passes an unfinished chunk.
-  for await (const { lastMessage, newMessageCount } of results) {
-    if (lastMessage) {
-      await stateRef.update({
-        cursor: { scope: getCursorScope(session), lastMessage },
-      });
-      yield { newMessageCount, hasMore: lastMessage.uid !== uids.at(-1) };
+  try {
+    // Results come in mailbox order, so the cursor never passes an unfinished chunk.
+    for await (const { lastMessage, newMessageCount } of results) {
+      if (lastMessage) {
+        await stateRef.update({
+          cursor: { scope: getCursorScope(session), lastMessage },
+        });
+        yield { newMessageCount, hasMore: lastMessage.uid !== uids.at(-1) };
+      }
     }
+  } finally {
+    // A function gets no processor time once it has returned.
+    await Promise.allSettled(startedImports);
   }
 }

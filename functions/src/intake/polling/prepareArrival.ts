@@ -36,6 +36,7 @@ import {
 } from '../message/describeMessage';
 import { MESSAGE_MIME } from '../message/splitMessage';
 import {
+  isContainer,
   unpackMessage,
   type UnpackedMessage,
   type UnpackedPart,
@@ -98,7 +99,7 @@ async function extractScanBatches(
   const scanBatches: ScanBatch[] = [];
   const remainingParts: UnpackedPart[] = [];
   let problem: ErrorDetails | null = null;
-  for (const part of parts) {
+  for (const part of parts.filter(candidate => !isContainer(candidate))) {
     try {
       const id = `${origin.id}-${part.partIndex}`;
       scanBatches.push(await storeScanBatch(services, { ...origin, id }, part));
