@@ -1,21 +1,20 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { clamp } from 'date-fns/clamp';
-import { formatISO } from 'date-fns/formatISO';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, Text } from 'react-native';
+import { toCalendarDate, toLocalDate } from '../../../domain/common/calendar';
 import type { DatePickerProps } from '../DatePicker';
 import { IosCalendarDialog, type CalendarDates } from './IosCalendarDialog';
 
 const MAX_DATE = new Date(9999, 11, 31);
 
-/** Both pickers work in the device's time zone, as `parseISO` and `formatISO` do. */
+/** The calendar opens on the value, or else on the allowed date nearest to today. */
 function parseCalendarDates(props: DatePickerProps): CalendarDates {
   const [value = new Date(), minimumDate, maximumDate] = [
     props.value,
     props.minimumDate,
     props.maximumDate,
-  ].map(date => (date ? parseISO(date) : undefined));
+  ].map(date => (date ? toLocalDate(date) : undefined));
   return {
     value: clamp(value, {
       start: minimumDate ?? value,
@@ -31,7 +30,7 @@ export function NativeDatePicker(props: DatePickerProps) {
 
   function confirmDate(date: Date) {
     setIsDialogOpen(false);
-    props.onChange(formatISO(date, { representation: 'date' }));
+    props.onChange(toCalendarDate(date));
   }
 
   function openCalendar() {
