@@ -3,6 +3,7 @@ import {
   doc,
   getDoc,
   getDocs,
+  orderBy,
   query,
   where,
   type QueryConstraint,
@@ -203,13 +204,19 @@ describe('list rows', () => {
     ).toEqual(['admin', 'manager', 'processor']);
   });
 
-  test.each([
-    ['readers', listReaderKeys],
-    ['waitingFor', listWaitingKeys],
-    ['routedBy', listRouterKeys],
-  ])(
+  const inboxTabs = [
+    [
+      'readers',
+      listReaderKeys,
+      [where('status', '==', 'closed'), orderBy('updatedAt', 'desc')],
+    ],
+    ['waitingFor', listWaitingKeys, [orderBy('dueDate')]],
+    ['routedBy', listRouterKeys, [orderBy('updatedAt', 'desc')]],
+  ] as const;
+
+  test.each(inboxTabs)(
     'every mail role can query %s with its own keys',
-    async (field, listKeys) => {
+    async (field, listKeys, tabConstraints) => {
       for (const user of [
         users.admin,
         users.clerk,
@@ -222,6 +229,7 @@ describe('list rows', () => {
             'mailSummaries',
             where('siteId', 'in', user.siteIds),
             where(field, 'array-contains-any', listKeys(user)),
+            ...tabConstraints,
           ),
           user.role,
         ).toBe(true);
@@ -229,9 +237,9 @@ describe('list rows', () => {
     },
   );
 
-  test.each(['readers', 'waitingFor', 'routedBy'])(
+  test.each(inboxTabs)(
     'only its holder can query %s with a key',
-    async field => {
+    async (field, _listKeys, tabConstraints) => {
       expect(
         await listAllowedNames(user =>
           canList(
@@ -239,6 +247,7 @@ describe('list rows', () => {
             'mailSummaries',
             atHeadquarters,
             where(field, 'array-contains', units.finance.id),
+            ...tabConstraints,
           ),
         ),
       ).toEqual(['manager']);
