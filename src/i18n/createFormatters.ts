@@ -3,9 +3,9 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { toLocalDate, type CalendarDate } from '../../domain/common/calendar';
 import type { Language } from '../../domain/common/Preferences';
+import { BYTES_PER_MEGABYTE } from '../../domain/files/limits';
 
-const KILOBYTE = 1024;
-const MEGABYTE = 1024 * KILOBYTE;
+const BYTES_PER_KILOBYTE = 1024;
 
 const CONVENTIONS = {
   en: { locale: enGB, kilobyteSymbol: 'KB', megabyteSymbol: 'MB' },
@@ -41,9 +41,9 @@ export function createFormatters(language: Language) {
     formatMoney: (amount: number, currency: string) =>
       amount.toLocaleString(locale.code, { style: 'currency', currency }),
     formatFileSize: (sizeBytes: number) =>
-      sizeBytes < MEGABYTE
-        ? `${formatNumber(Math.ceil(sizeBytes / KILOBYTE))}\u00a0${kilobyteSymbol}`
-        : `${formatNumber(sizeBytes / MEGABYTE, 1)}\u00a0${megabyteSymbol}`,
+      sizeBytes < BYTES_PER_MEGABYTE
+        ? `${formatNumber(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE))}\u00a0${kilobyteSymbol}`
+        : `${formatNumber(sizeBytes / BYTES_PER_MEGABYTE, 1)}\u00a0${megabyteSymbol}`,
   };
 }
 

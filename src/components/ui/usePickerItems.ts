@@ -1,9 +1,7 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import type { IconName } from './Icon';
 import type { PagedItems } from './PagedList';
-
-const SEARCH_DEBOUNCE_MS = 200;
+import { useDebouncedText } from './useDebouncedText';
 
 export interface PickerRow {
   id: string;
@@ -33,15 +31,7 @@ export function usePickerItems<Item>(
   source: PickerSource<Item>,
   searchText: string,
 ): PagedItems<Item> {
-  const [debouncedText, setDebouncedText] = useState(searchText);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedText(searchText.trim()),
-      SEARCH_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [searchText]);
-
+  const debouncedText = useDebouncedText(searchText);
   const query = useInfiniteQuery({
     queryKey: [...source.queryKey, 'picker', debouncedText],
     queryFn: ({ pageParam }) => source.loadPage(debouncedText, pageParam),

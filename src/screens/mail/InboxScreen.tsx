@@ -1,25 +1,18 @@
-import { useTranslation } from 'react-i18next';
 import { hasReaderKey } from '../../../domain/mail/access';
 import type { MailSummary } from '../../../domain/mail/MailSummary';
-import { EmptyState, SplitView } from '../../components/ui';
+import { SplitView } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDetailPane } from '../../hooks/useDetailPane';
 import { useOpenDestination } from '../../hooks/useOpenDestination';
 import { InboxPane } from './inbox/InboxPane';
-import { MailDetailPane } from './MailDetailPane';
+import { SelectedMailPane } from './SelectedMailPane';
 
 export function InboxScreen() {
-  const { t } = useTranslation('mail');
   const navigation = useAppNavigation();
   const openDestination = useOpenDestination();
   const { user } = useSession();
-  const {
-    selectedItem: openMailId,
-    coversList,
-    openItem,
-    closePane,
-  } = useDetailPane<string>(mailId =>
+  const pane = useDetailPane<string>(mailId =>
     navigation.navigate('MailDetail', { mailId }),
   );
 
@@ -30,30 +23,17 @@ export function InboxScreen() {
     if (isDispatchOnly) {
       openDestination('Dispatch');
     } else {
-      openItem(mail.id);
+      pane.openItem(mail.id);
     }
   };
 
   return (
     <SplitView
-      keepSecondary={coversList}
-      primary={<InboxPane openMailId={openMailId} onOpenMail={openMail} />}
-      secondary={
-        openMailId ? (
-          <MailDetailPane
-            mailId={openMailId}
-            onBack={coversList ? closePane : undefined}
-            onDeleted={closePane}
-          />
-        ) : (
-          <EmptyState
-            icon="email-open-outline"
-            tone="neutral"
-            title={t('inbox.noSelection')}
-            message={t('inbox.noSelectionHint')}
-          />
-        )
+      keepSecondary={pane.coversList}
+      primary={
+        <InboxPane openMailId={pane.selectedItem} onOpenMail={openMail} />
       }
+      secondary={<SelectedMailPane pane={pane} onDeleted={pane.closePane} />}
     />
   );
 }

@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  Screen,
-  SplitView,
-  type ScreenProps,
-} from '../../components/ui';
+import { Screen, SplitView, type ScreenProps } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDetailPane } from '../../hooks/useDetailPane';
 import type { ResultPages } from '../../hooks/useResultPages';
-import { MailDetailPane } from '../mail/MailDetailPane';
+import { SelectedMailPane } from '../mail/SelectedMailPane';
 import { ResultList, type ResultListProps } from './ResultList';
 
 interface ResultSplitViewProps
@@ -29,7 +23,6 @@ export function ResultSplitView({
   highlightTokens,
   ...screenProps
 }: ResultSplitViewProps) {
-  const { t } = useTranslation('mail');
   const navigation = useAppNavigation();
   const pane = useDetailPane<string>(mailId =>
     navigation.navigate('MailDetail', { mailId }),
@@ -53,22 +46,7 @@ export function ResultSplitView({
           />
         </Screen>
       }
-      secondary={
-        pane.selectedItem ? (
-          <MailDetailPane
-            mailId={pane.selectedItem}
-            onBack={pane.coversList ? pane.closePane : undefined}
-            onDeleted={handleDeleted}
-          />
-        ) : (
-          <EmptyState
-            icon="email-open-outline"
-            tone="neutral"
-            title={t('inbox.noSelection')}
-            message={t('inbox.noSelectionHint')}
-          />
-        )
-      }
+      secondary={<SelectedMailPane pane={pane} onDeleted={handleDeleted} />}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { MailRecord } from '../../../../domain/mail/contracts';
 import { LetterPreview } from '../../../components/letters/LetterPreview';
 import { Section, Text } from '../../../components/ui';
+import { OriginalMessageParts } from '../../intake/OtherPartsSection';
 import { MailFiles } from './MailFiles';
 
 /** The letter as it will leave, or the text of a message, then the item's files. */
@@ -17,6 +18,7 @@ export function MailDocuments({ record }: { record: MailRecord }) {
         </Section>
       ) : null}
       <MailFiles record={record} />
+      <OriginalMessageParts attachments={attachments} />
     </>
   );
 }
