@@ -1,5 +1,5 @@
 // Usage: npx tsx test/samples/scans.ts SAMPLES_DIRECTORY [FILE_NAME...]
-// Scores the reading pipeline against the directory's expected.json. Words are
+// Scores the reading pipeline against its scans/expected.json. Words are
 // lower-case runs of letters and digits, pooled over pages. A subject is right
 // when its words equal the expected ones.
 import { readFile } from 'node:fs/promises';
@@ -71,10 +71,14 @@ function countSubjects(scores: ScanScore[], kind: ScanScore['kind']) {
   };
 }
 
-async function checkScans([directory, ...fileNames]: string[]): Promise<void> {
-  if (!directory) {
+async function checkScans([
+  samplesDirectory,
+  ...fileNames
+]: string[]): Promise<void> {
+  if (!samplesDirectory) {
     throw new Error('Missing argument: SAMPLES_DIRECTORY');
   }
+  const directory = path.join(samplesDirectory, 'scans');
   const json = await readFile(path.join(directory, 'expected.json'), 'utf8');
   const scores: ScanScore[] = [];
   for (const sample of z.array(sampleSchema).parse(JSON.parse(json))) {

@@ -62,22 +62,31 @@ export function extendToRight(lines: TextLine[], line: TextLine): TextLine {
   return { ...line, text: `${line.text} ${rest.text}`, right: rest.right };
 }
 
+/** Splits a line such as "From: Ann Date: 2 May" into one line for each field. */
+function splitFields(line: TextLine): TextLine[] {
+  const splitIndex = [...line.text.matchAll(INLINE_LABEL_PATTERN)]
+    .map(({ index }) => index)
+    .find(index => /[A-Z]/.test(line.text.charAt(index + 1)));
+  if (!splitIndex) {
+    return [line];
+  }
+  const rest = sliceLine(line, splitIndex);
+  const text = line.text.slice(0, splitIndex);
+  return [{ ...line, text, right: rest.left }, ...splitFields(rest)];
+}
+
 /**
- * Finds the value after, beside or under each line that `labelPattern` matches
- * at its start. `lines` must be in reading order.
+ * Finds the value after, beside or under each label that `labelPattern`
+ * matches. `pageLines` must be in reading order.
  */
 export function findLabelledValues(
-  lines: TextLine[],
+  pageLines: TextLine[],
   labelPattern: RegExp,
 ): LabelledValue[] {
+  const lines = pageLines.flatMap(splitFields);
   return lines.flatMap(labelLine => {
     const label = labelPattern.exec(labelLine.text)?.[0];
     const start = label && findValueStart(lines, labelLine, label.length);
-    if (!start) {
-      return [];
-    }
-    const value = extendToRight(lines, start);
-    const [text = ''] = value.text.split(INLINE_LABEL_PATTERN);
-    return [{ labelLine, value: { ...value, text } }];
+    return start ? [{ labelLine, value: extendToRight(lines, start) }] : [];
   });
 }

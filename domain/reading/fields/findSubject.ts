@@ -16,10 +16,11 @@ const TITLED_WORK =
 /** In order of preference. */
 const SUBJECT_LABEL_PATTERNS = [
   `^\\W*(?:(?:[a-z]+ )?${SUBJECT}(?: matter)?|subj|objet|sujet|concerne|regarding|(?:in )?re)\\.? ?(?:[:;]|$)`,
-  `^\\W*(?:${SUBJECT}(?! to\\b)|objet(?! d[eu']\\b)|re(?=\\.| -))(?=[\\s._-])`,
+  `^\\W*(?:${SUBJECT}(?! to\\b)|objet(?! d[eu']\\b)|re(?!-))(?=[\\s._-])`,
   `^\\W*(?:\\d\\. ?)?(?:(?:${TITLED_WORK}) ?(?:title|name)|(?:title|name) of (?:the )?(?:${TITLED_WORK}))(?![a-z])`,
-  `^\\W*(?:title|topic|titre|intitul[ée]) ?(?::|$)`,
+  `^\\W*(?:(?:title|topic|titre|intitul[ée]) ?(?::|$)|title (?!of|deed|[ivx\\d]+\\b))`,
 ].map(source => new RegExp(source, 'i'));
+const UPPER_LABEL_PATTERN = new RegExp(`^(?:${TITLED_WORK})(?: (?!:)|$)`, 'i');
 
 const MAX_SUBJECT_LINE_COUNT = 3;
 /** In line heights. */
@@ -45,6 +46,10 @@ function isWrapped(lines: TextLine[], line: TextLine, next: TextLine): boolean {
   );
 }
 
+function isAligned(line: TextLine, other: TextLine): boolean {
+  return Math.abs(other.left - line.left) <= line.height * MAX_MISALIGNMENT;
+}
+
 function isContinuation(
   lines: TextLine[],
   { labelLine, value }: LabelledValue,
@@ -58,7 +63,7 @@ function isContinuation(
     return false;
   }
   const neighbor = findLineToLeft(lines, next, MAX_LABEL_GAP);
-  if (neighbor && neighbor !== labelLine) {
+  if (neighbor && neighbor.centerY !== labelLine.centerY) {
     return false;
   }
   if (Math.abs(next.left - labelLine.left) <= value.height) {
@@ -68,11 +73,28 @@ function isContinuation(
       isWrapped(lines, value, next)
     );
   }
-  return Math.abs(next.left - value.left) <= value.height * MAX_MISALIGNMENT;
+  return isAligned(value, next);
+}
+
+/** A label printed on two lines, such as "Project" over "Title", may have text beside both. */
+function listTextsAbove(
+  lines: TextLine[],
+  { labelLine, value }: LabelledValue,
+): string[] {
+  if (!/^title/i.test(labelLine.text)) {
+    return [];
+  }
+  return findLabelledValues(lines, UPPER_LABEL_PATTERN)
+    .map(field => field.value)
+    .filter(above => isNextLine(above, value) && isAligned(above, value))
+    .filter(
+      ({ text }) => !LABEL_PATTERN.test(text) && !/^(?:#|no\.|\d)/i.test(text),
+    )
+    .map(({ text }) => text);
 }
 
 function joinContinuations(lines: TextLine[], field: LabelledValue): string {
-  const texts = [field.value.text];
+  const texts = [...listTextsAbove(lines, field), field.value.text];
   let current = field;
   while (texts.length < MAX_SUBJECT_LINE_COUNT) {
     const next = lines.find(line => isContinuation(lines, current, line));

@@ -1,10 +1,12 @@
 const FIELD_NAMES =
   'date|from|to|cc|fax|phone|t[ée]l|attn|pages?|r[ée]f|r[ée]f[ée]rences?|subject|objet';
 
-/** A common label in the middle of a line, where the previous field's value ends. */
+const OWNER = '(?:y?our|[nv]os|[nv]otre)';
+
+/** The space before a common label in the middle of a line. */
 export const INLINE_LABEL_PATTERN = new RegExp(
-  `\\s(?:(?:y?our|[nv]os|[nv]otre) |[nv]/)?(?:${FIELD_NAMES})\\.? ?:`,
-  'i',
+  `(?<!\\b${OWNER}) (?=(?:${OWNER} |[nv]/)?(?:${FIELD_NAMES})\\.? ?:)`,
+  'gi',
 );
 
 /** A line that starts with any short label, or holds only a common one. */
