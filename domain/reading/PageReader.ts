@@ -14,8 +14,8 @@ export interface PlacedBox extends Bounds {
 export const MAX_LINE_COUNT = 1000;
 /** Below this a line is noise, handwriting or a script that the model can't read. */
 const MIN_LINE_CONFIDENCE = 0.7;
-/** Wide enough for about two words. */
-const PREFIX_ASPECT_RATIO = 7;
+/** Wide enough for about five letters. */
+const PREFIX_ASPECT_RATIO = 2.5;
 
 /** Detects and recognises the lines of one image on demand, and does no step twice. */
 export class PageReader {

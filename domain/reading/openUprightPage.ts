@@ -9,7 +9,8 @@ import { PageReader } from './PageReader';
 import { scoreRecognition } from './recognition/recognizeLine';
 import { sumBy } from './statistics';
 
-const SAMPLE_BOX_COUNT = 4;
+const MIN_SAMPLE_BOX_COUNT = 4;
+const MAX_COMPARED_BOX_COUNT = 8;
 const MIN_SAMPLE_ELONGATION = 3;
 /** A fax machine prints its header upright in this margin, whichever way the sheet was fed. */
 const FAX_HEADER_SHARE = 0.05;
@@ -37,7 +38,7 @@ async function openPage(
   const page = new PageReader(engine, image);
   while (
     page.detector.hasNextBand() &&
-    listSampleBoxes(page).length < SAMPLE_BOX_COUNT
+    listSampleBoxes(page).length < MIN_SAMPLE_BOX_COUNT
   ) {
     await page.detectNextBand();
   }
@@ -53,12 +54,12 @@ function isSideways(page: PageReader): boolean {
 
 async function isUpsideDown(page: PageReader): Promise<boolean> {
   let flippedLead = 0;
-  for (const box of listSampleBoxes(page).slice(0, SAMPLE_BOX_COUNT)) {
+  for (const box of listSampleBoxes(page).slice(0, MAX_COMPARED_BOX_COUNT)) {
     const upright = await page.recognizePrefix(box);
     // Digits prove nothing, because several of them are digits upside down too.
     if (
       upright.confidence >= UPRIGHT_CONFIDENCE &&
-      /[a-z]{5}/i.test(upright.text)
+      /[a-z]{4}/i.test(upright.text)
     ) {
       return false;
     }

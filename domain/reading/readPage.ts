@@ -1,15 +1,18 @@
 import { DomainError } from '../common/DomainError';
 import { createTimeSlicer } from './createTimeSlicer';
+import { findLabelledSubject } from './fields/findSubject';
 import {
   NO_SUGGESTIONS,
   suggestFields,
   type Suggestions,
 } from './fields/suggestFields';
+import type { Box } from './image/Box';
 import type { GrayImage } from './image/GrayImage';
 import { joinLines } from './layout';
 import { mergeSidewaysText } from './mergeSidewaysText';
 import type { OcrEngine, RunModel } from './OcrEngine';
 import { openUprightPage } from './openUprightPage';
+import type { PageReader } from './PageReader';
 import { scanForSubject } from './scanForSubject';
 
 export interface ReadingResult {
@@ -31,8 +34,8 @@ export interface ReadPageOptions {
 }
 
 const SUBJECT_SCAN_FRACTION = 0.15;
-/** The other fields are first suggested when this share of the lines is read. */
-const HEADER_LINE_SHARE = 0.5;
+/** The other fields are first suggested when this share of the page's height is read. */
+const HEADER_SHARE = 0.4;
 
 function makeInterruptible(
   engine: OcrEngine,
@@ -55,6 +58,30 @@ function makeInterruptible(
   };
 }
 
+/** Reads every line from the top, and calls `onRow` with the share of the page's height that is done. */
+async function readRows(
+  page: PageReader,
+  onRow: (share: number) => void,
+): Promise<void> {
+  const readBoxes = new Set<Box>();
+  let share = 0;
+  while (readBoxes.size < page.boxes.length || page.detector.hasNextBand()) {
+    const row = page
+      .getRows()
+      .find(boxes => boxes.some(({ box }) => !readBoxes.has(box)));
+    if (!row) {
+      await page.detectNextBand();
+      continue;
+    }
+    for (const { box } of row) {
+      await page.recognize(box);
+      readBoxes.add(box);
+      share = Math.max(share, Math.min(box.centerY / page.image.height, 1));
+    }
+    onRow(share);
+  }
+}
+
 /** Reads a page that may be tilted or turned. A labelled subject is reported first. */
 export async function readPage(
   engine: OcrEngine,
@@ -70,21 +97,22 @@ export async function readPage(
     });
   }
 
-  while (page.detector.hasNextBand()) {
-    await page.detectNextBand();
-  }
-  const boxes = page.getRows().flat();
-  for (const [index, { box }] of boxes.entries()) {
-    await page.recognize(box);
-    if (index === Math.floor(boxes.length * HEADER_LINE_SHARE)) {
+  let isInHeader = true;
+  await readRows(page, share => {
+    if (isInHeader && share >= HEADER_SHARE) {
+      isInHeader = false;
       suggestions = suggestFields(page.getLines());
+    } else if (isInHeader && !suggestions.subject) {
+      suggestions = {
+        ...suggestions,
+        subject: findLabelledSubject(page.getLines()),
+      };
     }
-    const lineShare = (index + 1) / boxes.length;
     onProgress?.({
-      fraction: SUBJECT_SCAN_FRACTION + (1 - SUBJECT_SCAN_FRACTION) * lineShare,
+      fraction: SUBJECT_SCAN_FRACTION + (1 - SUBJECT_SCAN_FRACTION) * share,
       suggestions,
     });
-  }
+  });
 
   await mergeSidewaysText(page);
   const lines = page.getLines();

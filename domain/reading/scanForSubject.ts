@@ -1,18 +1,39 @@
-import { findLabelledSubject, hasSubjectLabel } from './fields/findSubject';
+import {
+  findLabelledSubject,
+  hasSubjectLabel,
+  mayStartSubjectLabel,
+} from './fields/findSubject';
 import { isNextLine } from './fields/neighbors';
 import type { PageReader, PlacedBox } from './PageReader';
 
 /** The share of the page's height in which a subject label is looked for. */
-const MAX_SEARCHED_SHARE = 0.6;
-const MAX_FOLLOWING_ROW_COUNT = 2;
+const MAX_SEARCHED_SHARE = 0.45;
+/** A punched hole or an item number may come before the label. */
+const MAX_PROBED_BOX_COUNT = 2;
+const MAX_SUBJECT_ROW_COUNT = 3;
+
+/** Returns the first box of `row` that has letters, if it starts with a subject label. */
+async function findLabelInRow(
+  page: PageReader,
+  row: PlacedBox[],
+): Promise<PlacedBox | null> {
+  for (const placedBox of row.slice(0, MAX_PROBED_BOX_COUNT)) {
+    const { text } = await page.recognizePrefix(placedBox.box);
+    if (/[a-z]{2}/i.test(text)) {
+      const isLabel =
+        mayStartSubjectLabel(text) &&
+        hasSubjectLabel((await page.recognize(placedBox.box)).text);
+      return isLabel ? placedBox : null;
+    }
+  }
+  return null;
+}
 
 async function findLabelBox(page: PageReader): Promise<PlacedBox | null> {
-  for (const [first] of page.getRows()) {
-    if (
-      first &&
-      hasSubjectLabel((await page.recognizePrefix(first.box)).text)
-    ) {
-      return first;
+  for (const row of page.getRows()) {
+    const label = await findLabelInRow(page, row);
+    if (label) {
+      return label;
     }
   }
   if (page.detector.getProgress() >= MAX_SEARCHED_SHARE) {
@@ -22,22 +43,15 @@ async function findLabelBox(page: PageReader): Promise<PlacedBox | null> {
   return findLabelBox(page);
 }
 
-function listRowsFrom(page: PageReader, label: PlacedBox): PlacedBox[][] {
+function listSubjectRows(page: PageReader, label: PlacedBox): PlacedBox[][] {
   const rows = page.getRows();
-  return rows.slice(
-    rows.findIndex(row => row.some(({ box }) => box === label.box)),
-  );
-}
-
-async function recognizeAll(page: PageReader, boxes: PlacedBox[]) {
-  for (const { box } of boxes) {
-    await page.recognize(box);
-  }
+  const index = rows.findIndex(row => row.some(({ box }) => box === label.box));
+  return rows.slice(index, index + MAX_SUBJECT_ROW_COUNT);
 }
 
 /**
- * The fast path to a labelled subject: reads only the first words of each row,
- * from the top, then the label's row and the lines that may continue it.
+ * The fast path to a labelled subject: reads only the first letters of each
+ * row, from the top, then the label's row and the lines that may continue it.
  */
 export async function scanForSubject(
   page: PageReader,
@@ -47,23 +61,29 @@ export async function scanForSubject(
   if (!label) {
     return;
   }
-  if (listRowsFrom(page, label).length === 1 && page.detector.hasNextBand()) {
+  if (
+    listSubjectRows(page, label).length === 1 &&
+    page.detector.isInsideBlock()
+  ) {
     await page.detectNextBand();
   }
   let subject: string | null = null;
   let previousRow: PlacedBox[] = [];
-  for (const row of listRowsFrom(page, label).slice(
-    0,
-    1 + MAX_FOLLOWING_ROW_COUNT,
-  )) {
-    const canContinue = row.some(box =>
-      previousRow.some(above => isNextLine(above, box)),
-    );
-    if (subject && !canContinue) {
+  for (const row of listSubjectRows(page, label)) {
+    if (
+      subject &&
+      !row.some(box => previousRow.some(above => isNextLine(above, box)))
+    ) {
       return;
     }
-    await recognizeAll(page, row);
+    for (const { box } of row) {
+      await page.recognize(box);
+    }
+    const previousSubject: string | null = subject;
     subject = findLabelledSubject(page.getLines());
+    if (subject && subject === previousSubject) {
+      return;
+    }
     if (subject) {
       onSubject(subject);
     }

@@ -17,11 +17,16 @@ interface OpenRegion {
 
 const MIN_PIXEL_PROBABILITY = 0.3;
 
-function findRuns(probabilities: Float32Array, row: number): Run[] {
+function findRuns(
+  probabilities: Float32Array,
+  row: number,
+  left: number,
+): Run[] {
   const runs: Run[] = [];
   let run: Run | null = null;
-  for (let x = 0; x < probabilities.length; x += 1) {
-    const probability = probabilities[x] ?? 0;
+  const right = left + probabilities.length;
+  for (let x = left; x < right; x += 1) {
+    const probability = probabilities[x - left] ?? 0;
     if (probability < MIN_PIXEL_PROBABILITY) {
       run = null;
     } else if (run) {
@@ -44,12 +49,11 @@ function isTouching(region: OpenRegion, run: Run): boolean {
 /** Labels connected components row by row, so a region can span two detector calls. */
 export class RegionFinder {
   private openRegions: OpenRegion[] = [];
-  private row = 0;
 
-  /** Returns the regions that ended above this row. */
-  addRow(probabilities: Float32Array): Region[] {
+  /** `probabilities` start at column `left`. Returns the regions that ended above `row`. */
+  addRow(probabilities: Float32Array, row: number, left: number): Region[] {
     let regions = this.openRegions;
-    for (const run of findRuns(probabilities, this.row)) {
+    for (const run of findRuns(probabilities, row, left)) {
       const touching = regions.filter(region => isTouching(region, run));
       regions = regions.filter(region => !touching.includes(region));
       regions.push({
@@ -58,9 +62,8 @@ export class RegionFinder {
       });
     }
     for (const region of regions) {
-      region.edgeRuns = region.runs.filter(({ row }) => row === this.row);
+      region.edgeRuns = region.runs.filter(run => run.row === row);
     }
-    this.row += 1;
     this.openRegions = regions.filter(({ edgeRuns }) => edgeRuns.length > 0);
     return regions
       .filter(({ edgeRuns }) => edgeRuns.length === 0)
@@ -69,6 +72,6 @@ export class RegionFinder {
 
   /** Returns the regions that reach the last row. */
   closeRegions(): Region[] {
-    return this.addRow(new Float32Array(0));
+    return this.openRegions.splice(0).map(({ runs }) => runs);
   }
 }

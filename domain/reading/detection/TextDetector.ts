@@ -2,31 +2,44 @@ import { scaleBox, type Box } from '../image/Box';
 import type { GrayImage } from '../image/GrayImage';
 import { sampleBox } from '../image/sampleBox';
 import type { OcrEngine } from '../OcrEngine';
+import { findInkSpan, type Span } from './findInkSpan';
 import { fitBoxes } from './fitBoxes';
 import { RegionFinder, type Region } from './RegionFinder';
 
-/** The page is scaled to about this many pixels, whatever its shape. */
+/** In pixels of the detector's probability map. */
+interface Band {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+/** The page is scaled to a map of about this many pixels, whatever its shape. */
 const MAP_AREA = 1_000_000;
 const MAX_MAP_SIDE = 2048;
-const MAX_ENLARGEMENT = 2;
+const MAX_ENLARGEMENT = 1.5;
 /** The detector accepts only sides that are multiples of this. */
 const SIDE_MULTIPLE = 32;
-const BAND_HEIGHT = 224;
-/** Rows above and below a band that the detector sees but does not report. */
-const BAND_CONTEXT = 16;
+const STRIP_HEIGHT = 16;
+const MAX_STRIP_COUNT = 14;
+/** The least margin that the detector sees around a band's marks. */
+const CONTEXT = 16;
 
-/** Finds the text lines of a page from the top, one horizontal band a call. */
+function toInputLength(length: number): number {
+  return Math.ceil((length + 2 * CONTEXT) / SIDE_MULTIPLE) * SIDE_MULTIPLE;
+}
+
+/** Finds the text lines of a page from the top, one horizontal band a call. Blank paper is skipped. */
 export class TextDetector {
   private readonly regionFinder = new RegionFinder();
-  /** Image pixels for each pixel of the detector's probability map. */
+  private readonly mapBoxes: Box[] = [];
+  /** Image pixels for each map pixel. */
   private readonly scale: number;
-  private readonly mapWidth: number;
-  private readonly mapHeight: number;
   private nextRow = 0;
 
   constructor(
     private readonly engine: OcrEngine,
-    readonly image: GrayImage,
+    private readonly image: GrayImage,
   ) {
     const { width, height } = image;
     this.scale = Math.max(
@@ -34,54 +47,94 @@ export class TextDetector {
       Math.max(width, height) / MAX_MAP_SIDE,
       1 / MAX_ENLARGEMENT,
     );
-    this.mapWidth = this.toMapLength(width);
-    this.mapHeight = this.toMapLength(height);
   }
 
-  /** The share of the page's height that has been searched, from 0 to 1. */
+  /** The share of the page's height that has been searched. */
   getProgress(): number {
-    return this.nextRow / this.mapHeight;
+    return (this.nextRow * this.scale) / this.image.height;
   }
 
   hasNextBand(): boolean {
-    return this.nextRow < this.mapHeight;
+    return this.getProgress() < 1;
   }
 
-  /** Returns the boxes of the lines that end in the next band. */
-  async detectNextBand(): Promise<Box[]> {
-    const { mapWidth, scale } = this;
-    const rowCount = Math.min(BAND_HEIGHT, this.mapHeight - this.nextRow);
-    const inputHeight = rowCount + 2 * BAND_CONTEXT;
-    const band = scaleBox(
-      {
-        centerX: mapWidth / 2,
-        centerY: this.nextRow + rowCount / 2,
-        width: mapWidth,
-        height: inputHeight,
-        angle: 0,
-      },
-      scale,
-    );
-    const probabilities = await this.engine.runDetector(
-      sampleBox(this.image, band, mapWidth, inputHeight),
-    );
+  /** True if the last band was cut at its maximum height, with more marks right under it. */
+  isInsideBlock(): boolean {
+    return this.findNextStripSpan() !== null;
+  }
 
-    const regions: Region[] = [];
-    for (let row = BAND_CONTEXT; row < BAND_CONTEXT + rowCount; row += 1) {
-      regions.push(
-        ...this.regionFinder.addRow(
-          probabilities.subarray(row * mapWidth, (row + 1) * mapWidth),
-        ),
-      );
-    }
-    this.nextRow += rowCount;
-    if (!this.hasNextBand()) {
+  /** Returns the boxes of the lines that end in the next band, in image pixels. */
+  async detectNextBand(): Promise<Box[]> {
+    const band = this.takeNextBand();
+    const regions = band ? await this.findRegions(band) : [];
+    if (!this.isInsideBlock()) {
       regions.push(...this.regionFinder.closeRegions());
     }
-    return fitBoxes(regions).map(box => scaleBox(box, scale));
+    const boxes = fitBoxes(regions, this.mapBoxes);
+    this.mapBoxes.push(...boxes);
+    return boxes.map(box => scaleBox(box, this.scale));
   }
 
-  private toMapLength(imageLength: number): number {
-    return Math.ceil(imageLength / this.scale / SIDE_MULTIPLE) * SIDE_MULTIPLE;
+  private findNextStripSpan(): Span | null {
+    return findInkSpan(
+      this.image,
+      Math.round(this.nextRow * this.scale),
+      Math.round((this.nextRow + STRIP_HEIGHT) * this.scale),
+    );
+  }
+
+  /** Advances over blank strips, then over the marked strips that make up the band. */
+  private takeNextBand(): Band | null {
+    const spans: Span[] = [];
+    while (this.hasNextBand() && spans.length < MAX_STRIP_COUNT) {
+      const span = this.findNextStripSpan();
+      if (span) {
+        spans.push(span);
+      } else if (spans.length > 0) {
+        break;
+      }
+      this.nextRow += STRIP_HEIGHT;
+    }
+    if (spans.length === 0) {
+      return null;
+    }
+    const left = Math.min(...spans.map(span => span.left)) / this.scale;
+    const right = Math.max(...spans.map(span => span.right)) / this.scale;
+    const height = spans.length * STRIP_HEIGHT;
+    return {
+      left: Math.round(left) - CONTEXT,
+      top: this.nextRow - height,
+      width: toInputLength(right - left),
+      height,
+    };
+  }
+
+  private async findRegions({
+    left,
+    top,
+    width,
+    height,
+  }: Band): Promise<Region[]> {
+    const inputHeight = toInputLength(height);
+    const inputBox = {
+      centerX: left + width / 2,
+      centerY: top + height / 2,
+      width,
+      height: inputHeight,
+      angle: 0,
+    };
+    const probabilities = await this.engine.runDetector(
+      sampleBox(this.image, scaleBox(inputBox, this.scale), width, inputHeight),
+    );
+    const contextRowCount = (inputHeight - height) / 2;
+    const regions: Region[] = [];
+    for (let row = 0; row < height; row += 1) {
+      const offset = (contextRowCount + row) * width;
+      const rowProbabilities = probabilities.subarray(offset, offset + width);
+      regions.push(
+        ...this.regionFinder.addRow(rowProbabilities, top + row, left),
+      );
+    }
+    return regions;
   }
 }

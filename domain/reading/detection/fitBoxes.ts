@@ -85,13 +85,18 @@ export function estimateTilt(boxes: Box[]): number {
   );
 }
 
-/** A long region's box follows its own tilt, and a short region's that of the long ones. */
-export function fitBoxes(regions: Region[]): Box[] {
+/** A long region's box follows its own tilt, and a short region's that of the page's long boxes. */
+export function fitBoxes(regions: Region[], earlierBoxes: Box[]): Box[] {
   const fits = regions.filter(isText).map(region => ({
     region,
     box: getEnclosingBox(region, getPrincipalAngle(region)),
   }));
-  const tilt = estimateTilt(fits.map(({ box }) => box).filter(isLong));
+  const tilt = estimateTilt(
+    fits
+      .map(({ box }) => box)
+      .concat(earlierBoxes)
+      .filter(isLong),
+  );
   return fits.map(({ region, box }) =>
     expandBox(isLong(box) ? box : getEnclosingBox(region, tilt)),
   );

@@ -1,3 +1,4 @@
+import { MAX_SUBJECT_LENGTH } from '../../mail/schemas';
 import type { TextLine } from '../layout';
 import {
   extendToRight,
@@ -17,7 +18,7 @@ const TITLED_WORK =
 const SUBJECT_LABEL_PATTERNS = [
   `^\\W*(?:(?:[a-z]+ )?${SUBJECT}(?: matter)?|subj|objet|sujet|concerne|regarding|(?:in )?re)\\.? ?(?:[:;]|$)`,
   `^\\W*(?:${SUBJECT}(?! to\\b)|objet(?! d[eu']\\b)|re(?!-))(?=[\\s._-])`,
-  `^\\W*(?:\\d\\. ?)?(?:(?:${TITLED_WORK}) ?(?:title|name)|(?:title|name) of (?:the )?(?:${TITLED_WORK}))(?![a-z])`,
+  `^\\W*(?:\\d\\. ?)?(?:(?:${TITLED_WORK}) ?(?:title|na[mn]e)|(?:title|name) of (?:the )?(?:${TITLED_WORK}))(?![a-z])`,
   `^\\W*(?:(?:title|topic|titre|intitul[ée]) ?(?::|$)|title (?!of|deed|[ivx\\d]+\\b))`,
 ].map(source => new RegExp(source, 'i'));
 const UPPER_LABEL_PATTERN = new RegExp(`^(?:${TITLED_WORK})(?: (?!:)|$)`, 'i');
@@ -28,6 +29,11 @@ const MAX_MISALIGNMENT = 1.5;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const UNFINISHED_PATTERN =
   /(?:[,&-]|\s(?:of|for|and|the|to|on|in|de|du|des|et|pour|la|le|les|au|sur|à))$/i;
+
+/** A cheap filter on the first letters of a line. A label that it misses is still found, only later. */
+export function mayStartSubjectLabel(prefix: string): boolean {
+  return /^\W*(?:su[bj]|obj|re\b|rega|conce|contr|proj|stud|tit)/i.test(prefix);
+}
 
 export function hasSubjectLabel(text: string): boolean {
   return SUBJECT_LABEL_PATTERNS.some(pattern => pattern.test(text));
@@ -117,5 +123,7 @@ export function findLabelledSubject(lines: TextLine[]): string | null {
   const field = SUBJECT_LABEL_PATTERNS.flatMap(pattern =>
     findLabelledValues(lines, pattern),
   ).find(candidate => !isInsideSentence(candidate));
-  return field ? joinContinuations(lines, field) : null;
+  return field
+    ? joinContinuations(lines, field).slice(0, MAX_SUBJECT_LENGTH)
+    : null;
 }

@@ -1,21 +1,20 @@
 import type { LocalFile } from '../../services/LocalFile';
+import { findDeviceImage } from '../files/createLocalPageSource';
 
 export interface ReadableScan {
   fileUri: string;
   imageUri: string;
 }
 
-/** Android can't decode TIFF, and neither platform's image decoder opens a PDF. */
-const DECODABLE_MIMES = ['image/jpeg', 'image/png', 'image/heic'];
-
 /** The first of `files` that is a photo, or a PDF joined from camera pages. */
 export function findFirstScan(
   files: readonly LocalFile[],
 ): ReadableScan | null {
-  const file = files.find(
-    ({ mime, previewUri }) => previewUri || DECODABLE_MIMES.includes(mime),
-  );
-  return file
-    ? { fileUri: file.uri, imageUri: file.previewUri ?? file.uri }
-    : null;
+  for (const file of files) {
+    const image = findDeviceImage(file);
+    if (image) {
+      return { fileUri: file.uri, imageUri: image.uri };
+    }
+  }
+  return null;
 }

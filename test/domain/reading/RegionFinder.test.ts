@@ -4,8 +4,12 @@ import { RegionFinder } from '../../../domain/reading/detection/RegionFinder';
 function findRegions(...rows: string[]) {
   const finder = new RegionFinder();
   return rows
-    .flatMap(row =>
-      finder.addRow(Float32Array.from(row, pixel => Number(pixel === '#'))),
+    .flatMap((row, index) =>
+      finder.addRow(
+        Float32Array.from(row, pixel => Number(pixel === '#')),
+        index,
+        0,
+      ),
     )
     .concat(finder.closeRegions());
 }
