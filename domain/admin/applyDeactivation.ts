@@ -11,12 +11,12 @@ export async function applyDeactivation(draft: OrganisationDraft, leaver: User, 
   if (successor && !canSucceed(successor, leaver)) {
     throw new DomainError('admin.invalidSuccessor', { field: 'successorUserId', name: successor.displayName });
   }
-  await applyUser(draft, leaver, { ...getUserFields(leaver), active: false });
-  const units = await Promise.all(leaver.managedUnitIds.map(id => draft.units.getById(id)));
-  const caller = await draft.getCaller();
-  for (const { id, siteId } of units) {
-    const takesOver = successor && canManageAtSite(successor, siteId) && caller.siteIds.includes(siteId);
-    await setManager(draft, id, takesOver ? successor : null);
+  const deactivated = await applyUser(draft, leaver, { ...getUserFields(leaver), active: false });
+  for (const unitId of leaver.managedUnitIds) {
+    const { siteId } = await draft.units.getById(unitId);
+    if (successor && canManageAtSite(successor, siteId)) {
+      await setManager(draft, unitId, successor);
+    }
   }
-  return draft.users.getById(leaver.id);
+  return deactivated;
 }

@@ -2,9 +2,9 @@ import { removeDuplicates } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import { buildSearchable } from '../organisation/Searchable';
 import type { Site } from '../organisation/Site';
-import { grantSite } from './applyUser';
 import type { OrganisationDraft } from './OrganisationDraft';
 import { MAX_SITE_COUNT, type SiteFields } from './schemas';
+import { grantSite } from './unitTree';
 
 async function assertCodeIsFree(
   draft: OrganisationDraft,

@@ -1,23 +1,11 @@
-import { removeDuplicates } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import type { Unit } from '../organisation/Unit';
 import type { User } from '../organisation/User';
-import { buildUserSearchable } from '../organisation/userSearch';
-import { canHandleMail, hasEverySite, isActiveAdmin } from './adminScope';
+import { canHandleMail, canManageAtSite, hasEverySite, isActiveAdmin } from './adminScope';
 import { buildUser } from './buildUser';
 import type { OrganisationDraft } from './OrganisationDraft';
 import type { UserFields } from './schemas';
-
-export function grantSite(
-  draft: OrganisationDraft,
-  userId: string,
-  siteId: string,
-): Promise<void> {
-  return draft.users.updateById(userId, user => {
-    const siteIds = removeDuplicates([...user.siteIds, siteId]);
-    return { siteIds, ...buildUserSearchable({ ...user, siteIds }) };
-  });
-}
+import { setManager } from './unitTree';
 
 async function assertEmailIsFree(
   draft: OrganisationDraft,
@@ -113,6 +101,15 @@ async function propagateName(
   ]);
 }
 
+async function removeLapsedAppointments(draft: OrganisationDraft, user: User): Promise<void> {
+  const units = await Promise.all(user.managedUnitIds.map(id => draft.units.getById(id)));
+  for (const unit of units) {
+    if (!canManageAtSite(user, unit.siteId)) {
+      await setManager(draft, unit.id, null);
+    }
+  }
+}
+
 /** Adds a user, or changes `before`. The caller must hold all of the user's sites, old and new. */
 export async function applyUser(
   draft: OrganisationDraft,
@@ -137,5 +134,6 @@ export async function applyUser(
   if (before && canHandleMail(before) && !canHandleMail(user)) {
     await removeDeputyRelations(draft, user);
   }
-  return user;
+  await removeLapsedAppointments(draft, user);
+  return draft.users.getById(user.id);
 }

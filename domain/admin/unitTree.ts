@@ -1,7 +1,8 @@
+import { removeDuplicates } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import type { Unit } from '../organisation/Unit';
 import type { User } from '../organisation/User';
-import { grantSite } from './applyUser';
+import { buildUserSearchable } from '../organisation/userSearch';
 import type { OrganisationDraft } from './OrganisationDraft';
 
 export const MAX_UNIT_DEPTH = 20;
@@ -58,6 +59,17 @@ export async function setManager(draft: OrganisationDraft, unitId: string, manag
       managedUnitIds: [...managedUnitIds, unitId],
     }));
   }
+}
+
+export function grantSite(
+  draft: OrganisationDraft,
+  userId: string,
+  siteId: string,
+): Promise<void> {
+  return draft.users.updateById(userId, user => {
+    const siteIds = removeDuplicates([...user.siteIds, siteId]);
+    return { siteIds, ...buildUserSearchable({ ...user, siteIds }) };
+  });
 }
 
 /** Puts `members` in `unit` and gives them its site, so that their work can follow. */

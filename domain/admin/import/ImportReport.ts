@@ -1,5 +1,5 @@
 import type { ErrorDetails } from '../../common/DomainError';
-import type { AuditField } from '../AuditEntry';
+import type { FieldChange } from '../AuditEntry';
 
 /** In the order in which a new organisation imports them. */
 export const TABLE_KINDS = ['sites', 'units', 'users'] as const;
@@ -20,6 +20,8 @@ export type ReportGroup = (typeof REPORT_GROUPS)[number];
 /** For each group. A job holds two copies of a report, within Firestore's 1 MiB a document. */
 export const MAX_REPORTED_ROW_COUNT = 200;
 const MAX_REPORTED_TEXT_LENGTH = 60;
+/** In JSON characters. */
+const MAX_REPORTED_CHANGE_LENGTH = 150;
 
 export interface RowProblem extends ErrorDetails {
   /** The column and cell at fault, if one is. */
@@ -27,11 +29,14 @@ export interface RowProblem extends ErrorDetails {
   value: string | null;
 }
 
+/** A change to a long value names only its field. */
+export type ReportedChange = FieldChange | Pick<FieldChange, 'field'>;
+
 export interface ReportedRow {
   rowNumber: number;
   label: string;
   problem: RowProblem | null;
-  changedFields: AuditField[];
+  changes: ReportedChange[];
 }
 
 export interface ImportReport {
@@ -48,6 +53,10 @@ export function truncateReportedText(text: string): string {
   return text.length > MAX_REPORTED_TEXT_LENGTH
     ? `${[...text].slice(0, MAX_REPORTED_TEXT_LENGTH).join('')}…`
     : text;
+}
+
+export function toReportedChange(change: FieldChange): ReportedChange {
+  return JSON.stringify(change).length > MAX_REPORTED_CHANGE_LENGTH ? { field: change.field } : change;
 }
 
 export const EMPTY_REPORT: ImportReport = {

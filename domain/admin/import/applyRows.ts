@@ -1,7 +1,7 @@
 import { DomainError } from '../../common/DomainError';
 import type { AuditRecord } from '../AuditEntry';
 import type { OrganisationDraft } from '../OrganisationDraft';
-import type { RowOutcome } from './ImportReport';
+import { toReportedChange, type RowOutcome } from './ImportReport';
 import { toRowProblem } from './parseTable';
 import type { RefusedRow, TableFormat, ValidRow } from './TableFormat';
 
@@ -11,7 +11,7 @@ export interface RowResult {
 }
 
 export function toRefusedOutcome(row: RefusedRow): RowOutcome {
-  return { ...row, outcome: 'refused', changedFields: [] };
+  return { ...row, outcome: 'refused', changes: [] };
 }
 
 async function applyRow(
@@ -29,7 +29,7 @@ async function applyRow(
         label,
         outcome,
         problem,
-        changedFields: changes.map(({ field }) => field),
+        changes: changes.map(toReportedChange),
       },
       record,
     };

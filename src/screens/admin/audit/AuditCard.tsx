@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type {
   AuditAction,
   AuditEntry,
-  FieldChange,
 } from '../../../../domain/admin/AuditEntry';
 import { Button, RowCard, Stack, Text } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
 import type { Tone } from '../../../theme/theme';
-import { useAuditValueText } from './useAuditValueText';
+import { useChangeText } from './useChangeText';
 
 const COLLAPSED_LINE_COUNT = 3;
 const MAX_UNCOLLAPSED_TEXT_LENGTH = 300;
@@ -37,17 +36,11 @@ function getTone(action: AuditAction): Tone {
 export function AuditCard({ entry }: { entry: AuditEntry }) {
   const { t } = useTranslation('admin');
   const { formatDateTime } = useFormatters();
-  const formatValue = useAuditValueText();
+  const { describeChange, describeNewValue } = useChangeText();
   // An id, not a flag, because the list reuses this component for other entries.
   const [expandedEntryId, setExpandedEntryId] = useState<string | null>(null);
 
-  const describeChange = ({ field, before, after }: FieldChange) =>
-    t(ADDITIONS.includes(entry.action) ? 'audit.value' : 'audit.change', {
-      label: t(`fields.${field}`),
-      before: formatValue(field, before),
-      after: formatValue(field, after),
-    });
-  const lines = entry.changes.map(describeChange);
+  const lines = entry.changes.map(ADDITIONS.includes(entry.action) ? describeNewValue : describeChange);
   const isCollapsed =
     expandedEntryId !== entry.id &&
     lines.some(line => line.length > MAX_UNCOLLAPSED_TEXT_LENGTH);

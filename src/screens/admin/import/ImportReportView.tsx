@@ -16,6 +16,7 @@ import {
 } from '../../../components/ui';
 import { useErrorText } from '../../../i18n/useErrorText';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { useChangeText } from '../audit/useChangeText';
 
 const FIRST_PAGE_ROW_COUNT = 5;
 const PAGE_ROW_COUNT = 50;
@@ -37,12 +38,13 @@ interface ReportProps {
 function ReportRow({ row, group }: { row: ReportedRow; group: ReportGroup }) {
   const { t } = useTranslation('admin');
   const { describeDetails } = useErrorText();
+  const { describeChange } = useChangeText();
   const problem =
     group === 'refused' || group === 'incomplete' ? row.problem : null;
   const location = [
     t('import.row', { rowNumber: row.rowNumber }),
     problem?.column,
-    problem?.value && t('import.cell', { value: problem.value }),
+    problem?.value && problem.value !== row.label && t('import.cell', { value: problem.value }),
   ];
   return (
     <Stack accessible gap="xxs">
@@ -58,11 +60,7 @@ function ReportRow({ row, group }: { row: ReportedRow; group: ReportGroup }) {
           {describeDetails(problem)}
         </Text>
       )}
-      {group === 'changed' && (
-        <Text variant="bodySmall" color="secondary">
-          {row.changedFields.map(field => t(`fields.${field}`)).join(', ')}
-        </Text>
-      )}
+      {row.changes.map(change => (<Text key={change.field} variant="bodySmall" color="secondary">{'after' in change ? describeChange(change) : t(`fields.${change.field}`)}</Text>))}
     </Stack>
   );
 }

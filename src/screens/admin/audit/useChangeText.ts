@@ -2,12 +2,13 @@ import { useTranslation } from 'react-i18next';
 import type {
   AuditField,
   AuditValue,
+  FieldChange,
 } from '../../../../domain/admin/AuditEntry';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useWeekdayName } from '../sites/useWeekdayName';
 
-/** Returns a function that words a logged value in the reader's language. */
-export function useAuditValueText() {
+/** Formats changed fields in the reader's language. */
+export function useChangeText() {
   const { t } = useTranslation(['admin', 'approvals', 'common']);
   const { formatDate } = useFormatters();
   const getWeekdayName = useWeekdayName();
@@ -28,7 +29,7 @@ export function useAuditValueText() {
       : (namesByField[field]?.[item] ?? String(item));
   }
 
-  return (field: AuditField, value: AuditValue): string => {
+  function formatValue(field: AuditField, value: AuditValue): string {
     if (value === null) {
       return t('audit.none');
     }
@@ -39,5 +40,15 @@ export function useAuditValueText() {
       .flat()
       .map(item => formatItem(field, item))
       .join(', ');
+  }
+
+  const getTextParams = ({ field, before, after }: FieldChange) => ({
+    label: t(`fields.${field}`),
+    before: formatValue(field, before),
+    after: formatValue(field, after),
+  });
+  return {
+    describeChange: (change: FieldChange) => t('audit.change', getTextParams(change)),
+    describeNewValue: (change: FieldChange) => t('audit.value', getTextParams(change)),
   };
 }
