@@ -1,7 +1,12 @@
 import { DomainError } from '../common/DomainError';
 import type { Unit } from '../organisation/Unit';
 import type { User } from '../organisation/User';
-import { canHandleMail, canManageAtSite, hasEverySite, isActiveAdmin } from './adminScope';
+import {
+  canHandleMail,
+  canManageAtSite,
+  hasEverySite,
+  isActiveAdmin,
+} from './adminScope';
 import { buildUser } from './buildUser';
 import type { OrganisationDraft } from './OrganisationDraft';
 import type { UserFields } from './schemas';
@@ -101,8 +106,13 @@ async function propagateName(
   ]);
 }
 
-async function removeLapsedAppointments(draft: OrganisationDraft, user: User): Promise<void> {
-  const units = await Promise.all(user.managedUnitIds.map(id => draft.units.getById(id)));
+async function removeLapsedAppointments(
+  draft: OrganisationDraft,
+  user: User,
+): Promise<void> {
+  const units = await Promise.all(
+    user.managedUnitIds.map(id => draft.units.getById(id)),
+  );
   for (const unit of units) {
     if (!canManageAtSite(user, unit.siteId)) {
       await setManager(draft, unit.id, null);

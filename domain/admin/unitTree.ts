@@ -10,23 +10,43 @@ export const MAX_UNIT_DEPTH = 20;
 /** Throws if `levelCount` more levels below `parent` would exceed MAX_UNIT_DEPTH. */
 export function assertDepth(parent: Unit, levelCount: number): void {
   if (parent.path.length + levelCount > MAX_UNIT_DEPTH) {
-    throw new DomainError('admin.unitTooDeep', { field: 'parentUnitId', maxCount: MAX_UNIT_DEPTH });
+    throw new DomainError('admin.unitTooDeep', {
+      field: 'parentUnitId',
+      maxCount: MAX_UNIT_DEPTH,
+    });
   }
 }
 
-export async function countLevelsBelow(draft: OrganisationDraft, unit: Unit): Promise<number> {
+export async function countLevelsBelow(
+  draft: OrganisationDraft,
+  unit: Unit,
+): Promise<number> {
   const descendants = await draft.listDescendants(unit);
-  return descendants.reduce((levelCount, { path }) => Math.max(levelCount, path.length - unit.path.length), 0);
+  return descendants.reduce(
+    (levelCount, { path }) =>
+      Math.max(levelCount, path.length - unit.path.length),
+    0,
+  );
 }
 
-async function addToChildCount(draft: OrganisationDraft, unitId: string | null, increment: number): Promise<void> {
+async function addToChildCount(
+  draft: OrganisationDraft,
+  unitId: string | null,
+  increment: number,
+): Promise<void> {
   if (unitId) {
-    await draft.units.updateById(unitId, ({ childCount }) => ({ childCount: childCount + increment }));
+    await draft.units.updateById(unitId, ({ childCount }) => ({
+      childCount: childCount + increment,
+    }));
   }
 }
 
 /** Sets the parent, with the paths of the whole subtree and both parents' child counts. */
-export async function setParent(draft: OrganisationDraft, unitId: string, parent: Unit | null): Promise<void> {
+export async function setParent(
+  draft: OrganisationDraft,
+  unitId: string,
+  parent: Unit | null,
+): Promise<void> {
   const unit = await draft.units.getById(unitId);
   const parentUnitId = parent?.id ?? null;
   if (parentUnitId === unit.parentUnitId) {
@@ -34,7 +54,10 @@ export async function setParent(draft: OrganisationDraft, unitId: string, parent
   }
   const path = [...(parent?.path ?? []), unit.id];
   for (const descendant of await draft.listDescendants(unit)) {
-    draft.units.putDocument({ ...descendant, path: [...path, ...descendant.path.slice(unit.path.length)] });
+    draft.units.putDocument({
+      ...descendant,
+      path: [...path, ...descendant.path.slice(unit.path.length)],
+    });
   }
   draft.units.putDocument({ ...unit, parentUnitId, path });
   await addToChildCount(draft, unit.parentUnitId, -1);
@@ -42,13 +65,21 @@ export async function setParent(draft: OrganisationDraft, unitId: string, parent
 }
 
 /** Sets the manager, with both managers' `managedUnitIds`. */
-export async function setManager(draft: OrganisationDraft, unitId: string, manager: User | null): Promise<void> {
+export async function setManager(
+  draft: OrganisationDraft,
+  unitId: string,
+  manager: User | null,
+): Promise<void> {
   const unit = await draft.units.getById(unitId);
   const managerUserId = manager?.id ?? null;
   if (managerUserId === unit.managerUserId) {
     return;
   }
-  draft.units.putDocument({ ...unit, managerUserId, managerName: manager?.displayName ?? null });
+  draft.units.putDocument({
+    ...unit,
+    managerUserId,
+    managerName: manager?.displayName ?? null,
+  });
   if (unit.managerUserId) {
     await draft.users.updateById(unit.managerUserId, ({ managedUnitIds }) => ({
       managedUnitIds: managedUnitIds.filter(id => id !== unitId),
@@ -73,9 +104,16 @@ export function grantSite(
 }
 
 /** Puts `members` in `unit` and gives them its site, so that their work can follow. */
-export async function setMembership(draft: OrganisationDraft, members: User[], unit: Unit): Promise<void> {
+export async function setMembership(
+  draft: OrganisationDraft,
+  members: User[],
+  unit: Unit,
+): Promise<void> {
   for (const { id } of members) {
-    await draft.users.updateById(id, () => ({ unitId: unit.id, unitName: unit.name }));
+    await draft.users.updateById(id, () => ({
+      unitId: unit.id,
+      unitName: unit.name,
+    }));
     await grantSite(draft, id, unit.siteId);
   }
 }

@@ -7,6 +7,8 @@ export const MAX_CSV_ROW_COUNT = 100_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Titles and notes may fill this many rows above the header. */
 const MAX_HEADER_ROW_NUMBER = 50;
+/** The header must end within this many characters. */
+const MAX_HEADER_OFFSET = 20_000;
 /** Control characters other than tab and line feed, with any terminal colour code, and zero-width spaces. */
 const INVISIBLE_PATTERN = /[^\P{Cc}\t\n](\[[\d;]*m)?|[\u200b\ufeff]/gu;
 const CONTENT_PATTERN = /[\p{L}\p{N}]/u;
@@ -38,8 +40,9 @@ function toHeadingKey(heading: string): string {
   return splitWords(heading).join('');
 }
 
+/** Parses afresh from each line, so that a stray quotation mark in a title can't hide the header. */
 function listHeaderCandidates<Column extends string>(
-  text: string,
+  lines: string[],
   layout: CsvLayout<Column>,
 ): Header<Column>[] {
   const columnsByKey = new Map(
@@ -50,10 +53,11 @@ function listHeaderCandidates<Column extends string>(
     ),
   );
   return DELIMITERS.flatMap(delimiter =>
-    Papa.parse<string[]>(text, {
-      delimiter,
-      preview: MAX_HEADER_ROW_NUMBER,
-    }).data.map((cells, rowIndex) => {
+    lines.map((_, rowIndex) => {
+      const [cells = []] = Papa.parse<string[]>(
+        lines.slice(rowIndex).join('\n'),
+        { delimiter, preview: 1 },
+      ).data;
       const columns = cells.map(cell => columnsByKey.get(toHeadingKey(cell)));
       const missingColumns = layout.requiredColumns.filter(
         column => !columns.includes(column),
@@ -65,18 +69,18 @@ function listHeaderCandidates<Column extends string>(
 
 /** The row and delimiter that give the most required columns, then the most known ones. */
 function findHeader<Column extends string>(
-  text: string,
+  lines: string[],
   layout: CsvLayout<Column>,
 ): Header<Column> {
   const countKnown = ({ columns }: Header<Column>) =>
     columns.filter(Boolean).length;
-  const [header] = listHeaderCandidates(text, layout).sort(
+  const [header] = listHeaderCandidates(lines, layout).sort(
     (a, b) =>
       a.missingColumns.length - b.missingColumns.length ||
       countKnown(b) - countKnown(a) ||
       a.rowIndex - b.rowIndex,
   );
-  if (!header) {
+  if (!header || lines.join('') === '') {
     throw new DomainError('admin.csvEmpty');
   }
   if (header.missingColumns.length > 0) {
@@ -102,7 +106,10 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(quotedCell, '$1$2');
 }
 
-function parseRecords(text: string, delimiter: string): string[][] {
+function parseRecords(
+  text: string,
+  { delimiter, rowIndex }: Header<string>,
+): string[][] {
   const { data, errors } = Papa.parse<string[]>(
     removeSpacesBeforeQuotes(text, delimiter),
     { delimiter },
@@ -110,7 +117,7 @@ function parseRecords(text: string, delimiter: string): string[][] {
   const [error] = errors;
   if (error) {
     throw new DomainError('admin.csvBrokenQuotes', {
-      rowNumber: (error.row ?? 0) + 1,
+      rowNumber: rowIndex + (error.row ?? 0) + 1,
     });
   }
   return data;
@@ -147,18 +154,20 @@ export function readCsv<Column extends string>(
     .replace(/\r\n?/g, '\n')
     .replace(INVISIBLE_PATTERN, '')
     .trimEnd();
-  const header = findHeader(text, layout);
-  const records = parseRecords(text, header.delimiter);
-  const headerText = records[header.rowIndex]?.join('').trim();
+  const topLines = text
+    .slice(0, MAX_HEADER_OFFSET)
+    .split('\n', MAX_HEADER_ROW_NUMBER);
+  const header = findHeader(topLines, layout);
+  const headerOffset = topLines
+    .slice(0, header.rowIndex)
+    .reduce((offset, line) => offset + line.length + 1, 0);
+  const records = parseRecords(text.slice(headerOffset), header);
+  const headerText = records[0]?.join('').trim();
   const rows: CsvRow<Column>[] = [];
-  records.forEach((values, rowIndex) => {
+  records.forEach((values, recordIndex) => {
     const rowText = values.join('').trim();
-    if (
-      rowIndex > header.rowIndex &&
-      CONTENT_PATTERN.test(rowText) &&
-      rowText !== headerText
-    ) {
-      rows.push(buildRow(values, rowIndex, header));
+    if (CONTENT_PATTERN.test(rowText) && rowText !== headerText) {
+      rows.push(buildRow(values, header.rowIndex + recordIndex, header));
     }
     if (rows.length > MAX_CSV_ROW_COUNT) {
       throw new DomainError('admin.csvTooManyRows', {

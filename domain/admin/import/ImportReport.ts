@@ -56,7 +56,9 @@ export function truncateReportedText(text: string): string {
 }
 
 export function toReportedChange(change: FieldChange): ReportedChange {
-  return JSON.stringify(change).length > MAX_REPORTED_CHANGE_LENGTH ? { field: change.field } : change;
+  return JSON.stringify(change).length > MAX_REPORTED_CHANGE_LENGTH
+    ? { field: change.field }
+    : change;
 }
 
 export const EMPTY_REPORT: ImportReport = {

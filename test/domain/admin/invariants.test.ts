@@ -1,13 +1,19 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildOrganisation } from '../../../dev/backend/standardOrganisation';
-import { canManageAtSite, isActiveAdmin } from '../../../domain/admin/adminScope';
+import {
+  canManageAtSite,
+  isActiveAdmin,
+} from '../../../domain/admin/adminScope';
 import { applyDeactivation } from '../../../domain/admin/applyDeactivation';
 import { applyRetirement } from '../../../domain/admin/applyRetirement';
 import { applyUnit } from '../../../domain/admin/applyUnit';
 import { applyUser } from '../../../domain/admin/applyUser';
 import type { TableSource } from '../../../domain/admin/DraftTable';
-import { getUnitFields, getUserFields } from '../../../domain/admin/editableFields';
+import {
+  getUnitFields,
+  getUserFields,
+} from '../../../domain/admin/editableFields';
 import { OrganisationDraft } from '../../../domain/admin/OrganisationDraft';
 import { DomainError } from '../../../domain/common/DomainError';
 import type { Unit } from '../../../domain/organisation/Unit';
@@ -19,9 +25,13 @@ const storedSites = Object.values(organisation.sites);
 const storedUnits = Object.values(organisation.units);
 const storedUsers = Object.values(organisation.users);
 
-function createTableSource<Document extends { id: string }>(documents: Document[]): TableSource<Document> {
+function createTableSource<Document extends { id: string }>(
+  documents: Document[],
+): TableSource<Document> {
   return {
-    getById: async id => documents.find(document => document.id === id) ?? expect.unreachable(`No document has id=${id}`),
+    getById: async id =>
+      documents.find(document => document.id === id) ??
+      expect.unreachable(`No document has id=${id}`),
     listByKeys: async () => documents,
   };
 }
@@ -40,10 +50,13 @@ function createDraft(): OrganisationDraft {
     hasActiveUnits: async () => true,
     hasOpenMail: async () => false,
   };
-  return new OrganisationDraft(source, organisation.users.admin.id, () => crypto.randomUUID());
+  return new OrganisationDraft(source, organisation.users.admin.id, () =>
+    crypto.randomUUID(),
+  );
 }
 
-const createIdArbitrary = (documents: { id: string }[]) => fc.constantFrom(...documents.map(({ id }) => id));
+const createIdArbitrary = (documents: { id: string }[]) =>
+  fc.constantFrom(...documents.map(({ id }) => id));
 const siteId = createIdArbitrary(storedSites);
 const unitId = createIdArbitrary(storedUnits);
 const userId = createIdArbitrary(storedUsers);
@@ -53,33 +66,72 @@ const commandArbitrary = fc.oneof(
   fc.record({
     type: fc.constant('saveUnit' as const),
     id: unitId,
-    fields: fc.oneof(fc.record({ name }), fc.record({ parentUnitId: fc.option(unitId) }), fc.record({ siteId, managerUserId: fc.option(userId, { freq: 2 }) })),
+    fields: fc.oneof(
+      fc.record({ name }),
+      fc.record({ parentUnitId: fc.option(unitId) }),
+      fc.record({ siteId, managerUserId: fc.option(userId, { freq: 2 }) }),
+    ),
   }),
   fc.record({
     type: fc.constant('saveUser' as const),
     id: userId,
-    fields: fc.record({ displayName: name, role: fc.constantFrom(...ROLES), unitId, siteIds: fc.uniqueArray(siteId), active: fc.boolean() }, { requiredKeys: [] }),
+    fields: fc.record(
+      {
+        displayName: name,
+        role: fc.constantFrom(...ROLES),
+        unitId,
+        siteIds: fc.uniqueArray(siteId),
+        active: fc.boolean(),
+      },
+      { requiredKeys: [] },
+    ),
   }),
-  fc.record({ type: fc.constant('retireUnit' as const), id: unitId, successorId: unitId }),
-  fc.record({ type: fc.constant('deactivateUser' as const), id: userId, successorId: userId }),
+  fc.record({
+    type: fc.constant('retireUnit' as const),
+    id: unitId,
+    successorId: unitId,
+  }),
+  fc.record({
+    type: fc.constant('deactivateUser' as const),
+    id: userId,
+    successorId: userId,
+  }),
 );
-type Command = typeof commandArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Command =
+  typeof commandArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-async function applyCommand(draft: OrganisationDraft, command: Command): Promise<unknown> {
+async function applyCommand(
+  draft: OrganisationDraft,
+  command: Command,
+): Promise<unknown> {
   const { units, users } = draft;
   switch (command.type) {
     case 'saveUnit': {
       const unit = await units.getById(command.id);
-      return applyUnit(draft, unit, { ...getUnitFields(unit), ...command.fields });
+      return applyUnit(draft, unit, {
+        ...getUnitFields(unit),
+        ...command.fields,
+      });
     }
     case 'saveUser': {
       const user = await users.getById(command.id);
-      return applyUser(draft, user, { ...getUserFields(user), ...command.fields });
+      return applyUser(draft, user, {
+        ...getUserFields(user),
+        ...command.fields,
+      });
     }
     case 'retireUnit':
-      return applyRetirement(draft, await units.getById(command.id), await units.getById(command.successorId));
+      return applyRetirement(
+        draft,
+        await units.getById(command.id),
+        await units.getById(command.successorId),
+      );
     case 'deactivateUser':
-      return applyDeactivation(draft, await users.getById(command.id), await users.getById(command.successorId));
+      return applyDeactivation(
+        draft,
+        await users.getById(command.id),
+        await users.getById(command.successorId),
+      );
   }
 }
 
@@ -92,22 +144,26 @@ interface State {
 
 /** Runs random commands, and calls `assertState` after each. */
 function assertInvariant(assertState: (state: State) => void) {
-  const property = fc.asyncProperty(fc.array(commandArbitrary, { minLength: 8 }), async commands => {
-    const draft = createDraft();
-    for (const command of commands) {
-      const isRefused = await applyCommand(draft, command).then(
-        () => false,
-        error => (error instanceof DomainError ? true : Promise.reject(error)),
-      );
-      assertState({
-        units: draft.units.overlayResult(storedUnits, () => true),
-        users: draft.users.overlayResult(storedUsers, () => true),
-        isRefused,
-        changeCount: draft.changeCount,
-      });
-      draft.takeChanges();
-    }
-  });
+  const property = fc.asyncProperty(
+    fc.array(commandArbitrary, { minLength: 8 }),
+    async commands => {
+      const draft = createDraft();
+      for (const command of commands) {
+        const isRefused = await applyCommand(draft, command).then(
+          () => false,
+          error =>
+            error instanceof DomainError ? true : Promise.reject(error),
+        );
+        assertState({
+          units: draft.units.overlayResult(storedUnits, () => true),
+          users: draft.users.overlayResult(storedUsers, () => true),
+          isRefused,
+          changeCount: draft.changeCount,
+        });
+        draft.takeChanges();
+      }
+    },
+  );
   return fc.assert(property, { seed: 4, numRuns: 40 });
 }
 
@@ -121,7 +177,9 @@ test('paths and child counts follow the parents', () =>
     for (const unit of units) {
       const parent = units.find(({ id }) => id === unit.parentUnitId);
       expect(unit.path).toEqual([...(parent?.path ?? []), unit.id]);
-      expect(unit.childCount).toBe(units.filter(child => child.parentUnitId === unit.id).length);
+      expect(unit.childCount).toBe(
+        units.filter(child => child.parentUnitId === unit.id).length,
+      );
     }
   }));
 
@@ -129,8 +187,16 @@ test('each manager is eligible, and agrees with their units', () =>
   assertInvariant(({ units, users }) => {
     for (const user of users) {
       const managedUnits = units.filter(unit => unit.managerUserId === user.id);
-      expect([...user.managedUnitIds].sort()).toEqual(managedUnits.map(({ id }) => id).sort());
-      expect(managedUnits.every(unit => unit.managerName === user.displayName && canManageAtSite(user, unit.siteId))).toBe(true);
+      expect([...user.managedUnitIds].sort()).toEqual(
+        managedUnits.map(({ id }) => id).sort(),
+      );
+      expect(
+        managedUnits.every(
+          unit =>
+            unit.managerName === user.displayName &&
+            canManageAtSite(user, unit.siteId),
+        ),
+      ).toBe(true);
     }
   }));
 
@@ -145,8 +211,12 @@ test('each user is in an active unit at one of their sites, and has its name', (
 
 test('search tokens follow each user', () =>
   assertInvariant(({ users }) => {
-    for (const user of users.filter(candidate => !storedUsers.includes(candidate))) {
-      expect(user.nameTokens.join()).toBe(buildUserSearchable(user).nameTokens.join());
+    for (const user of users.filter(
+      candidate => !storedUsers.includes(candidate),
+    )) {
+      expect(user.nameTokens.join()).toBe(
+        buildUserSearchable(user).nameTokens.join(),
+      );
     }
   }));
 

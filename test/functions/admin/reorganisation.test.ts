@@ -1,5 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
-import { countOpenWorkContract, deactivateUserContract, retireUnitContract } from '../../../domain/admin/contracts';
+import {
+  countOpenWorkContract,
+  deactivateUserContract,
+  retireUnitContract,
+} from '../../../domain/admin/contracts';
 import { setDeputyContract } from '../../../domain/approvals/contracts';
 import { PENDING_APPROVALS } from '../../../domain/approvals/PendingApproval';
 import { JOBS } from '../../../domain/common/Job';
@@ -9,13 +13,22 @@ import type { Unit } from '../../../domain/organisation/Unit';
 import type { User } from '../../../domain/organisation/User';
 import { setUpAdminTests } from './setUpAdminTests';
 
-const { backend, users, units, sites, admin, addTeam, mail, getUser, getUnit } = await setUpAdminTests();
+const { backend, users, units, sites, admin, addTeam, mail, getUser, getUnit } =
+  await setUpAdminTests();
 
 type Team = Awaited<ReturnType<typeof addTeam>>;
 
-async function addAssignedMail({ unit, manager, processor }: Team, confidentiality: Confidentiality = 'normal') {
-  const { mailId } = await mail.registerMail(users.clerk, unit.id, { confidentiality });
-  await mail.moveMail(manager, mailId, { action: 'assign', userId: processor.id });
+async function addAssignedMail(
+  { unit, manager, processor }: Team,
+  confidentiality: Confidentiality = 'normal',
+) {
+  const { mailId } = await mail.registerMail(users.clerk, unit.id, {
+    confidentiality,
+  });
+  await mail.moveMail(manager, mailId, {
+    action: 'assign',
+    userId: processor.id,
+  });
   return mailId;
 }
 
@@ -31,7 +44,11 @@ async function addPendingLetter({ unit, processor }: Team) {
 }
 
 async function canRead(user: User, mailId: string) {
-  return canReadMail(await getUser(user), await mail.getItem(mailId), Date.now());
+  return canReadMail(
+    await getUser(user),
+    await mail.getItem(mailId),
+    Date.now(),
+  );
 }
 
 async function getApproverKey(mailId: string) {
@@ -46,11 +63,26 @@ async function runChange(change: () => Promise<unknown>) {
 }
 
 function deactivateUser(user: User, successor?: User) {
-  return runChange(() => backend.call(users.admin, deactivateUserContract, { userId: user.id, successorUserId: successor?.id ?? null }));
+  return runChange(() =>
+    backend.call(users.admin, deactivateUserContract, {
+      userId: user.id,
+      successorUserId: successor?.id ?? null,
+    }),
+  );
 }
 
-function retireUnit(unit: Unit, successor: Unit | null, { isMerge = false } = {}) {
-  return runChange(() => backend.call(users.admin, retireUnitContract, { unitId: unit.id, successorUnitId: successor?.id ?? null, isMerge }));
+function retireUnit(
+  unit: Unit,
+  successor: Unit | null,
+  { isMerge = false } = {},
+) {
+  return runChange(() =>
+    backend.call(users.admin, retireUnitContract, {
+      unitId: unit.id,
+      successorUnitId: successor?.id ?? null,
+      isMerge,
+    }),
+  );
 }
 
 describe('a leaver', () => {
@@ -58,7 +90,11 @@ describe('a leaver', () => {
     const team = await addTeam();
     await addAssignedMail(team);
     await addArchivedMail(team);
-    expect(await backend.call(users.admin, countOpenWorkContract, { userId: team.processor.id })).toEqual({ mailCount: 1, approvalCount: 0 });
+    expect(
+      await backend.call(users.admin, countOpenWorkContract, {
+        userId: team.processor.id,
+      }),
+    ).toEqual({ mailCount: 1, approvalCount: 0 });
   });
 
   test('hands restricted mail to the successor', async () => {
@@ -66,7 +102,10 @@ describe('a leaver', () => {
     const mailId = await addAssignedMail(team, 'restricted');
     await deactivateUser(team.processor, users.processor);
 
-    expect(await mail.getItem(mailId)).toMatchObject({ assigneeId: users.processor.id, status: 'assigned' });
+    expect(await mail.getItem(mailId)).toMatchObject({
+      assigneeId: users.processor.id,
+      status: 'assigned',
+    });
     expect(await canRead(users.processor, mailId)).toBe(true);
   });
 
@@ -74,7 +113,10 @@ describe('a leaver', () => {
     const team = await addTeam();
     const mailId = await addAssignedMail(team);
     await deactivateUser(team.processor);
-    expect(await mail.getItem(mailId)).toMatchObject({ assigneeId: null, status: 'registered' });
+    expect(await mail.getItem(mailId)).toMatchObject({
+      assigneeId: null,
+      status: 'registered',
+    });
   });
 
   test('hands approvals and units to a successor who is a manager', async () => {
@@ -83,12 +125,20 @@ describe('a leaver', () => {
     await deactivateUser(team.manager, users.legalManager);
 
     expect(await getApproverKey(letterId)).toBe(users.legalManager.id);
-    expect((await getUser(users.legalManager)).managedUnitIds).toContain(team.unit.id);
+    expect((await getUser(users.legalManager)).managedUnitIds).toContain(
+      team.unit.id,
+    );
   });
 
   test('stops being a deputy', async () => {
     const deputy = await admin.addUser(units.finance);
-    await backend.call(users.manager, setDeputyContract, { deputy: { userId: deputy.id, startDate: '2099-01-01', endDate: '2099-01-02' } });
+    await backend.call(users.manager, setDeputyContract, {
+      deputy: {
+        userId: deputy.id,
+        startDate: '2099-01-01',
+        endDate: '2099-01-02',
+      },
+    });
     await deactivateUser(deputy);
     expect((await getUser(users.manager)).deputy).toBeNull();
   });
@@ -105,7 +155,9 @@ test('a new manager takes over restricted mail and approvals', async () => {
   const team = await addTeam();
   const mailId = await addAssignedMail(team, 'restricted');
   const letterId = await addPendingLetter(team);
-  await runChange(() => admin.changeUnit(team.unit, { managerUserId: users.manager.id }));
+  await runChange(() =>
+    admin.changeUnit(team.unit, { managerUserId: users.manager.id }),
+  );
 
   expect(await canRead(users.manager, mailId)).toBe(true);
   expect(await canRead(team.manager, mailId)).toBe(false);
@@ -114,8 +166,12 @@ test('a new manager takes over restricted mail and approvals', async () => {
 
 test('moving a unit moves access to the archives of the units below it', async () => {
   const department = await admin.addUnit({ parentUnitId: units.finance.id });
-  const mailId = await addArchivedMail(await addTeam({ parentUnitId: department.id }));
-  await runChange(() => admin.changeUnit(department, { parentUnitId: units.legal.id }));
+  const mailId = await addArchivedMail(
+    await addTeam({ parentUnitId: department.id }),
+  );
+  await runChange(() =>
+    admin.changeUnit(department, { parentUnitId: units.legal.id }),
+  );
 
   expect(await canRead(users.legalManager, mailId)).toBe(true);
   expect(await canRead(users.manager, mailId)).toBe(false);
@@ -135,7 +191,10 @@ describe('a merged unit', () => {
     const team = await addTeam();
     const mailId = await addAssignedMail(team);
     await retireUnit(team.unit, units.branch, { isMerge: true });
-    expect(await mail.getItem(mailId)).toMatchObject({ siteId: sites.branch.id, assigneeId: team.processor.id });
+    expect(await mail.getItem(mailId)).toMatchObject({
+      siteId: sites.branch.id,
+      assigneeId: team.processor.id,
+    });
   });
 });
 
@@ -153,14 +212,19 @@ describe('a retired unit', () => {
   test('needs a successor while it has open mail', async () => {
     const unit = await admin.addUnit();
     await mail.registerMail(users.clerk, unit.id);
-    await expect(retireUnit(unit, null)).rejects.toMatchObject({ code: 'admin.unitNotEmpty' });
+    await expect(retireUnit(unit, null)).rejects.toMatchObject({
+      code: 'admin.unitNotEmpty',
+    });
   });
 
   test('is restored by saving it', async () => {
     const unit = await admin.addUnit();
     await retireUnit(unit, units.legal);
     await admin.changeUnit(unit, {});
-    expect(await getUnit(unit)).toMatchObject({ active: true, successorUnitId: null });
+    expect(await getUnit(unit)).toMatchObject({
+      active: true,
+      successorUnitId: null,
+    });
   });
 });
 
@@ -168,7 +232,10 @@ test('a handover resumes after a failed write', async () => {
   const team = await addTeam();
   const mailIds = [await addAssignedMail(team), await addAssignedMail(team)];
   await backend.waitForJobs();
-  const { jobId } = await backend.call(users.admin, deactivateUserContract, { userId: team.processor.id, successorUserId: users.processor.id });
+  const { jobId } = await backend.call(users.admin, deactivateUserContract, {
+    userId: team.processor.id,
+    successorUserId: users.processor.id,
+  });
   vi.spyOn(backend.services.firestore, 'batch').mockImplementationOnce(() => {
     throw new Error('Injected write failure');
   });
@@ -179,5 +246,8 @@ test('a handover resumes after a failed write', async () => {
   await backend.waitForJobs();
 
   const items = await Promise.all(mailIds.map(mail.getItem));
-  expect(items.map(item => item.assigneeId)).toEqual([users.processor.id, users.processor.id]);
+  expect(items.map(item => item.assigneeId)).toEqual([
+    users.processor.id,
+    users.processor.id,
+  ]);
 });

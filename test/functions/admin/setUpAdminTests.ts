@@ -1,8 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { createMailClient } from '../../../dev/backend/createMailClient';
-import { saveSiteContract, saveUnitContract, saveUserContract } from '../../../domain/admin/contracts';
-import { getSiteFields, getUnitFields, getUserFields } from '../../../domain/admin/editableFields';
-import type { SiteFields, UnitFields, UserFields } from '../../../domain/admin/schemas';
+import {
+  saveSiteContract,
+  saveUnitContract,
+  saveUserContract,
+} from '../../../domain/admin/contracts';
+import {
+  getSiteFields,
+  getUnitFields,
+  getUserFields,
+} from '../../../domain/admin/editableFields';
+import type {
+  SiteFields,
+  UnitFields,
+  UserFields,
+} from '../../../domain/admin/schemas';
 import { SITES } from '../../../domain/organisation/Site';
 import { UNITS, type Unit } from '../../../domain/organisation/Unit';
 import { USERS } from '../../../domain/organisation/User';
@@ -24,10 +36,18 @@ export async function setUpAdminTests() {
       return getSite(await backend.call(caller, saveSiteContract, { site }));
     },
     async addUnit(fields: Partial<UnitFields> = {}, caller = users.admin) {
-      const unit = { name: `Unit ${randomUUID()}`, siteId: sites.hq.id, ...fields };
+      const unit = {
+        name: `Unit ${randomUUID()}`,
+        siteId: sites.hq.id,
+        ...fields,
+      };
       return getUnit(await backend.call(caller, saveUnitContract, { unit }));
     },
-    async addUser(unit: Unit, fields: Partial<UserFields> = {}, caller = users.admin) {
+    async addUser(
+      unit: Unit,
+      fields: Partial<UserFields> = {},
+      caller = users.admin,
+    ) {
       const user = {
         email: `${randomUUID()}@northfield.example`,
         displayName: 'Sam Taylor',
@@ -38,15 +58,27 @@ export async function setUpAdminTests() {
       };
       return getUser(await backend.call(caller, saveUserContract, { user }));
     },
-    async changeSite({ id }: Identified, fields: Partial<SiteFields>, caller = users.admin) {
+    async changeSite(
+      { id }: Identified,
+      fields: Partial<SiteFields>,
+      caller = users.admin,
+    ) {
       const site = { ...getSiteFields(await getSite({ id })), ...fields };
       return backend.call(caller, saveSiteContract, { siteId: id, site });
     },
-    async changeUnit({ id }: Identified, fields: Partial<UnitFields>, caller = users.admin) {
+    async changeUnit(
+      { id }: Identified,
+      fields: Partial<UnitFields>,
+      caller = users.admin,
+    ) {
       const unit = { ...getUnitFields(await getUnit({ id })), ...fields };
       return backend.call(caller, saveUnitContract, { unitId: id, unit });
     },
-    async changeUser({ id }: Identified, fields: Partial<UserFields>, caller = users.admin) {
+    async changeUser(
+      { id }: Identified,
+      fields: Partial<UserFields>,
+      caller = users.admin,
+    ) {
       const user = { ...getUserFields(await getUser({ id })), ...fields };
       return backend.call(caller, saveUserContract, { userId: id, user });
     },
@@ -60,5 +92,13 @@ export async function setUpAdminTests() {
     return { unit, manager, processor: await admin.addUser(unit) };
   }
 
-  return { ...organisation, admin, addTeam, getUser, getUnit, getSite, mail: createMailClient(backend) };
+  return {
+    ...organisation,
+    admin,
+    addTeam,
+    getUser,
+    getUnit,
+    getSite,
+    mail: createMailClient(backend),
+  };
 }

@@ -40,7 +40,9 @@ export function AuditCard({ entry }: { entry: AuditEntry }) {
   // An id, not a flag, because the list reuses this component for other entries.
   const [expandedEntryId, setExpandedEntryId] = useState<string | null>(null);
 
-  const lines = entry.changes.map(ADDITIONS.includes(entry.action) ? describeNewValue : describeChange);
+  const lines = entry.changes.map(
+    ADDITIONS.includes(entry.action) ? describeNewValue : describeChange,
+  );
   const isCollapsed =
     expandedEntryId !== entry.id &&
     lines.some(line => line.length > MAX_UNCOLLAPSED_TEXT_LENGTH);

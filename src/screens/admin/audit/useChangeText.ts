@@ -48,7 +48,9 @@ export function useChangeText() {
     after: formatValue(field, after),
   });
   return {
-    describeChange: (change: FieldChange) => t('audit.change', getTextParams(change)),
-    describeNewValue: (change: FieldChange) => t('audit.value', getTextParams(change)),
+    describeChange: (change: FieldChange) =>
+      t('audit.change', getTextParams(change)),
+    describeNewValue: (change: FieldChange) =>
+      t('audit.value', getTextParams(change)),
   };
 }

@@ -44,7 +44,9 @@ function ReportRow({ row, group }: { row: ReportedRow; group: ReportGroup }) {
   const location = [
     t('import.row', { rowNumber: row.rowNumber }),
     problem?.column,
-    problem?.value && problem.value !== row.label && t('import.cell', { value: problem.value }),
+    problem?.value &&
+      problem.value !== row.label &&
+      t('import.cell', { value: problem.value }),
   ];
   return (
     <Stack accessible gap="xxs">
@@ -60,7 +62,13 @@ function ReportRow({ row, group }: { row: ReportedRow; group: ReportGroup }) {
           {describeDetails(problem)}
         </Text>
       )}
-      {row.changes.map(change => (<Text key={change.field} variant="bodySmall" color="secondary">{'after' in change ? describeChange(change) : t(`fields.${change.field}`)}</Text>))}
+      {row.changes.map(change => (
+        <Text key={change.field} variant="bodySmall" color="secondary">
+          {'after' in change
+            ? describeChange(change)
+            : t(`fields.${change.field}`)}
+        </Text>
+      ))}
     </Stack>
   );
 }

@@ -13,7 +13,9 @@ export function UserRow({ user }: { user: User }) {
   return (
     <ListRow
       title={user.displayName}
-      subtitle={isWide ? `${describeUser(user)} · ${user.email}` : describeUser(user)}
+      subtitle={
+        isWide ? `${describeUser(user)} · ${user.email}` : describeUser(user)
+      }
       leading={<Avatar name={user.displayName} />}
       trailing={user.active ? undefined : <Chip label={t('users.inactive')} />}
       onPress={() => navigation.navigate('UserEditor', { userId: user.id })}
