@@ -4,7 +4,8 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IconButton, Row, Text } from '../ui';
 import type { PageTransform } from './buildPageHtml';
 
-const ZOOM_STEP = 0.75;
+const ZOOM_STEP = 0.5;
+const MIN_ZOOM = 0.5;
 const MAX_ZOOM = 4;
 
 interface ViewerToolbarProps {
@@ -58,7 +59,7 @@ export function ViewerToolbar({
         <IconButton
           icon="magnify-minus-outline"
           label={t('viewer.zoomOut')}
-          disabled={zoom <= 1}
+          disabled={zoom <= MIN_ZOOM}
           onPress={() =>
             onTransformChange({ rotation, zoom: zoom - ZOOM_STEP })
           }

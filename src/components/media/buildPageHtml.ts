@@ -6,13 +6,14 @@ export interface PageImage {
 }
 
 export interface PageTransform {
-  /** 1 fits the whole page in the view. */
+  /** 1 fits the page to the view's width, up to MAX_FITTED_WIDTH_PIXELS. */
   zoom: number;
   /** Clockwise degrees, a multiple of 90. */
   rotation: number;
 }
 
 const MARGIN_PIXELS = 16;
+const MAX_FITTED_WIDTH_PIXELS = 840;
 
 /** A document that shows one page image. It holds no text, so nothing needs escaping. */
 export function buildPageHtml(
@@ -23,7 +24,7 @@ export function buildPageHtml(
   const isSideways = rotation % 180 !== 0;
   const aspectRatio = isSideways ? height / width : width / height;
   const margins = `${2 * MARGIN_PIXELS}px`;
-  const boxWidth = `calc(${zoom} * min(100vw - ${margins}, (100vh - ${margins}) * ${aspectRatio}))`;
+  const boxWidth = `calc(${zoom} * min(100vw - ${margins}, ${MAX_FITTED_WIDTH_PIXELS}px))`;
   const boxHeight = `calc(${boxWidth} / ${aspectRatio})`;
   return `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=6">

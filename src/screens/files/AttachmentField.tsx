@@ -95,7 +95,7 @@ export function AttachmentField({
   return (
     <Field
       label={t('field.label')}
-      hint={t('field.hint', {
+      hint={t(remainingCount > 0 ? 'field.hint' : 'field.full', {
         maxMegabytes: MAX_ATTACHMENT_BYTES / BYTES_PER_MEGABYTE,
       })}
       {...fieldProps}
@@ -116,6 +116,7 @@ export function AttachmentField({
             variant="outline"
             icon="line-scan"
             label={t('field.scan')}
+            disabled={remainingCount <= 0}
             onPress={() => setIsScanning(true)}
           />
           <Button
@@ -146,7 +147,7 @@ export function AttachmentField({
       </Stack>
       {isScanning && (
         <ScanModal
-          maxFileCount={pickLimit}
+          maxFileCount={remainingCount}
           onDone={addFiles}
           onClose={() => setIsScanning(false)}
         />

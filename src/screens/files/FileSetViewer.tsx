@@ -43,7 +43,7 @@ export function FileSetViewer({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing }) => ({
-  viewer: { flex: 1, backgroundColor: colors.surfaceAlt },
+  viewer: { flex: 1, backgroundColor: colors.page },
   switcher: {
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

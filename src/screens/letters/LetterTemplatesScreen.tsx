@@ -9,6 +9,8 @@ import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildLetterTemplateSearch } from '../../repositories/letterRepository';
 
+const EXCERPT_LENGTH = 500;
+
 export function LetterTemplatesScreen({
   navigation,
 }: ScreenProps<'LetterTemplates'>) {
@@ -21,19 +23,23 @@ export function LetterTemplatesScreen({
       onBack={navigation.goBack}
     >
       <PagedList
-        flush
         hasFloatingButton
         list={{ ...list, items: list.rows }}
         getKey={template => template.id}
-        renderItem={({ id, name, language }) => (
-          <ListRow
-            icon="text-box-outline"
-            title={name}
-            subtitle={t(`common:languages.${language}`)}
+        renderItem={({ id, name, language, body }) => (
+          <RowCard
             onPress={() =>
               navigation.navigate('LetterTemplateEditor', { templateId: id })
             }
-          />
+          >
+            <Row wrap gap="sm">
+              <Text variant="bodyStrong">{name}</Text>
+              <Chip label={t(`common:languages.${language}`)} />
+            </Row>
+            <Text variant="bodySmall" color="muted" numberOfLines={2}>
+              {body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}
+            </Text>
+          </RowCard>
         )}
         empty={{
           icon: 'text-box-outline',

@@ -33,8 +33,8 @@ export function PrintPreview({
     ? REFLOW_POINTS_PER_DOT
     : width / PAGE_WIDTH_DOTS;
   const scale = useMemo(
-    () => createPrintScale(pointsPerDot, true),
-    [pointsPerDot],
+    () => createPrintScale(pointsPerDot, isReflowed ? 'reflowed' : 'preview'),
+    [pointsPerDot, isReflowed],
   );
   const minHeight =
     isFullPage && !isReflowed ? scale.toPoints(PAGE_HEIGHT_DOTS) : undefined;

@@ -8,6 +8,28 @@ import {
   usePrintScale,
 } from './printStyles';
 
+function PrintedRow({ cells, hasRule }: Extract<PrintBlock, { kind: 'row' }>) {
+  const { styles, mode } = usePrintScale();
+  // A ruled row is part of a table, so it keeps its columns at any width.
+  const isStacked = mode === 'reflowed' && !hasRule;
+  return (
+    <View>
+      <View style={isStacked ? styles.stackedRow : styles.row}>
+        {cells.map(({ text, style, align, flex = 1 }, index) => (
+          <View key={index} style={!isStacked && { flex }}>
+            <PrintedText
+              text={text}
+              variant={style}
+              align={isStacked ? undefined : align}
+            />
+          </View>
+        ))}
+      </View>
+      {hasRule && <View style={styles.rule} />}
+    </View>
+  );
+}
+
 export function PrintedBlock({ block }: { block: PrintBlock }) {
   const { styles, toPoints } = usePrintScale();
   switch (block.kind) {
@@ -24,18 +46,7 @@ export function PrintedBlock({ block }: { block: PrintBlock }) {
         <PrintedText text={block.text} variant="title" align={block.align} />
       );
     case 'row':
-      return (
-        <View>
-          <View style={styles.row}>
-            {block.cells.map(({ text, style, align, flex = 1 }, index) => (
-              <View key={index} style={{ flex }}>
-                <PrintedText text={text} variant={style} align={align} />
-              </View>
-            ))}
-          </View>
-          {block.hasRule && <View style={styles.rule} />}
-        </View>
-      );
+      return <PrintedRow {...block} />;
     case 'space':
       return (
         <View

@@ -27,7 +27,7 @@ export function PrintedText({
   variant = 'body',
   align,
 }: PrintedTextProps) {
-  const { styles, allowFontScaling } = usePrintScale();
+  const { styles, mode } = usePrintScale();
   const writingDirection = getTextDirection(text);
   const scriptStyle: TextStyle = {
     fontFamily: getFontFamily(
@@ -39,7 +39,7 @@ export function PrintedText({
   };
   return (
     <Text
-      allowFontScaling={allowFontScaling}
+      allowFontScaling={mode !== 'capture'}
       style={[styles[variant], scriptStyle]}
     >
       {text}

@@ -16,10 +16,10 @@ export const PRINTABLE_HEIGHT_DOTS =
 // Paper looks the same in every theme.
 const { colors } = lightTheme;
 
-export function createPrintScale(
-  pointsPerDot: number,
-  allowFontScaling: boolean,
-) {
+/** `reflowed` is a preview too narrow for the page's proportions. */
+export type PrintMode = 'capture' | 'preview' | 'reflowed';
+
+export function createPrintScale(pointsPerDot: number, mode: PrintMode) {
   const toPoints = (dots: number) => dots * pointsPerDot;
   const createTextStyle = (
     fontSizeDots: number,
@@ -46,6 +46,7 @@ export function createPrintScale(
     pageWidth: { width: toPoints(PAGE_WIDTH_DOTS) },
     pageHeight: { height: toPoints(PAGE_HEIGHT_DOTS) },
     content: { flexGrow: 1 },
+    stackedRow: { rowGap: toPoints(LINE_HEIGHT_DOTS / 2) },
     row: { flexDirection: 'row', columnGap: toPoints(48) },
     rule: {
       height: toPoints(3),
@@ -64,14 +65,14 @@ export function createPrintScale(
     slice: { overflow: 'hidden' },
     sliceContent: { position: 'absolute', start: 0, end: 0 },
   });
-  return { toPoints, allowFontScaling, styles };
+  return { toPoints, mode, styles };
 }
 
 export type PrintScale = ReturnType<typeof createPrintScale>;
 
 /** One dot is one physical pixel, because Android captures a view at its laid-out size. */
 export const PrintScaleContext = createContext<PrintScale>(
-  createPrintScale(1 / PixelRatio.get(), false),
+  createPrintScale(1 / PixelRatio.get(), 'capture'),
 );
 
 export function usePrintScale(): PrintScale {

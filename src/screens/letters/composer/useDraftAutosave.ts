@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
+import { isPresent } from '../../../../domain/common/arrays';
 import { isRestricted } from '../../../../domain/mail/MailItem';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
+import { useAdapters } from '../../../services/AdaptersContext';
 import type { ComposerSetup } from './useComposerSetup';
 
 const DEBOUNCE_MS = 400;
@@ -14,6 +16,7 @@ export function useDraftAutosave(
   { repository, blankDraft }: ComposerSetup,
   draft: LetterDraft,
 ) {
+  const { fileSystem } = useAdapters();
   const [hasFailed, setHasFailed] = useState(false);
   const isClosedRef = useRef(false);
   const draftJson = JSON.stringify(draft);
@@ -58,10 +61,16 @@ export function useDraftAutosave(
     };
   }, []);
 
-  /** Removes the draft and lets the screen close. A failed removal must not hide a successful submission. */
+  /** Removes the draft with its files, and lets the screen close. A failed removal must not hide a successful submission. */
   async function closeDraft(): Promise<void> {
     isClosedRef.current = true;
-    await repository.removeDraft().catch(() => undefined);
+    const fileUris = draft.files
+      .flatMap(({ uri, previewUri }) => [uri, previewUri])
+      .filter(isPresent);
+    await Promise.allSettled([
+      repository.removeDraft(),
+      ...fileUris.map(uri => fileSystem.remove(uri)),
+    ]);
     allowLeaving();
   }
 

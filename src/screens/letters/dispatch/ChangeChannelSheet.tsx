@@ -27,7 +27,7 @@ export function ChangeChannelSheet({
   const options = useMailOptions().channels.filter(
     ({ value }) => value !== 'email' || item.correspondentEmail !== null,
   );
-  const { control, getValues } = useForm<ChannelForm>({
+  const { control, getValues, formState } = useForm<ChannelForm>({
     defaultValues: {
       channel: item.channel === 'email' ? 'paper' : item.channel,
       correspondentAddress: item.correspondentAddress,
@@ -41,6 +41,7 @@ export function ChangeChannelSheet({
       subtitle={item.reference}
       description={t('dispatch.changeChannel.description')}
       submitLabel={t('dispatch.changeChannel.label')}
+      hasUnsavedInput={formState.isDirty}
       busy={isPending}
       error={error}
       onSubmit={comment =>

@@ -27,7 +27,7 @@ export function ConfirmDispatchSheet({
 }: ConfirmDispatchSheetProps) {
   const { t } = useTranslation(['letters', 'mail']);
   const today = getDateInTimeZone(useNow(), item.timeZone);
-  const { control, getValues } = useForm({
+  const { control, getValues, formState } = useForm({
     defaultValues: { sentDate: today, trackingNumber: '' },
   });
   const { submitMove, isPending, error } = useDispatchMove(item, () => {
@@ -43,6 +43,7 @@ export function ConfirmDispatchSheet({
       title={t('dispatch.confirmDispatch.label')}
       subtitle={item.reference}
       submitLabel={t('dispatch.confirmDispatch.label')}
+      hasUnsavedInput={formState.isDirty}
       busy={isPending}
       error={error}
       onSubmit={comment =>
