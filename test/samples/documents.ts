@@ -1,5 +1,5 @@
 // Usage: npx tsx test/samples/documents.ts SAMPLES_DIRECTORY
-// Compares the server's reading of each file with SAMPLES_DIRECTORY/expected.json.
+// Compares the server's reading of each file with SAMPLES_DIRECTORY/documents/expected.json.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
@@ -32,10 +32,13 @@ function getExpectedReport({
     : { mime, pages: null, width, height, hasText: null, needsPassword: true };
 }
 
-async function checkSamples(directory: string | undefined): Promise<void> {
-  if (!directory) {
+async function checkSamples(
+  samplesDirectory: string | undefined,
+): Promise<void> {
+  if (!samplesDirectory) {
     throw new Error('Missing argument: SAMPLES_DIRECTORY');
   }
+  const directory = path.join(samplesDirectory, 'documents');
   const samples = z
     .array(sampleSchema)
     .parse(
