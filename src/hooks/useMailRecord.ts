@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { DomainError } from '../../domain/common/DomainError';
 import { readMailContract, type MailRecord } from '../../domain/mail/contracts';
@@ -75,11 +76,13 @@ function useRestrictedRecord(envelope: MailSummary | null): MailRecordResult {
       ? envelope.version
       : null;
 
+  // A hidden screen must not log a view.
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (newerVersion !== null) {
+    if (isFocused && newerVersion !== null) {
       refetch();
     }
-  }, [newerVersion, refetch]);
+  }, [isFocused, newerVersion, refetch]);
 
   return {
     record: data,

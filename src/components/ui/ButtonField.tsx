@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
@@ -31,6 +32,10 @@ export function ButtonField({
   const { label, error } = fieldProps;
   const text = valueLabel || (placeholder ?? t('field.choose'));
   const isClearable = onClear !== undefined && Boolean(valueLabel) && !disabled;
+  const openPicker = () => {
+    Keyboard.dismiss();
+    onPress();
+  };
   return (
     <Field {...fieldProps}>
       <InputFrame invalid={Boolean(error)} disabled={disabled}>
@@ -38,7 +43,7 @@ export function ButtonField({
           aria-label={t('field.labelledValue', { label, value: text })}
           accessibilityHint={error}
           disabled={disabled}
-          onPress={() => onPress()}
+          onPress={openPicker}
           style={styles.button}
         >
           <Text

@@ -7,6 +7,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
+import { Keyboard } from 'react-native';
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
@@ -37,6 +38,7 @@ export function ConfirmOutlet() {
   useEffect(() => {
     const confirm: Confirm = options =>
       new Promise(resolve => {
+        Keyboard.dismiss();
         answer.current = false;
         setRequest({ options, resolve });
         setIsVisible(true);

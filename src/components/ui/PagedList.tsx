@@ -34,6 +34,8 @@ interface PagedListProps<Item> {
   /** For rows that have their own padding, such as ListRow. */
   flush?: boolean;
   hasFloatingButton?: boolean;
+  /** Centres the rows at a readable width, for a list that has a tablet screen to itself. */
+  readable?: boolean;
 }
 
 function ListPlaceholder({
@@ -85,6 +87,7 @@ export function PagedList<Item>({
   header,
   flush = false,
   hasFloatingButton = false,
+  readable = false,
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const { colors, sizes, spacing } = useTheme();
@@ -102,6 +105,7 @@ export function PagedList<Item>({
       // Otherwise a row that arrives at the top of a live list stays out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      style={readable ? styles.readable : undefined}
       onEndReached={canLoadMore ? list.loadMore : undefined}
       refreshControl={
         list.refresh && (
@@ -130,7 +134,12 @@ export function PagedList<Item>({
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ sizes, spacing }) => ({
+  readable: {
+    width: '100%',
+    maxWidth: sizes.readableWidth,
+    alignSelf: 'center',
+  },
   top: { paddingTop: spacing.smd },
   card: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
 }));

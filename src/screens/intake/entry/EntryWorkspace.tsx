@@ -132,7 +132,7 @@ export function EntryWorkspace({ entry, closedEntry }: EntryWorkspaceProps) {
         onOpenBatch={openBatch}
       />
       {!isWide && <DocumentSections entry={entry} />}
-      <RegistrationFields form={form} />
+      <RegistrationFields isPrefilled form={form} />
     </Screen>
   );
 

@@ -3,11 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDateInTimeZone } from '../../../../domain/common/calendar';
 import { getReceivedInstant } from '../../../../domain/mail/getReceivedInstant';
-import { useMailOptions } from '../../../components/mail/useMailOptions';
 import {
   Columns,
   DateField,
-  FormChoiceField,
   FormDateField,
   FormTextField,
   Section,
@@ -43,34 +41,16 @@ function ReceivedDateField({
 
 interface LetterSectionProps {
   form: RegistrationForm;
-  isCorrection: boolean;
-  subjectAccessory?: ReactNode;
+  /** Fields above the subject. */
+  children?: ReactNode;
 }
 
-export function LetterSection({
-  form,
-  isCorrection,
-  subjectAccessory,
-}: LetterSectionProps) {
+export function LetterSection({ form, children }: LetterSectionProps) {
   const { t } = useTranslation('mail');
-  const { directions, channels } = useMailOptions();
   const { control } = form;
   return (
     <Section title={t('register.letterSection')}>
-      {!isCorrection && (
-        <FormChoiceField
-          control={control}
-          name="direction"
-          label={t('fields.direction')}
-          options={directions}
-        />
-      )}
-      <FormChoiceField
-        control={control}
-        name="channel"
-        label={t('fields.channel')}
-        options={channels}
-      />
+      {children}
       <FormTextField
         control={control}
         name="subject"
@@ -79,7 +59,6 @@ export function LetterSection({
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('correspondentName')}
       />
-      {subjectAccessory}
       <Columns>
         <ReceivedDateField form={form} />
         <FormDateField
