@@ -19,6 +19,8 @@ import { startServerProcess } from '../servers/startServerProcess';
 import type { MailServer } from './MailServer';
 
 export interface Dovecot extends MailServer {
+  /** Delivers a message whose file the server has no permission to read. */
+  deliverUnreadable(mailboxPath: string): Promise<void>;
   /** Runs `action` in a session of its own, as a person's mail program would. */
   withClient<Result>(
     action: (client: ImapFlow) => Promise<Result>,
@@ -100,22 +102,31 @@ export async function startDovecot(): Promise<Dovecot> {
   );
 
   let deliveryCount = 0;
+  async function deliver(
+    mailboxPath: string,
+    message: Buffer,
+    arrivedAt = Date.now(),
+    mode = 0o644,
+  ) {
+    deliveryCount += 1;
+    const fileName = `${deliveryCount}.local`;
+    const stagedPath = path.join(directory, fileName);
+    const maildirName = mailboxPath === 'INBOX' ? '' : `.${mailboxPath}`;
+    await writeFile(stagedPath, message, { mode });
+    await utimes(stagedPath, new Date(arrivedAt), new Date(arrivedAt));
+    await rename(
+      stagedPath,
+      path.join(mailDirectory, maildirName, 'new', fileName),
+    );
+  }
+
   return {
     port,
     username,
     password,
-    async deliver(mailboxPath, message, arrivedAt = Date.now()) {
-      deliveryCount += 1;
-      const fileName = `${deliveryCount}.local`;
-      const stagedPath = path.join(directory, fileName);
-      const maildirName = mailboxPath === 'INBOX' ? '' : `.${mailboxPath}`;
-      await writeFile(stagedPath, message, { mode: 0o644 });
-      await utimes(stagedPath, new Date(arrivedAt), new Date(arrivedAt));
-      await rename(
-        stagedPath,
-        path.join(mailDirectory, maildirName, 'new', fileName),
-      );
-    },
+    deliver,
+    deliverUnreadable: mailboxPath =>
+      deliver(mailboxPath, Buffer.from('Subject: Unreadable'), Date.now(), 0),
     async withClient(action) {
       const auth = { user: username, pass: password };
       const client = new ImapFlow({

@@ -1,4 +1,9 @@
-import { isPageLocked, listLetters, type BatchLayout } from './batchLayout';
+import {
+  isPageLocked,
+  listLetters,
+  type BatchLayout,
+  type LetterPage,
+} from './batchLayout';
 import type { BatchPage } from './ScanBatch';
 
 export type PageAction = 'split' | 'join' | 'rotate' | 'drop' | 'keep';
@@ -31,10 +36,10 @@ export function applyPageAction(
   );
 }
 
-export function countKeptBlankPages(layout: BatchLayout): number {
+export function listKeptBlankPages(layout: BatchLayout): LetterPage[] {
   return listLetters(layout)
     .flat()
-    .filter(page => page.kind === 'blank').length;
+    .filter(page => page.kind === 'blank');
 }
 
 export function dropBlankPages(layout: BatchLayout): BatchPage[] {

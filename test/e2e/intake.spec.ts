@@ -229,7 +229,8 @@ test('a clerk scans behind a printed separator, edits the pages, sets a letter a
 
   await test.step('drop the blank page and split off the last', async () => {
     await getButton(page, 'Review pages').click();
-    await getButton(page, 'Drop the blank page').click();
+    await getButton(page, 'Review blank pages').click();
+    await getButton(page, 'Drop 1 page').click();
     await page.getByRole('radio', { name: 'Page 4' }).click();
     await getButton(page, /^Split/).click();
     await getButton(page, 'Save as 2 letters').click();

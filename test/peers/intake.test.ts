@@ -204,6 +204,24 @@ test('a manager downloads a registered attachment through a signed link', async 
   expect(Buffer.from(await (await fetch(url)).arrayBuffer())).toEqual(pdf);
 });
 
+test('a message that the server can’t read holds up no other', async () => {
+  await dovecot.deliverUnreadable(MAILBOX_PATH);
+  await dovecot.deliver(
+    MAILBOX_PATH,
+    await buildMessage({ subject: 'Behind it' }),
+  );
+
+  await importAll();
+
+  const entries = await intake.listEntries();
+  expect(
+    entries.filter(
+      ({ problem }) => problem?.code === 'intake.messageNotServed',
+    ),
+  ).toHaveLength(1);
+  expect(entries.map(({ draft }) => draft.subject)).toContain('Behind it');
+});
+
 test.each([
   {
     mailboxPath: 'Missing',

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { BatchPage } from '../../../domain/intake/ScanBatch';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Thumbnail } from '../media/Thumbnail';
-import { Text, Touchable } from '../ui';
+import { CheckboxMark, Text, Touchable } from '../ui';
 
-interface PageTileProps {
+export interface PageTileProps {
+  role: 'radio' | 'checkbox';
   page: BatchPage;
   pageIndex: number;
   thumbnailUrl: string | undefined;
@@ -20,6 +22,7 @@ function getPageState({ kind, isDropped }: BatchPage) {
 }
 
 export function PageTile({
+  role,
   page,
   pageIndex,
   thumbnailUrl,
@@ -35,7 +38,7 @@ export function PageTile({
   ];
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={isSelected}
       style={[styles.tile, isSelected && styles.selected]}
       onPress={onPress}
@@ -61,6 +64,11 @@ export function PageTile({
           {t(`batch.pageState.${state}`)}
         </Text>
       )}
+      {role === 'checkbox' && (
+        <View style={styles.mark}>
+          <CheckboxMark checked={isSelected} />
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -79,6 +87,7 @@ const useStyles = createThemedStyles(
       borderColor: colors.brandText,
       backgroundColor: tones.brand.tint,
     },
+    mark: { position: 'absolute', top: spacing.md, start: spacing.md },
     dropped: { opacity: opacity.disabled },
     struck: { textDecorationLine: 'line-through' },
   }),

@@ -45,6 +45,25 @@ test.each([
   expect(parseMessageDate(header)).toBeNull();
 });
 
+test.each([
+  ['CR line ends', 'Subject: Hello\rFrom: a@b\r\rText'],
+  ['a byte order mark', '\xef\xbb\xbfSubject: Hello\n\nText'],
+  ['a leading blank line', '\r\nSubject: Hello\r\n\r\nText'],
+  [
+    'an mbox From line',
+    'From a@b Tue May 10 11:26:39 2005\nSubject: Hello\n\nText',
+  ],
+])('a file saved with %s reads the same', async (_name, source) => {
+  expect(await parseLines(source)).toMatchObject({
+    subject: 'Hello',
+    text: 'Text',
+  });
+});
+
+test('an empty file is refused', async () => {
+  await expect(parseLines('')).rejects.toThrow('intake.messageUnreadable');
+});
+
 describe('text', () => {
   test('is decoded from its declared charset', async () => {
     const { text } = await parseLines(

@@ -8,7 +8,7 @@ import {
   testMailSourceContract,
 } from '../../../domain/intake/contracts';
 import { MAIL_SOURCES } from '../../../domain/intake/MailSource';
-import { buildImapOptions } from '../../../functions/src/intake/polling/openImapMailbox';
+import { buildImapOptions } from '../../../functions/src/intake/polling/connectImap';
 import { SOURCE_STATES } from '../../../functions/src/intake/sources/SourceState';
 import { setUpIntake } from './setUpIntake';
 

@@ -1,4 +1,5 @@
 import PostalMime, { type Address, type Header } from 'postal-mime';
+import { DomainError } from '../../../../domain/common/DomainError';
 import { normalizeEncodedWords } from './decodeText';
 import { parseMessageDate } from './parseMessageDate';
 import { readBodyText } from './readBodyText';
@@ -67,6 +68,9 @@ export async function parseMessage(source: Buffer): Promise<ParsedMessage> {
   const { headers, subject, from } = await PostalMime.parse(
     normalizeEncodedWords(headerBlock),
   );
+  if (headers.length === 0) {
+    throw new DomainError('intake.messageUnreadable');
+  }
   const sender = getMailbox(from);
   return {
     headers,

@@ -47,13 +47,20 @@ function skipLeadingPadding(source: Buffer): Buffer {
   return source.subarray(padding?.[0].length);
 }
 
+/** A file saved with CR line ends would otherwise read as one header line. */
+function convertBareCarriageReturns(source: Buffer): Buffer {
+  return source.includes('\n')
+    ? source
+    : Buffer.from(source.toString('latin1').replaceAll('\r', '\n'), 'latin1');
+}
+
 /** Throws if the message has over 1,000 parts, or a header block over 1 MiB. */
 export async function splitMessage(
   source: Buffer,
 ): Promise<{ headerBlock: Buffer; leaves: MimeLeaf[] }> {
   const splitter = new Splitter({ ignoreEmbedded: true });
   const chunks: AsyncIterable<SplitterChunk> = splitter;
-  splitter.end(skipLeadingPadding(source));
+  splitter.end(skipLeadingPadding(convertBareCarriageReturns(source)));
 
   let headerBlock: Buffer = Buffer.alloc(0);
   const bodyChunksByLeaf = new Map<MimeNode, Buffer[]>();

@@ -37,3 +37,8 @@ export function isPermanentRefusal(error: ImapFlowError): boolean {
     !TRANSIENT_RESPONSE_CODES.includes(error.serverResponseCode ?? '')
   );
 }
+
+/** Dovecot refuses a message that it can't read by ending the session with this BYE text. */
+export function isFetchAbort(error: ImapFlowError): boolean {
+  return /^FETCH failed/.test(error.reason ?? '');
+}

@@ -6,8 +6,7 @@ import {
 } from '../../../../domain/intake/batchLayout';
 import {
   applyPageAction,
-  countKeptBlankPages,
-  dropBlankPages,
+  listKeptBlankPages,
 } from '../../../../domain/intake/pageActions';
 import type { ScanBatch } from '../../../../domain/intake/ScanBatch';
 import { PageToolbar } from '../../../components/intake/PageToolbar';
@@ -24,6 +23,9 @@ import {
 import { useBatchPageSource } from '../../../hooks/intake/useBatchPageSource';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useLayout } from '../../../theme/useLayout';
+import type { PageSource } from '../../../usecases/files/PageSource';
+import { BlankPagesSheet } from './BlankPagesSheet';
+import { buildGridRows } from './buildGridRows';
 import { PageGrid } from './PageGrid';
 import { PagePreview } from './PagePreview';
 import { useBatchDraft } from './useBatchDraft';
@@ -32,23 +34,40 @@ type BatchDraft = ReturnType<typeof useBatchDraft>;
 
 function BlankPagesNotice({
   draft: { layout, setPages },
+  source,
 }: {
   draft: BatchDraft;
+  source: PageSource;
 }) {
   const { t } = useTranslation('intake');
-  const count = countKeptBlankPages(layout);
-  return count === 0 ? (
-    <Notice tone="neutral" message={t('batch.hint')} />
-  ) : (
-    <Notice
-      tone="warning"
-      icon="file-hidden"
-      message={t('batch.blankPages', { count })}
-      action={{
-        label: t('batch.dropBlankPages', { count }),
-        onPress: () => setPages(dropBlankPages(layout)),
-      }}
-    />
+  const [isReviewing, setIsReviewing] = useState(false);
+  const count = listKeptBlankPages(layout).length;
+  if (count === 0) {
+    return <Notice tone="neutral" message={t('batch.hint')} />;
+  }
+  return (
+    <>
+      <Notice
+        tone="warning"
+        icon="file-hidden"
+        message={t('batch.blankPages', { count })}
+        action={{
+          label: t('batch.reviewBlankPages'),
+          onPress: () => setIsReviewing(true),
+        }}
+      />
+      {isReviewing && (
+        <BlankPagesSheet
+          layout={layout}
+          source={source}
+          onConfirm={pages => {
+            setPages(pages);
+            setIsReviewing(false);
+          }}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
+    </>
   );
 }
 
@@ -136,10 +155,11 @@ export function BatchEditor({ batch }: { batch: ScanBatch }) {
       }
     >
       <PageGrid
-        layout={draft.layout}
+        role="radio"
+        buildRows={columnCount => buildGridRows(draft.layout, columnCount)}
         source={source}
-        header={<BlankPagesNotice draft={draft} />}
-        selectedIndex={pageIndex}
+        header={<BlankPagesNotice draft={draft} source={source} />}
+        isSelected={index => index === pageIndex}
         onSelect={setPageIndex}
       />
     </Screen>

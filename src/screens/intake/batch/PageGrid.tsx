@@ -1,46 +1,49 @@
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type {
-  BatchLayout,
-  LetterPage,
-} from '../../../../domain/intake/batchLayout';
-import { PageTile } from '../../../components/intake/PageTile';
+import type { LetterPage } from '../../../../domain/intake/batchLayout';
+import {
+  PageTile,
+  type PageTileProps,
+} from '../../../components/intake/PageTile';
 import { Chip, Notice, PagedList, Row, Text } from '../../../components/ui';
 import { useThumbnail } from '../../../hooks/usePageImages';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useTheme } from '../../../theme/ThemeProvider';
 import { useLayout } from '../../../theme/useLayout';
 import type { PageSource } from '../../../usecases/files/PageSource';
-import { buildGridRows, type GridRow } from './buildGridRows';
-import type { ReactElement } from 'react';
+import type { GridRow } from './buildGridRows';
 
 interface PageGridProps {
-  layout: BatchLayout;
+  role: PageTileProps['role'];
   source: PageSource;
-  selectedIndex: number;
-  header: ReactElement | null;
+  header?: ReactElement;
+  buildRows(columnCount: number): GridRow[];
+  isSelected(pageIndex: number): boolean;
   onSelect(pageIndex: number): void;
 }
 
 function LoadedPageTile({
   page,
   source,
-  selectedIndex,
+  role,
+  isSelected,
   onSelect,
-}: { page: LetterPage } & Omit<PageGridProps, 'layout' | 'header'>) {
+}: { page: LetterPage } & Omit<PageGridProps, 'buildRows' | 'header'>) {
   const { pageIndex } = page;
   return (
     <PageTile
       page={page}
       pageIndex={pageIndex}
       thumbnailUrl={useThumbnail(source, pageIndex)}
-      isSelected={pageIndex === selectedIndex}
+      role={role}
+      isSelected={isSelected(pageIndex)}
       onPress={() => onSelect(pageIndex)}
     />
   );
 }
 
-export function PageGrid({ layout, header, ...tileProps }: PageGridProps) {
+export function PageGrid({ buildRows, header, ...tileProps }: PageGridProps) {
   const { t } = useTranslation('intake');
   const styles = useStyles();
   const { sizes } = useTheme();
@@ -83,7 +86,7 @@ export function PageGrid({ layout, header, ...tileProps }: PageGridProps) {
 
   return (
     <PagedList
-      list={{ items: buildGridRows(layout, columnCount), isLoading: false }}
+      list={{ items: buildRows(columnCount), isLoading: false }}
       header={header}
       getKey={row => row.key}
       renderItem={renderRow}

@@ -66,7 +66,7 @@ export function MessageSection({
             value={removeDuplicates([
               correspondentName,
               correspondentEmail,
-            ]).join(' · ')}
+            ]).join('\n')}
           />
         ) : null}
         <Text selectable color={body ? 'primary' : 'muted'}>
