@@ -23,11 +23,14 @@ const EXTENSIONS = [
 /** Some React Native libraries publish JSX in `.js` files. */
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
+/** These modules load only where an export is used, as Metro's inline requires arrange on a device. */
+const APP_MODULE_PATTERN = /^(src|domain)[\\/]/;
+
 /** Declares the fonts that the native projects bundle as assets. */
 function createFontsPlugin(): Plugin {
   const fontFaces = Object.entries(FONT_FILES).map(
     ([family, file]) =>
-      `@font-face { font-family: '${family}'; src: url('../../node_modules/${file}'); }`,
+      `@font-face { font-family: '${family}'; src: url('${file}'); }`,
   );
   return {
     name: 'chancery-fonts',
@@ -74,6 +77,7 @@ export function createViteConfig(
         moduleTypes: MODULE_TYPES,
         // Libraries' 'use client' directives matter only to server rendering.
         checks: { moduleLevelDirective: false },
+ treeshake: { moduleSideEffects: id => APP_MODULE_PATTERN.test(path.relative(ROOT_DIRECTORY, id)) ? false : undefined },
       },
     },
   };

@@ -123,7 +123,7 @@ test('a cold start offline opens the cached inbox, item and scan, read-only', as
     [{ fileName: 'invoice.png', content: await createScan('white') }],
   );
   const page = await app.openAs(users.manager);
-  const scanImage = page.frameLocator('iframe').last().getByRole('img');
+  const scanImage = page.frameLocator('iframe').last().locator('img');
   await page.getByText(subject).click();
   await expect(
     page.getByRole('button', { name: 'Assign', exact: true }),
