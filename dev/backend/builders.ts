@@ -41,6 +41,7 @@ export function buildUnit(
   return {
     id,
     siteId: site.id,
+    siteName: site.name,
     name,
     parentUnitId: parent?.id ?? null,
     path: [...(parent?.path ?? []), id],

@@ -3,7 +3,11 @@ import type { Site } from '../organisation/Site';
 import type { Unit } from '../organisation/Unit';
 import type { User } from '../organisation/User';
 import { hasEverySite, isActiveAdmin } from './adminScope';
-import { DraftTable, type DocumentChange, type TableSource } from './DraftTable';
+import {
+  DraftTable,
+  type DocumentChange,
+  type TableSource,
+} from './DraftTable';
 
 /** The stored organisation. Sites are keyed by `code`, units by `sortName` and users by `email`. */
 export interface OrganisationSource {
@@ -12,11 +16,11 @@ export interface OrganisationSource {
   users: TableSource<User>;
   /** The unit and every unit below it. */
   listSubtree(unitId: string): Promise<Unit[]>;
+  listSiteUnits(siteId: string): Promise<Unit[]>;
   listMembers(unitId: string): Promise<User[]>;
   listActiveAdmins(): Promise<User[]>;
   countSites(): Promise<number>;
   isSiteCodeUsed(code: string): Promise<boolean>;
-  hasActiveUnits(siteId: string): Promise<boolean>;
   hasOpenMail(unitId: string): Promise<boolean>;
 }
 
@@ -48,7 +52,9 @@ export class OrganisationDraft {
   }
 
   get changeCount(): number {
-    return this.sites.changeCount + this.units.changeCount + this.users.changeCount;
+    return (
+      this.sites.changeCount + this.units.changeCount + this.users.changeCount
+    );
   }
 
   getCaller(): Promise<User> {
@@ -77,7 +83,10 @@ export class OrganisationDraft {
   }
 
   async listActiveAdmins(): Promise<User[]> {
-    return this.users.overlayResult(await this.source.listActiveAdmins(), isActiveAdmin);
+    return this.users.overlayResult(
+      await this.source.listActiveAdmins(),
+      isActiveAdmin,
+    );
   }
 
   /** The active admins who hold every site. Sites are never deleted, so the counts decide. */
@@ -88,7 +97,17 @@ export class OrganisationDraft {
   }
 
   async listMembers(unitId: string): Promise<User[]> {
-    return this.users.overlayResult(await this.source.listMembers(unitId), user => user.unitId === unitId);
+    return this.users.overlayResult(
+      await this.source.listMembers(unitId),
+      user => user.unitId === unitId,
+    );
+  }
+
+  async listSiteUnits(siteId: string): Promise<Unit[]> {
+    return this.units.overlayResult(
+      await this.source.listSiteUnits(siteId),
+      unit => unit.siteId === siteId,
+    );
   }
 
   async listDescendants({ id, childCount }: Unit): Promise<Unit[]> {

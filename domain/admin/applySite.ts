@@ -45,14 +45,16 @@ async function changeSite(
     }
     await assertCodeIsFree(draft, site.code);
   }
-  if (
-    before.active &&
-    !site.active &&
-    (await draft.source.hasActiveUnits(site.id))
-  ) {
+  const isDeactivation = before.active && !site.active;
+  const affectsUnits = isDeactivation || site.name !== before.name;
+  const units = affectsUnits ? await draft.listSiteUnits(site.id) : [];
+  if (isDeactivation && units.some(unit => unit.active)) {
     throw new DomainError('admin.siteHasUnits');
   }
   draft.sites.putDocument(site);
+  units.forEach(unit =>
+    draft.units.putDocument({ ...unit, siteName: site.name }),
+  );
 }
 
 /** Adds a site, or changes `before`. */

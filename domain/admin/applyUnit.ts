@@ -1,6 +1,7 @@
 import { isPresent } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
 import { buildSearchable } from '../organisation/Searchable';
+import type { Site } from '../organisation/Site';
 import type { Unit } from '../organisation/Unit';
 import { canManageAtSite } from './adminScope';
 import type { OrganisationDraft } from './OrganisationDraft';
@@ -18,7 +19,7 @@ function buildUnit(
   id: string,
   before: Unit | null,
   fields: UnitFields,
-  active: boolean,
+  { active, siteName }: Pick<Unit, 'active' | 'siteName'>,
 ): Unit {
   return {
     id,
@@ -30,6 +31,7 @@ function buildUnit(
     ...before,
     name: fields.name,
     siteId: fields.siteId,
+    siteName,
     canProcessorsSend: fields.canProcessorsSend,
     approvalSteps: fields.approvalSteps,
     active,
@@ -41,8 +43,8 @@ function buildUnit(
 async function assertSiteAccepts(
   draft: OrganisationDraft,
   unit: Unit,
+  site: Site,
 ): Promise<void> {
-  const site = await draft.sites.getById(unit.siteId);
   if (unit.active && !site.active) {
     throw new DomainError('admin.siteNotActive', {
       field: 'siteId',
@@ -104,19 +106,18 @@ export async function applyUnit(
   { active } = { active: true },
 ): Promise<Unit> {
   await draft.assertAdminOf([before?.siteId, fields.siteId].filter(isPresent));
-  const unit = buildUnit(
-    before?.id ?? draft.createId(),
-    before,
-    fields,
+  const site = await draft.sites.getById(fields.siteId);
+  const unit = buildUnit(before?.id ?? draft.createId(), before, fields, {
     active,
-  );
+    siteName: site.name,
+  });
   const parent = fields.parentUnitId
     ? await draft.units.getById(fields.parentUnitId)
     : null;
   const manager = fields.managerUserId
     ? await draft.users.getById(fields.managerUserId)
     : null;
-  await assertSiteAccepts(draft, unit);
+  await assertSiteAccepts(draft, unit, site);
   await assertStepUnitsExist(draft, unit);
   if (fields.parentUnitId !== unit.parentUnitId) {
     await assertAdminOfParents(draft, [unit.parentUnitId, fields.parentUnitId]);

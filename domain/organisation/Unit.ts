@@ -5,6 +5,7 @@ import type { Searchable } from './Searchable';
 export interface Unit extends Searchable {
   id: string;
   siteId: string;
+  siteName: string;
   /** Unique within the site, ignoring case and accents. */
   name: string;
   /** The parent may belong to another site. */

@@ -90,10 +90,7 @@ function createSource({
       hasDocuments(
         getCollection(firestore, COUNTERS).where('siteCode', '==', code),
       ),
-    hasActiveUnits: siteId =>
-      hasDocuments(
-        units.where('siteId', '==', siteId).where('active', '==', true),
-      ),
+    listSiteUnits: siteId => listDocuments(units.where('siteId', '==', siteId)),
     hasOpenMail: unitId =>
       hasDocuments(
         getCollection(firestore, MAIL_ITEMS)

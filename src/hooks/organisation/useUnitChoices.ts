@@ -1,16 +1,12 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
-import { MINUTE_MS } from '../../../domain/common/calendar';
+import { useEffect } from 'react';
 import {
   DomainError,
   toErrorDetails,
 } from '../../../domain/common/DomainError';
-import { SITES } from '../../../domain/organisation/Site';
 import type { Unit } from '../../../domain/organisation/Unit';
 import { hasRole } from '../../../domain/organisation/User';
 import { useFirestore } from '../../context/FirebaseContext';
 import { useSession } from '../../context/SessionContext';
-import { findDocument } from '../../repositories/firestore';
 import {
   readNamePage,
   type NameCursor,
@@ -21,7 +17,6 @@ import {
   addCachedUnits,
   readCachedUnits,
   refreshCachedUnits,
-  type UnitChoice,
 } from '../../repositories/organisation/unitCache';
 import {
   buildUnitSearch,
@@ -30,39 +25,11 @@ import {
 import { useIsOnline } from '../useIsOnline';
 import { useStableValue } from '../useStableValue';
 
-const SITE_STALE_TIME_MS = 10 * MINUTE_MS;
-
-function useAddSiteNames(siteIds: UnitScope['siteIds']) {
-  const firestore = useFirestore();
-  const queryClient = useQueryClient();
-  const hasOneSite = siteIds?.length === 1;
-  return useCallback(
-    (units: Unit[]): Promise<UnitChoice[]> => {
-      async function findSiteName(siteId: string) {
-        const site = await queryClient.fetchQuery({
-          queryKey: [SITES.name, siteId],
-          queryFn: () => findDocument(firestore, SITES, siteId),
-          staleTime: SITE_STALE_TIME_MS,
-        });
-        return site?.name ?? null;
-      }
-      return Promise.all(
-        units.map(async unit => ({
-          ...unit,
-          siteName: hasOneSite ? null : await findSiteName(unit.siteId),
-        })),
-      );
-    },
-    [firestore, queryClient, hasOneSite],
-  );
-}
-
 /** Returns a page loader. Without a connection it searches the units cached on the device. */
 export function useUnitChoices(scope: UnitScope) {
   const firestore = useFirestore();
   const { cache } = useSession();
   const isOnline = useIsOnline();
-  const addSiteNames = useAddSiteNames(scope.siteIds);
 
   async function searchCache(search: NameSearch<Unit>) {
     const units = await readCachedUnits(cache);
@@ -78,16 +45,15 @@ export function useUnitChoices(scope: UnitScope) {
   return async (
     searchText: string,
     cursor: NameCursor | null,
-  ): Promise<NamePage<UnitChoice>> => {
+  ): Promise<NamePage<Unit>> => {
     const search = buildUnitSearch(scope, searchText);
     if (!isOnline && !cursor) {
       return searchCache(search);
     }
     try {
       const page = await readNamePage(firestore, search, cursor);
-      const items = await addSiteNames(page.items);
-      addCachedUnits(cache, items);
-      return { ...page, items };
+      addCachedUnits(cache, page.items);
+      return page;
     } catch (error) {
       if (cursor || toErrorDetails(error).code !== 'common.unavailable') {
         throw error;
@@ -102,14 +68,11 @@ export function useUnitCacheRefresh(): void {
   const firestore = useFirestore();
   const { user, cache } = useSession();
   const siteIds = useStableValue(user.siteIds);
-  const addSiteNames = useAddSiteNames(siteIds);
   const isEnabled = useIsOnline() && hasRole(user, 'clerk');
   useEffect(() => {
     if (isEnabled) {
       // After a failure the previous copy stays, and the next connection tries again.
-      refreshCachedUnits(firestore, cache, siteIds, addSiteNames).catch(
-        () => undefined,
-      );
+      refreshCachedUnits(firestore, cache, siteIds).catch(() => undefined);
     }
-  }, [firestore, cache, siteIds, addSiteNames, isEnabled]);
+  }, [firestore, cache, siteIds, isEnabled]);
 }

@@ -10,22 +10,14 @@ const REFRESH_CACHE_KEY = 'unitChoicesRefresh';
 /** Keeps the value under the cache's size limit. */
 const MAX_CACHED_UNIT_COUNT = 250;
 
-/** A unit as a picker lists it. */
-export interface UnitChoice extends Unit {
-  /** Null when all choices are on one site. */
-  siteName: string | null;
-}
-
-export async function readCachedUnits(
-  cache: DeviceCache,
-): Promise<UnitChoice[]> {
-  return (await cache.readValue<UnitChoice[]>(UNITS_CACHE_KEY))?.data ?? [];
+export async function readCachedUnits(cache: DeviceCache): Promise<Unit[]> {
+  return (await cache.readValue<Unit[]>(UNITS_CACHE_KEY))?.data ?? [];
 }
 
 /** Keeps the most recently seen units, so that mail can be registered offline. */
 export async function addCachedUnits(
   cache: DeviceCache,
-  units: UnitChoice[],
+  units: Unit[],
 ): Promise<void> {
   const unitIds = new Set(units.map(unit => unit.id));
   const otherUnits = (await readCachedUnits(cache)).filter(
@@ -42,7 +34,6 @@ export async function refreshCachedUnits(
   firestore: Firestore,
   cache: DeviceCache,
   siteIds: readonly string[],
-  addSiteNames: (units: Unit[]) => Promise<UnitChoice[]>,
 ): Promise<void> {
   const lastRefresh = await cache.readValue<string>(REFRESH_CACHE_KEY);
   if (
@@ -57,6 +48,6 @@ export async function refreshCachedUnits(
     null,
     MAX_CACHED_UNIT_COUNT,
   );
-  await cache.writeValue(UNITS_CACHE_KEY, await addSiteNames(items));
+  await cache.writeValue(UNITS_CACHE_KEY, items);
   await cache.writeValue(REFRESH_CACHE_KEY, siteIds.join());
 }

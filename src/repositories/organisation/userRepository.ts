@@ -68,24 +68,40 @@ function listPickerFilters(
     : listTokenFilters(searchText);
 }
 
+/** The two parts of a picker's list. `members` is null when no unit comes first. */
+export function buildUserChoiceSearches(
+  { siteId, preferredUnitId }: UserScope,
+  searchText: string,
+) {
+  const filters = listPickerFilters(siteId, searchText);
+  const unitId = searchText ? null : preferredUnitId;
+  return {
+    members: unitId
+      ? buildSearch([...filters, ['unitId', '==', unitId]], user => user.active)
+      : null,
+    others: buildSearch(
+      filters,
+      user =>
+        user.active &&
+        (!unitId || user.unitId !== unitId) &&
+        matchesSearch(user, searchText),
+    ),
+  };
+}
+
 /** One page of active users for a picker. */
 export async function readUserChoices(
   firestore: Firestore,
-  { siteId, preferredUnitId }: UserScope,
+  scope: UserScope,
   searchText: string,
   cursor: UserCursor | null,
 ): Promise<NamePage<User, UserCursor>> {
-  const filters = listPickerFilters(siteId, searchText);
-  const unitId = searchText ? null : preferredUnitId;
+  const searches = buildUserChoiceSearches(scope, searchText);
   let members: User[] = [];
-  if (unitId && cursor?.phase !== 'others') {
-    const memberSearch = buildSearch(
-      [...filters, ['unitId', '==', unitId]],
-      user => user.active,
-    );
+  if (searches.members && cursor?.phase !== 'others') {
     const page = await readNamePage(
       firestore,
-      memberSearch,
+      searches.members,
       cursor?.after ?? null,
     );
     if (page.nextCursor) {
@@ -96,16 +112,9 @@ export async function readUserChoices(
     }
     members = page.items;
   }
-  const otherSearch = buildSearch(
-    filters,
-    user =>
-      user.active &&
-      (!unitId || user.unitId !== unitId) &&
-      matchesSearch(user, searchText),
-  );
   const page = await readNamePage(
     firestore,
-    otherSearch,
+    searches.others,
     cursor?.phase === 'others' ? cursor.after : null,
   );
   return {

@@ -11,7 +11,6 @@ import { useSoleUnit } from '../../hooks/organisation/useSoleChoice';
 import { useUnit } from '../../hooks/organisation/useUnit';
 import { useUnitChoices } from '../../hooks/organisation/useUnitChoices';
 import type { NameCursor } from '../../repositories/organisation/nameSearch';
-import type { UnitChoice } from '../../repositories/organisation/unitCache';
 import type { UnitScope } from '../../repositories/organisation/unitRepository';
 import {
   useFilteredSource,
@@ -32,14 +31,19 @@ function useUnitListProps(
   isSelectable?: (unit: Unit) => boolean,
 ) {
   const { t } = useTranslation('admin');
-  const source = useFilteredSource<UnitChoice, NameCursor>(
+  const source = useFilteredSource<Unit, NameCursor>(
     {
       queryKey: [UNITS.name, scope],
       loadPage: useUnitChoices(scope),
       describeItem: unit => ({
         id: unit.id,
         title: unit.name,
-        subtitle: [unit.siteName, unit.managerName].filter(Boolean).join(' · '),
+        subtitle: [
+          scope.siteIds?.length !== 1 && unit.siteName,
+          unit.managerName,
+        ]
+          .filter(Boolean)
+          .join(' · '),
         icon: 'sitemap-outline',
       }),
     },
@@ -59,7 +63,7 @@ export function UnitPickerList({
     { siteIds, includesRetired },
     isSelectable,
   );
-  return <PickerList<UnitChoice> {...listProps} {...props} />;
+  return <PickerList {...listProps} {...props} />;
 }
 
 /** With one possible unit the field disappears, and a required one chooses that unit. */
@@ -82,7 +86,7 @@ export function UnitField({
     isSelectable,
   });
   return isHidden && !alwaysVisible ? null : (
-    <PickerField<UnitChoice> {...listProps} {...fieldProps} />
+    <PickerField {...listProps} {...fieldProps} />
   );
 }
 

@@ -177,6 +177,11 @@ test('moving a unit moves access to the archives of the units below it', async (
   expect(await canRead(users.manager, mailId)).toBe(false);
 });
 
+test('units show the new name of their site', async () => {
+  await admin.changeSite(sites.branch, { name: 'Quayside' });
+  expect((await getUnit(units.branch)).siteName).toBe('Quayside');
+});
+
 describe('a merged unit', () => {
   test('gives its archived restricted mail to the successor', async () => {
     const team = await addTeam();

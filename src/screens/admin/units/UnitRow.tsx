@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Unit } from '../../../../domain/organisation/Unit';
 import { Chip, ListRow } from '../../../components/ui';
-import { useSite } from '../../../hooks/organisation/useSite';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 export function UnitRow({
@@ -13,13 +12,14 @@ export function UnitRow({
 }) {
   const { t } = useTranslation('admin');
   const navigation = useAppNavigation();
-  const site = useSite(showsSite ? unit.siteId : null).data;
   const managerLabel =
     unit.active && (unit.managerName ?? t('units.noManager'));
   return (
     <ListRow
       title={unit.name}
-      subtitle={[managerLabel, site?.name].filter(Boolean).join(' · ')}
+      subtitle={[managerLabel, showsSite && unit.siteName]
+        .filter(Boolean)
+        .join(' · ')}
       trailing={unit.active ? undefined : <Chip label={t('units.retired')} />}
       onPress={() => navigation.navigate('UnitEditor', { unitId: unit.id })}
     />
