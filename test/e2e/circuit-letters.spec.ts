@@ -73,7 +73,7 @@ test('a three-page paper letter passes two approval steps and is dispatched', as
   });
   await clerk.getByText('Permis <b>accordé</b>').click();
   const [download] = await Promise.all([
-    clerk.waitForEvent('download'),
+    clerk.waitForEvent('download', { timeout: testInfo.timeout }),
     getButton(clerk, 'Print').click(),
   ]);
   const pdfPath = testInfo.outputPath('letter.pdf');

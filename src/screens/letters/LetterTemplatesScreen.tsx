@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import {
   FloatingButton,
-  ListRow,
+  Chip,
+  Row,
+  RowCard,
+  Text,
   PagedList,
   Screen,
 } from '../../components/ui';

@@ -1,4 +1,3 @@
-import { PageSizes, PDFDocument } from 'pdf-lib';
 import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DomainError } from '../../../domain/common/DomainError';
@@ -88,6 +87,8 @@ export function usePdfRenderer() {
 
   async function buildPdfBytes(document: PrintDocument) {
     const pages = await paginateDocument(document);
+    // Imported on demand, to keep it out of the app's start-up.
+    const { PageSizes, PDFDocument } = await import('pdf-lib');
     const pdf = await PDFDocument.create();
     pdf.setTitle(document.title);
     for (const pageIndex of pages.keys()) {
