@@ -3,6 +3,7 @@ import { Section } from '../../../components/ui';
 import type { RegistrationForm } from '../../../hooks/useRegistrationForm';
 import { CorrespondentSection } from './CorrespondentSection';
 import { LetterSection } from './LetterSection';
+import { MailTypeFields } from './MailTypeFields';
 import { RoutingSection } from './RoutingSection';
 
 interface RegistrationFieldsProps {
