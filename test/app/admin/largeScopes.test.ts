@@ -3,60 +3,66 @@ import { buildSite, buildUnit, buildUser } from '../../../dev/backend/builders';
 import { getClientFirestore } from '../../../dev/backend/getClientFirestore';
 import { buildMailItem, seedMail } from '../../../dev/backend/seedMail';
 import { DAY_MS } from '../../../domain/common/calendar';
+import type { MailItem } from '../../../domain/mail/MailItem';
 import type { Site } from '../../../domain/organisation/Site';
 import type { Unit } from '../../../domain/organisation/Unit';
-import { USERS } from '../../../domain/organisation/User';
+import { USERS, type User } from '../../../domain/organisation/User';
 import { listRows } from '../../../src/repositories/listRows';
 import { buildInboxQuery } from '../../../src/repositories/mailRepository';
 import { setUpEmptyBackend } from '../../support/setUpBackend';
 
 const backend = await setUpEmptyBackend();
 
-function buildUnits(
-  siteCount: number,
-  unitCountPerSite: number,
-): [Site, Unit][] {
-  return Array.from({ length: siteCount }, () => buildSite()).flatMap(site =>
-    Array.from({ length: unitCountPerSite }, (): [Site, Unit] => [
-      site,
-      buildUnit(site),
-    ]),
+const listIds = (documents: { id: string }[]) => documents.map(({ id }) => id);
+
+/** A later `index` gives a later due date. */
+function buildItem(site: Site, unit: Unit, index: number): MailItem {
+  return buildMailItem(site, unit, index + 1, {
+    receivedAt: Date.UTC(2026, 0, 1) + index * DAY_MS,
+  });
+}
+
+async function listInboxIds(user: User, items: MailItem[]): Promise<string[]> {
+  await Promise.all([
+    backend.putDocuments(USERS, [user]),
+    seedMail(backend, items),
+  ]);
+  return listIds(
+    await listRows(
+      getClientFirestore(backend, user),
+      buildInboxQuery(user, 'ToProcess'),
+      100,
+    ),
   );
 }
 
-test.each([
-  { siteCount: 40, unitCountPerSite: 1, unitStep: 1 },
-  { siteCount: 1, unitCountPerSite: 500, unitStep: 13 },
-])(
-  'a manager of $unitCountPerSite units at each of $siteCount sites gets a complete inbox, earliest due first',
-  async ({ siteCount, unitCountPerSite, unitStep }) => {
-    const units = buildUnits(siteCount, unitCountPerSite);
-    const manager = buildUser(null, {
-      role: 'manager',
-      siteIds: [...new Set(units.map(([site]) => site.id))],
-      managedUnitIds: units.map(([, unit]) => unit.id),
-    });
-    const newestFirst = units
-      .filter((_, index) => index % unitStep === 0)
-      .map(([site, unit], index) =>
-        buildMailItem(site, unit, index + 1, {
-          receivedAt: Date.now() - index * DAY_MS,
-          responsibleUnitId: unit.id,
-        }),
-      );
-    await Promise.all([
-      backend.putDocuments(USERS, [manager]),
-      seedMail(backend, newestFirst),
-    ]);
+test('a clerk of 40 sites gets a complete inbox, earliest due first', async () => {
+  const sites = Array.from({ length: 40 }, () => buildSite());
+  const items = sites.map((site, index) =>
+    buildItem(site, buildUnit(site), index),
+  );
+  const clerk = buildUser(null, {
+    role: 'clerk',
+    siteIds: listIds(sites).reverse(),
+  });
 
-    const rows = await listRows(
-      getClientFirestore(backend, manager),
-      buildInboxQuery(manager, 'ToProcess'),
-      100,
-    );
+  expect(await listInboxIds(clerk, items)).toEqual(listIds(items));
+});
 
-    expect(rows.map(row => row.id)).toEqual(
-      newestFirst.map(item => item.id).reverse(),
-    );
-  },
-);
+test('a manager of 500 units gets a complete inbox, earliest due first', async () => {
+  const site = buildSite();
+  const manager = buildUser(null, { role: 'manager', siteIds: [site.id] });
+  const units = Array.from({ length: 500 }, () =>
+    buildUnit(site, { managerUserId: manager.id }),
+  );
+  const items = units
+    .filter((_, index) => index % 25 === 0)
+    .map((unit, index) => buildItem(site, unit, index));
+
+  expect(
+    await listInboxIds(
+      { ...manager, managedUnitIds: listIds(units).reverse() },
+      items,
+    ),
+  ).toEqual(listIds(items));
+});

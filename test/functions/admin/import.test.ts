@@ -1,20 +1,22 @@
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { createImportClient } from '../../../dev/backend/createImportClient';
 import { listAuditEntriesContract } from '../../../domain/admin/contracts';
 import {
   TABLE_KINDS,
   type ImportReport,
 } from '../../../domain/admin/import/ImportReport';
+import { JOBS } from '../../../domain/common/Job';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { USERS } from '../../../domain/organisation/User';
 import { createFirstAdmin } from '../../../functions/src/admin/createFirstAdmin';
+import { STEP_ROW_COUNT } from '../../../functions/src/admin/importJob';
 import { setUpEmptyBackend } from '../../support/setUpBackend';
 import { setUpAdminTests } from './setUpAdminTests';
 
 const { backend, users, units, sites, admin, mail, getUser, getUnit } =
   await setUpAdminTests();
 const emptyBackend = await setUpEmptyBackend();
-const { importTable, exportTable } = createImportClient(backend);
+const { startImport, importTable, exportTable } = createImportClient(backend);
 
 const buildUsersFile = (...rows: string[]) =>
   ['email,name,role,unit,sites,active', ...rows].join('\n');
@@ -146,6 +148,47 @@ describe('a users file', () => {
     expect(entries[0]).toMatchObject({
       action: 'usersImported',
       changes: [{ after: ['logged@northfield.example'] }],
+    });
+  });
+
+  test('and an editor that race for an address add one user', async () => {
+    const email = 'raced@northfield.example';
+    await startImport(
+      users.admin,
+      'users',
+      buildUsersFile(`${email},Raced,employee,Finance,HQ1,yes`),
+    );
+    await Promise.allSettled([
+      backend.waitForJobs(),
+      admin.addUser(units.finance, { email }),
+    ]);
+    const storedUsers = await backend.listDocuments(USERS);
+    expect(storedUsers.filter(user => user.email === email)).toHaveLength(1);
+  });
+
+  test('resumes from its last step after a storage failure', async () => {
+    const firstStepRows = Array<string>(STEP_ROW_COUNT).fill(
+      'early@northfield.example,Early,employee,Finance,HQ1,yes',
+    );
+    const file = buildUsersFile(
+      ...firstStepRows,
+      'late@northfield.example,Late,employee,Finance,HQ1,yes',
+    );
+    const jobId = await startImport(users.admin, 'users', file);
+    vi.spyOn(backend.services.objectStore, 'getObject')
+      .mockResolvedValueOnce(Buffer.from(file))
+      .mockRejectedValueOnce(new Error('Injected storage failure'));
+    await backend.waitForJobs();
+    expect(await backend.getDocument(JOBS, jobId)).toMatchObject({
+      doneCount: STEP_ROW_COUNT,
+      result: null,
+    });
+
+    await backend.runSchedule('resumeJobs');
+    await backend.waitForJobs();
+    expect(await backend.getDocument(JOBS, jobId)).toMatchObject({
+      status: 'done',
+      result: { counts: { added: 2 } },
     });
   });
 
