@@ -1,3 +1,30 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const FORMS_ERRORS = {} as const satisfies ErrorCatalog;
+export const FORMS_ERRORS = {
+  'forms.invalidNumber': 'invalid',
+  'forms.tooManyDecimals': 'invalid',
+  'forms.wholeNumberRequired': 'invalid',
+  'forms.numberTooLarge': 'invalid',
+  'forms.belowMin': 'invalid',
+  'forms.aboveMax': 'invalid',
+  'forms.notPositive': 'invalid',
+  'forms.choiceRequired': 'invalid',
+  'forms.datesRequired': 'invalid',
+  'forms.fileRequired': 'invalid',
+  'forms.fileMissing': 'refused',
+  'forms.periodTooLong': 'invalid',
+  'forms.invalidHalfDays': 'invalid',
+  'forms.fieldsRequired': 'invalid',
+  'forms.periodFieldRequired': 'invalid',
+  'forms.optionsRequired': 'invalid',
+  'forms.maxBelowMin': 'invalid',
+  'forms.tooManyTemplates': 'refused',
+  'forms.templateRetired': 'refused',
+  'forms.templateChanged': 'conflict',
+  'forms.noUnit': 'refused',
+  'forms.notDraft': 'conflict',
+  'forms.alreadyDecided': 'conflict',
+  'forms.alreadyWithdrawn': 'conflict',
+  'forms.exportEmpty': 'refused',
+  'forms.exportTooLarge': 'refused',
+} as const satisfies ErrorCatalog;

@@ -1,3 +1,12 @@
 import type { Endpoint } from '../runtime/Endpoint';
+import { decideForm, withdrawForm } from './decisionCommands';
+import { decisionEmailJob } from './decisionEmailJob';
+import { attachFormFiles, deleteFormDraft } from './draftCommands';
+import { exportForms } from './exportForms';
+import { getLeaveContext } from './getLeaveContext';
+import { saveFormTemplate } from './saveFormTemplate';
+import { submitForm } from './submitForm';
 
-export const formsEndpoints: Endpoint[] = [];
+export const formsEndpoints: Endpoint[] = [
+  saveFormTemplate, attachFormFiles, deleteFormDraft, submitForm, decideForm, withdrawForm, decisionEmailJob, getLeaveContext, exportForms,
+];
