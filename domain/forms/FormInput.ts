@@ -7,11 +7,23 @@ export const MAX_LINE_COUNT = 100;
 
 /** Security rules can't check nested values, so these schemas replace a malformed one with a blank. */
 const textSchema = z.string().catch('');
-const numberTextSchema = z.string().max(MAX_NUMBER_TEXT_LENGTH).regex(/\p{Nd}/u).catch('');
+const numberTextSchema = z
+  .string()
+  .max(MAX_NUMBER_TEXT_LENGTH)
+  .regex(/\p{Nd}/u)
+  .catch('');
 const dateSchema = calendarDateSchema.catch('');
-const dateRangeSchema = z.object({ startDate: dateSchema, endDate: dateSchema }).catch(() => ({ startDate: '', endDate: '' }));
+const dateRangeSchema = z
+  .object({ startDate: dateSchema, endDate: dateSchema })
+  .catch(() => ({ startDate: '', endDate: '' }));
 const fileKeysSchema = z.array(z.uuid()).catch(() => []);
-const lineSchema = z.object({ description: textSchema, quantity: numberTextSchema, unitPrice: numberTextSchema }).catch(createBlankLine);
+const lineSchema = z
+  .object({
+    description: textSchema,
+    quantity: numberTextSchema,
+    unitPrice: numberTextSchema,
+  })
+  .catch(createBlankLine);
 
 /** In a draft, a date that is not chosen yet is ''. */
 export type DateRange = z.output<typeof dateRangeSchema>;
@@ -39,9 +51,14 @@ export interface FormInput {
   halfDays: HalfDays;
 }
 
-export type InputPath = `values.${string}` | `lines.${number}.${keyof LineInput}` | 'halfDays';
+export type InputPath =
+  `values.${string}` | `lines.${number}.${keyof LineInput}` | 'halfDays';
 
-export const BLANK_INPUT: FormInput = { values: {}, lines: [], halfDays: { startsAtNoon: false, endsAtNoon: false } };
+export const BLANK_INPUT: FormInput = {
+  values: {},
+  lines: [],
+  halfDays: { startsAtNoon: false, endsAtNoon: false },
+};
 
 export function createBlankLine(): LineInput {
   return { description: '', quantity: '1', unitPrice: '' };
@@ -81,10 +98,21 @@ function fitValue(field: FieldDef, value: unknown): InputValue {
 }
 
 /** Gives each field of `layout` its value from `input` if that still fits, and otherwise a blank. */
-export function fitInput({ kind, fields }: FormLayout, input: FormInput): FormInput {
-  const lines = input.lines.length > 0 ? input.lines.map(line => lineSchema.parse(line)) : [createBlankLine()];
+export function fitInput(
+  { kind, fields }: FormLayout,
+  input: FormInput,
+): FormInput {
+  const lines =
+    input.lines.length > 0
+      ? input.lines.map(line => lineSchema.parse(line))
+      : [createBlankLine()];
   return {
-    values: Object.fromEntries(fields.map(field => [field.key, fitValue(field, input.values[field.key])])),
+    values: Object.fromEntries(
+      fields.map(field => [
+        field.key,
+        fitValue(field, input.values[field.key]),
+      ]),
+    ),
     lines: kind === 'purchase' ? lines : [],
     halfDays: kind === 'leave' ? input.halfDays : BLANK_INPUT.halfDays,
   };

@@ -68,5 +68,9 @@ export type FormStatus = FormRequest['status'];
 
 export const FORM_REQUESTS = defineCollection<FormRequest>('formRequests');
 /** The same collection, for queries on fields that no draft has. */
-export const SUBMITTED_FORMS = defineCollection<SubmittedForm>(FORM_REQUESTS.name);
-export const FORM_ATTACHMENTS = defineCollection<FormAttachment>(ATTACHMENTS.name);
+export const SUBMITTED_FORMS = defineCollection<SubmittedForm>(
+  FORM_REQUESTS.name,
+);
+export const FORM_ATTACHMENTS = defineCollection<FormAttachment>(
+  ATTACHMENTS.name,
+);

@@ -14,12 +14,22 @@ const MAX_FIELDS_JSON_LENGTH = 100_000;
 export const FORM_KINDS = ['leave', 'purchase', 'mission', 'other'] as const;
 export type FormKind = (typeof FORM_KINDS)[number];
 
-export const FIELD_TYPES = ['text', 'number', 'date', 'daterange', 'choice', 'attachment'] as const;
+export const FIELD_TYPES = [
+  'text',
+  'number',
+  'date',
+  'daterange',
+  'choice',
+  'attachment',
+] as const;
 export type FieldType = (typeof FIELD_TYPES)[number];
 
 export const APPROVER_ROLES = ['manager', 'admin'] as const;
 
-const labelSchema = createLineSchema(MAX_LABEL_LENGTH).min(1, 'common.required');
+const labelSchema = createLineSchema(MAX_LABEL_LENGTH).min(
+  1,
+  'common.required',
+);
 
 /** Safe as a property name and as a segment of a dotted path. */
 const fieldKeySchema = z
@@ -33,18 +43,34 @@ const fieldDefSchema = z
     label: labelSchema,
     type: z.enum(FIELD_TYPES),
     required: z.boolean(),
-    options: z.array(labelSchema).max(MAX_OPTION_COUNT, 'common.tooLong').overwrite(removeDuplicates).nullable().default(null),
+    options: z
+      .array(labelSchema)
+      .max(MAX_OPTION_COUNT, 'common.tooLong')
+      .overwrite(removeDuplicates)
+      .nullable()
+      .default(null),
     min: z.number().nullable().default(null),
     max: z.number().nullable().default(null),
   })
-  .refine(({ type, options }) => type !== 'choice' || Boolean(options?.length), { path: ['options'], error: 'forms.optionsRequired' })
-  .refine(({ min, max }) => min === null || max === null || min <= max, { path: ['max'], error: 'forms.maxBelowMin' });
+  .refine(
+    ({ type, options }) => type !== 'choice' || Boolean(options?.length),
+    { path: ['options'], error: 'forms.optionsRequired' },
+  )
+  .refine(({ min, max }) => min === null || max === null || min <= max, {
+    path: ['max'],
+    error: 'forms.maxBelowMin',
+  });
 
 const fieldDefsSchema = z
   .array(fieldDefSchema)
   .max(MAX_FIELD_COUNT, 'common.tooLong')
-  .refine(fields => new Set(fields.map(({ key }) => key)).size === fields.length)
-  .refine(fields => JSON.stringify(fields).length <= MAX_FIELDS_JSON_LENGTH, 'common.tooLong')
+  .refine(
+    fields => new Set(fields.map(({ key }) => key)).size === fields.length,
+  )
+  .refine(
+    fields => JSON.stringify(fields).length <= MAX_FIELDS_JSON_LENGTH,
+    'common.tooLong',
+  )
   .transform(fields => fields.map((field, order) => ({ ...field, order })));
 
 export type FieldDef = z.output<typeof fieldDefsSchema>[number];
@@ -69,10 +95,20 @@ export const templateDefinitionSchema = z
     fulfillingUnitId: idSchema.nullable().default(null),
     active: z.boolean(),
   })
-  .refine(({ kind, fields }) => kind !== 'leave' || findPeriodField(fields), { path: ['fields'], error: 'forms.periodFieldRequired' })
-  .refine(({ kind, fields }) => kind === 'purchase' || fields.length > 0, { path: ['fields'], error: 'forms.fieldsRequired' })
+  .refine(({ kind, fields }) => kind !== 'leave' || findPeriodField(fields), {
+    path: ['fields'],
+    error: 'forms.periodFieldRequired',
+  })
+  .refine(({ kind, fields }) => kind === 'purchase' || fields.length > 0, {
+    path: ['fields'],
+    error: 'forms.fieldsRequired',
+  })
   .refine(
-    ({ amountFieldKey, fields }) => amountFieldKey === null || fields.some(({ key, type }) => key === amountFieldKey && type === 'number'),
+    ({ amountFieldKey, fields }) =>
+      amountFieldKey === null ||
+      fields.some(
+        ({ key, type }) => key === amountFieldKey && type === 'number',
+      ),
     { path: ['amountFieldKey'] },
   );
 

@@ -1,9 +1,21 @@
-import { getApprovalOutcome, getPendingStep, recordDecision, type Approval, type DecisionOutcome } from '../approvals/Approval';
-import { buildPendingApproval, type PendingApproval } from '../approvals/PendingApproval';
+import {
+  getApprovalOutcome,
+  getPendingStep,
+  recordDecision,
+  type Approval,
+  type DecisionOutcome,
+} from '../approvals/Approval';
+import {
+  buildPendingApproval,
+  type PendingApproval,
+} from '../approvals/PendingApproval';
 import { refreshApprovers, type Handover } from '../approvals/resolveApprovers';
 import { isPresent, removeDuplicates } from '../common/arrays';
 import { DomainError } from '../common/DomainError';
-import { resolveCurrentUnitId, type Directory } from '../organisation/Directory';
+import {
+  resolveCurrentUnitId,
+  type Directory,
+} from '../organisation/Directory';
 import type { User } from '../organisation/User';
 import { getFormScope } from './access';
 import type { SubmittedForm } from './FormRequest';
@@ -22,7 +34,10 @@ interface FormDecision {
 }
 
 export function getApprovalFields(approval: Approval) {
-  const keys = approval.steps.flatMap(step => [step.approverKey, step.decision?.userId]);
+  const keys = approval.steps.flatMap(step => [
+    step.approverKey,
+    step.decision?.userId,
+  ]);
   return {
     approval,
     approverKey: getPendingStep(approval)?.approverKey ?? null,
@@ -31,16 +46,29 @@ export function getApprovalFields(approval: Approval) {
 }
 
 /** Null unless the form waits for a decision. */
-export function buildFormApprovalRow(form: SubmittedForm): PendingApproval | null {
+export function buildFormApprovalRow(
+  form: SubmittedForm,
+): PendingApproval | null {
   return buildPendingApproval(
-    { id: form.id, subjectType: 'form', reference: form.reference, title: form.templateName, isUrgent: false, ...getFormScope(form) },
+    {
+      id: form.id,
+      subjectType: 'form',
+      reference: form.reference,
+      title: form.templateName,
+      isUrgent: false,
+      ...getFormScope(form),
+    },
     form.status === 'submitted' ? form.approval : null,
   );
 }
 
 function assertPending({ status }: SubmittedForm): void {
   if (status !== 'submitted') {
-    throw new DomainError(status === 'withdrawn' ? 'forms.alreadyWithdrawn' : 'forms.alreadyDecided');
+    throw new DomainError(
+      status === 'withdrawn'
+        ? 'forms.alreadyWithdrawn'
+        : 'forms.alreadyDecided',
+    );
   }
 }
 
@@ -53,38 +81,73 @@ export async function applyDecision(
   if (form.approval.steps[stepNumber - 1] !== getPendingStep(form.approval)) {
     throw new DomainError('approvals.alreadyDecided');
   }
-  const { approval } = recordDecision(form.approval, getFormScope(form), { user: caller, outcome, comment, now });
+  const { approval } = recordDecision(form.approval, getFormScope(form), {
+    user: caller,
+    outcome,
+    comment,
+    now,
+  });
   const status = getApprovalOutcome(approval);
   const advanced = { ...form, ...getApprovalFields(approval), updatedAt: now };
   if (status === 'pending') {
     return advanced;
   }
-  const decided = { ...advanced, status, decidedBy: caller.id, decisionComment: comment, decidedAt: now };
+  const decided = {
+    ...advanced,
+    status,
+    decidedBy: caller.id,
+    decisionComment: comment,
+    decidedAt: now,
+  };
   if (status === 'rejected') {
     return { ...decided, leaveEndDate: null };
   }
   const { fulfillingUnitId } = form.template;
-  return { ...decided, fulfillingUnitId: fulfillingUnitId && (await resolveCurrentUnitId(directory, fulfillingUnitId)) };
+  return {
+    ...decided,
+    fulfillingUnitId:
+      fulfillingUnitId &&
+      (await resolveCurrentUnitId(directory, fulfillingUnitId)),
+  };
 }
 
-export function applyWithdrawal({ caller, now }: FormMoveContext, form: SubmittedForm): SubmittedForm {
+export function applyWithdrawal(
+  { caller, now }: FormMoveContext,
+  form: SubmittedForm,
+): SubmittedForm {
   if (form.requesterId !== caller.id) {
     throw new DomainError('common.forbidden');
   }
   assertPending(form);
-  return { ...form, status: 'withdrawn', approverKey: null, leaveEndDate: null, withdrawnAt: now, updatedAt: now };
+  return {
+    ...form,
+    status: 'withdrawn',
+    approverKey: null,
+    leaveEndDate: null,
+    withdrawnAt: now,
+    updatedAt: now,
+  };
 }
 
 /** Brings a form's unit, fulfilling unit and undecided steps in line with `directory`. */
-export async function applyReorganisation(directory: Directory, form: SubmittedForm, handover: Handover | null): Promise<SubmittedForm> {
+export async function applyReorganisation(
+  directory: Directory,
+  form: SubmittedForm,
+  handover: Handover | null,
+): Promise<SubmittedForm> {
   const [unitId, fulfillingUnitId] = await Promise.all([
     resolveCurrentUnitId(directory, form.unitId),
-    form.fulfillingUnitId && resolveCurrentUnitId(directory, form.fulfillingUnitId),
+    form.fulfillingUnitId &&
+      resolveCurrentUnitId(directory, form.fulfillingUnitId),
   ]);
   if (form.status !== 'submitted') {
     return { ...form, unitId, fulfillingUnitId };
   }
   const { name: unitName, siteId } = await directory.getUnit(unitId);
-  const approval = await refreshApprovers({ directory, unitId, siteId }, form.approval, handover);
+  const approval = await refreshApprovers(
+    { directory, unitId, siteId },
+    form.approval,
+    handover,
+  );
   return { ...form, unitId, unitName, siteId, ...getApprovalFields(approval) };
 }

@@ -5,7 +5,8 @@ import { parseNumber, toNumberText } from './numbers';
 export const MAX_AMOUNT_MINOR = 1e14;
 
 /** ISO 4217 exponents other than 2. Intl is not asked, because its data differs between devices and the server. */
-const ZERO_DIGIT_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const ZERO_DIGIT_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 export interface MoneyFormat {
@@ -39,13 +40,19 @@ export function assertAmountInRange(amountMinor: number): void {
 }
 
 /** Parses a typed amount into minor units, or throws a DomainError. */
-export function parseAmountMinor(text: string, { language, currency }: MoneyFormat): number {
+export function parseAmountMinor(
+  text: string,
+  { language, currency }: MoneyFormat,
+): number {
   const amount = parseNumber(text, language, getMinorDigitCount(currency));
   const amountMinor = toMinorUnits(amount, currency);
   assertAmountInRange(amountMinor);
   return amountMinor;
 }
 
-export function toAmountText(amountMinor: number, { language, currency }: MoneyFormat): string {
+export function toAmountText(
+  amountMinor: number,
+  { language, currency }: MoneyFormat,
+): string {
   return toNumberText(toMajorUnits(amountMinor, currency), language);
 }

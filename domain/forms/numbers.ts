@@ -2,7 +2,7 @@ import { DomainError } from '../common/DomainError';
 import type { Language } from '../common/Preferences';
 import { normalizeText } from '../common/text';
 
-export const MAX_FRACTION_DIGIT_COUNT = 6;
+const MAX_FRACTION_DIGIT_COUNT = 6;
 export const MAX_NUMBER_TEXT_LENGTH = 30;
 /** A double holds every decimal of this many digits without loss. */
 const MAX_DIGIT_COUNT = 15;
@@ -17,9 +17,15 @@ const CONVENTIONS = {
 };
 
 /** Parses a number typed with either decimal separator, or throws a DomainError. */
-export function parseNumber(text: string, language: Language, maxFractionDigitCount = MAX_FRACTION_DIGIT_COUNT): number {
+export function parseNumber(
+  text: string,
+  language: Language,
+  maxFractionDigitCount = MAX_FRACTION_DIGIT_COUNT,
+): number {
   const normalizedText = normalizeText(text).trim().replace('\u2212', '-');
-  const match = CONVENTIONS[language].patterns.map(pattern => pattern.exec(normalizedText)).find(Boolean);
+  const match = CONVENTIONS[language].patterns
+    .map(pattern => pattern.exec(normalizedText))
+    .find(Boolean);
   if (!match || !/\d/.test(normalizedText)) {
     throw new DomainError('forms.invalidNumber');
   }
@@ -29,7 +35,9 @@ export function parseNumber(text: string, language: Language, maxFractionDigitCo
   if (fractionDigits.length > maxFractionDigitCount) {
     throw maxFractionDigitCount === 0
       ? new DomainError('forms.wholeNumberRequired')
-      : new DomainError('forms.tooManyDecimals', { maxCount: maxFractionDigitCount });
+      : new DomainError('forms.tooManyDecimals', {
+          maxCount: maxFractionDigitCount,
+        });
   }
   if (integerDigits.length + fractionDigits.length > MAX_DIGIT_COUNT) {
     throw new DomainError('forms.numberTooLarge');

@@ -1,4 +1,7 @@
-import { selectApplicableSteps, type ApprovalStep } from '../approvals/ApprovalStep';
+import {
+  selectApplicableSteps,
+  type ApprovalStep,
+} from '../approvals/ApprovalStep';
 import { startApproval } from '../approvals/resolveApprovers';
 import { DomainError } from '../common/DomainError';
 import type { Language } from '../common/Preferences';
@@ -20,11 +23,23 @@ interface Submission {
 }
 
 /** An amount in another currency than the thresholds can't be compared with them, so it takes every step. */
-function selectFormSteps(template: FormTemplate, { purchase, values }: FormContent, currency: string): ApprovalStep[] {
-  const fieldAmount = template.amountFieldKey && values[template.amountFieldKey];
-  const fieldAmountMinor = typeof fieldAmount === 'number' ? toMinorUnits(fieldAmount, currency) : null;
+function selectFormSteps(
+  template: FormTemplate,
+  { purchase, values }: FormContent,
+  currency: string,
+): ApprovalStep[] {
+  const fieldAmount =
+    template.amountFieldKey && values[template.amountFieldKey];
+  const fieldAmountMinor =
+    typeof fieldAmount === 'number'
+      ? toMinorUnits(fieldAmount, currency)
+      : null;
   const amountMinor = purchase?.totalMinor ?? fieldAmountMinor;
-  return selectApplicableSteps(template.steps, template.approverRole, currency === template.currency ? amountMinor : Infinity);
+  return selectApplicableSteps(
+    template.steps,
+    template.approverRole,
+    currency === template.currency ? amountMinor : Infinity,
+  );
 }
 
 /** Validates a draft and names its approvers. Throws the first issue, with its path as `field`. */
@@ -32,13 +47,21 @@ export async function prepareSubmission(
   { caller, directory, now }: FormMoveContext,
   { draft, template, language, unit, site }: Submission,
 ): Promise<Omit<SubmittedForm, 'reference' | 'files'>> {
-  const { content, issues: [issue] } = validateForm(template, fitInput(template, draft), { language, site });
+  const {
+    content,
+    issues: [issue],
+  } = validateForm(template, fitInput(template, draft), { language, site });
   if (issue) {
     throw new DomainError(issue.code, { ...issue.params, field: issue.path });
   }
   const location = { unitId: unit.id, siteId: site.id };
   const steps = selectFormSteps(template, content, site.currency);
-  const approval = await startApproval({ directory, ...location }, caller, steps, now);
+  const approval = await startApproval(
+    { directory, ...location },
+    caller,
+    steps,
+    now,
+  );
   return {
     id: draft.id,
     status: 'submitted',

@@ -1,11 +1,28 @@
 import type { WorkCalendar } from '../common/calendar';
 import { DomainError, type ErrorCode } from '../common/DomainError';
 import type { Language } from '../common/Preferences';
-import { calendarDateSchema, createTextSchema, parseInput } from '../common/schemas';
+import {
+  calendarDateSchema,
+  createTextSchema,
+  parseInput,
+} from '../common/schemas';
 import { MAX_ATTACHMENT_COUNT } from '../files/StagedUpload';
-import { listFileKeys, toDateRange, toFileKeys, toText, type DateRange, type FormInput, type InputPath } from './FormInput';
+import {
+  listFileKeys,
+  toDateRange,
+  toFileKeys,
+  toText,
+  type DateRange,
+  type FormInput,
+  type InputPath,
+} from './FormInput';
 import type { FieldValue, FormContent } from './FormRequest';
-import { findPeriodField, type FieldDef, type FieldType, type FormLayout } from './FormTemplate';
+import {
+  findPeriodField,
+  type FieldDef,
+  type FieldType,
+  type FormLayout,
+} from './FormTemplate';
 import { IssueCollector, type Issue } from './IssueCollector';
 import { buildLeave } from './leave';
 import { parseNumber, toNumberText } from './numbers';
@@ -32,13 +49,21 @@ export interface ValidationContext {
   site: WorkCalendar & { currency: string };
 }
 
-function parseBoundedNumber({ min, max }: FieldDef, text: string, language: Language): number {
+function parseBoundedNumber(
+  { min, max }: FieldDef,
+  text: string,
+  language: Language,
+): number {
   const value = parseNumber(text, language);
   if (min !== null && value < min) {
-    throw new DomainError('forms.belowMin', { min: toNumberText(min, language) });
+    throw new DomainError('forms.belowMin', {
+      min: toNumberText(min, language),
+    });
   }
   if (max !== null && value > max) {
-    throw new DomainError('forms.aboveMax', { max: toNumberText(max, language) });
+    throw new DomainError('forms.aboveMax', {
+      max: toNumberText(max, language),
+    });
   }
   return value;
 }
@@ -58,7 +83,11 @@ export function parseDateRange(value: unknown): DateRange | null {
   return { startDate, endDate };
 }
 
-function parseOptionalValue(field: FieldDef, value: unknown, language: Language): FieldValue {
+function parseOptionalValue(
+  field: FieldDef,
+  value: unknown,
+  language: Language,
+): FieldValue {
   const text = toText(value).trim();
   switch (field.type) {
     case 'text':
@@ -78,7 +107,11 @@ function parseOptionalValue(field: FieldDef, value: unknown, language: Language)
   }
 }
 
-function parseValue(field: FieldDef, input: unknown, language: Language): FieldValue {
+function parseValue(
+  field: FieldDef,
+  input: unknown,
+  language: Language,
+): FieldValue {
   const value = parseOptionalValue(field, input, language);
   if (value === null && field.required) {
     throw new DomainError(REQUIRED_CODES[field.type]);
@@ -87,11 +120,19 @@ function parseValue(field: FieldDef, input: unknown, language: Language): FieldV
 }
 
 /** Checks the limits that all fields of `type` share. */
-function assertSharedLimit(type: FieldType, values: FormContent['values']): void {
-  if (type === 'attachment' && listFileKeys(values).length > MAX_ATTACHMENT_COUNT) {
+function assertSharedLimit(
+  type: FieldType,
+  values: FormContent['values'],
+): void {
+  if (
+    type === 'attachment' &&
+    listFileKeys(values).length > MAX_ATTACHMENT_COUNT
+  ) {
     throw new DomainError('files.countExceeded');
   }
-  const texts = Object.values(values).filter(value => typeof value === 'string');
+  const texts = Object.values(values).filter(
+    value => typeof value === 'string',
+  );
   if (type === 'text' && texts.join('').length > MAX_TOTAL_TEXT_LENGTH) {
     throw new DomainError('common.tooLong');
   }
@@ -106,7 +147,11 @@ export function validateForm(
   const collector = new IssueCollector<InputPath>();
   const content: FormContent = { values: {}, leave: null, purchase: null };
   if (kind === 'purchase') {
-    content.purchase = parsePurchase(input.lines, { language, currency: site.currency }, collector);
+    content.purchase = parsePurchase(
+      input.lines,
+      { language, currency: site.currency },
+      collector,
+    );
   }
   const leaveField = kind === 'leave' ? findPeriodField(fields) : undefined;
   for (const field of fields) {
@@ -117,7 +162,10 @@ export function validateForm(
         assertSharedLimit(field.type, content.values);
       }
       if (field === leaveField) {
-        content.leave = buildLeave({ ...toDateRange(value), ...input.halfDays }, site);
+        content.leave = buildLeave(
+          { ...toDateRange(value), ...input.halfDays },
+          site,
+        );
       }
     });
   }

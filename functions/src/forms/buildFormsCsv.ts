@@ -44,25 +44,43 @@ const translate = createTranslator({
 
 type Entry = [heading: string, cell: CsvCell];
 
-function listCommonEntries(form: SubmittedForm, language: Language, timeZone: string): Entry[] {
-  const approverNames = form.approval.steps.flatMap(step => step.decision?.userName ?? []);
+function listCommonEntries(
+  form: SubmittedForm,
+  language: Language,
+  timeZone: string,
+): Entry[] {
+  const approverNames = form.approval.steps.flatMap(
+    step => step.decision?.userName ?? [],
+  );
   return [
     [translate(language, 'reference'), form.reference],
     [translate(language, 'template'), form.templateName],
     [translate(language, 'requester'), form.requesterName],
     [translate(language, 'unit'), form.unitName],
-    [translate(language, 'submittedOn'), getDateInTimeZone(form.submittedAt, timeZone)],
-    [translate(language, 'approvedOn'), form.decidedAt && getDateInTimeZone(form.decidedAt, timeZone)],
+    [
+      translate(language, 'submittedOn'),
+      getDateInTimeZone(form.submittedAt, timeZone),
+    ],
+    [
+      translate(language, 'approvedOn'),
+      form.decidedAt && getDateInTimeZone(form.decidedAt, timeZone),
+    ],
     [translate(language, 'approvedBy'), approverNames.join(', ')],
   ];
 }
 
-function listKindEntries({ leave, purchase }: SubmittedForm, language: Language): Entry[] {
+function listKindEntries(
+  { leave, purchase }: SubmittedForm,
+  language: Language,
+): Entry[] {
   if (!purchase) {
     return leave ? [[translate(language, 'dayCount'), leave.dayCount]] : [];
   }
   const { currency } = purchase;
-  const lineTexts = purchase.lines.map(line => `${line.quantity} × ${line.description} (${toMajorUnits(line.unitPriceMinor, currency)})`);
+  const lineTexts = purchase.lines.map(
+    line =>
+      `${line.quantity} × ${line.description} (${toMajorUnits(line.unitPriceMinor, currency)})`,
+  );
   return [
     [translate(language, 'lines'), lineTexts.join('\n')],
     [translate(language, 'total'), toMajorUnits(purchase.totalMinor, currency)],
@@ -70,7 +88,11 @@ function listKindEntries({ leave, purchase }: SubmittedForm, language: Language)
   ];
 }
 
-function listFieldEntries(form: SubmittedForm, { key, label, type }: FieldDef, language: Language): Entry[] {
+function listFieldEntries(
+  form: SubmittedForm,
+  { key, label, type }: FieldDef,
+  language: Language,
+): Entry[] {
   const value = form.values[key];
   if (type === 'daterange') {
     const { startDate, endDate } = toDateRange(value);
@@ -80,9 +102,21 @@ function listFieldEntries(form: SubmittedForm, { key, label, type }: FieldDef, l
     ];
   }
   if (type === 'attachment') {
-    return [[label, listFieldFiles(value, form.files).map(file => file.fileName).join('\n')]];
+    return [
+      [
+        label,
+        listFieldFiles(value, form.files)
+          .map(file => file.fileName)
+          .join('\n'),
+      ],
+    ];
   }
-  return [[label, typeof value === 'string' || typeof value === 'number' ? value : null]];
+  return [
+    [
+      label,
+      typeof value === 'string' || typeof value === 'number' ? value : null,
+    ],
+  ];
 }
 
 /** Numbers a repeated heading, so that no value replaces another. */
@@ -99,14 +133,23 @@ function indexByHeading(entries: Entry[]): Map<string, CsvCell> {
 }
 
 /** One row for each form. Fields of different templates share a column if they have the same label. */
-export function buildFormsCsv(forms: SubmittedForm[], language: Language, timeZone: string): string {
+export function buildFormsCsv(
+  forms: SubmittedForm[],
+  language: Language,
+  timeZone: string,
+): string {
   const rows = forms.map(form =>
     indexByHeading([
       ...listCommonEntries(form, language, timeZone),
       ...listKindEntries(form, language),
-      ...form.template.fields.flatMap(field => listFieldEntries(form, field, language)),
+      ...form.template.fields.flatMap(field =>
+        listFieldEntries(form, field, language),
+      ),
     ]),
   );
   const headings = removeDuplicates(rows.flatMap(row => [...row.keys()]));
-  return writeCsv(headings, rows.map(row => headings.map(heading => row.get(heading) ?? null)));
+  return writeCsv(
+    headings,
+    rows.map(row => headings.map(heading => row.get(heading) ?? null)),
+  );
 }

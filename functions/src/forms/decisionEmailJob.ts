@@ -12,7 +12,10 @@ import { composeDecisionEmail } from './composeDecisionEmail';
 /** A failed delivery is retried. One whose outcome is unknown is not, so that no e-mail arrives twice. */
 export const decisionEmailJob = defineJob(
   'formDecisionEmail',
-  async ({ directory, mailer, reader }, job: Job<{ formId: string }, null, null>) => {
+  async (
+    { directory, mailer, reader },
+    job: Job<{ formId: string }, null, null>,
+  ) => {
     const form = await reader.get(SUBMITTED_FORMS, job.input.formId);
     const [requester, site, preferences] = await Promise.all([
       directory.getUser(form.requesterId),
@@ -21,7 +24,11 @@ export const decisionEmailJob = defineJob(
     ]);
     if (requester.active) {
       const outcome = await mailer.send({
-        ...composeDecisionEmail(form, requester, preferences?.language ?? site.language),
+        ...composeDecisionEmail(
+          form,
+          requester,
+          preferences?.language ?? site.language,
+        ),
         to: { name: requester.displayName, address: requester.email },
         fromName: 'Chancery',
         isAutomatic: true,
@@ -34,7 +41,16 @@ export const decisionEmailJob = defineJob(
   },
 );
 
-export function stageDecisionEmailJob({ firestore, now }: WorkContext, batch: WriteBatch, formId: string): void {
-  const job = buildJob(decisionEmailJob, { id: `${decisionEmailJob.kind}-${formId}`, input: { formId }, createdBy: null, createdAt: now });
+export function stageDecisionEmailJob(
+  { firestore, now }: WorkContext,
+  batch: WriteBatch,
+  formId: string,
+): void {
+  const job = buildJob(decisionEmailJob, {
+    id: `${decisionEmailJob.kind}-${formId}`,
+    input: { formId },
+    createdBy: null,
+    createdAt: now,
+  });
   batch.create(getDocumentRef(firestore, JOBS, job.id), job);
 }

@@ -8,5 +8,13 @@ import { saveFormTemplate } from './saveFormTemplate';
 import { submitForm } from './submitForm';
 
 export const formsEndpoints: Endpoint[] = [
-  saveFormTemplate, attachFormFiles, deleteFormDraft, submitForm, decideForm, withdrawForm, decisionEmailJob, getLeaveContext, exportForms,
+  saveFormTemplate,
+  attachFormFiles,
+  deleteFormDraft,
+  submitForm,
+  decideForm,
+  withdrawForm,
+  decisionEmailJob,
+  getLeaveContext,
+  exportForms,
 ];

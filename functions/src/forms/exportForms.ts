@@ -17,8 +17,15 @@ import { buildFormsCsv } from './buildFormsCsv';
 
 const MAX_EXPORTED_FORM_COUNT = 10_000;
 
-async function listApprovedForms({ caller, firestore }: CallContext, period: DateRange, timeZone: string) {
-  const queries = splitIntoChunks(listFulfillingUnitIds(caller), MAX_DISJUNCTION_COUNT).map(unitIds =>
+async function listApprovedForms(
+  { caller, firestore }: CallContext,
+  period: DateRange,
+  timeZone: string,
+) {
+  const queries = splitIntoChunks(
+    listFulfillingUnitIds(caller),
+    MAX_DISJUNCTION_COUNT,
+  ).map(unitIds =>
     getCollection(firestore, SUBMITTED_FORMS)
       .where('fulfillingUnitId', 'in', unitIds)
       .orderBy('decidedAt', 'desc')
@@ -31,25 +38,33 @@ async function listApprovedForms({ caller, firestore }: CallContext, period: Dat
     throw new DomainError('forms.exportEmpty');
   }
   if (formCount > MAX_EXPORTED_FORM_COUNT) {
-    throw new DomainError('forms.exportTooLarge', { maxCount: MAX_EXPORTED_FORM_COUNT });
+    throw new DomainError('forms.exportTooLarge', {
+      maxCount: MAX_EXPORTED_FORM_COUNT,
+    });
   }
   const forms = (await Promise.all(queries.map(listDocuments))).flat();
-  return forms.sort((first, second) => Number(first.decidedAt) - Number(second.decidedAt));
+  return forms.sort(
+    (first, second) => Number(first.decidedAt) - Number(second.decidedAt),
+  );
 }
 
 /** Dates are those at the site of the caller's unit. */
-export const exportForms = defineCallable(exportFormsContract, { roles: MAIL_ROLES, profile: 'transfer' }, async (context, { period, language }) => {
-  const { caller, directory } = context;
-  if (!caller.unitId) {
-    throw new DomainError('forms.noUnit');
-  }
-  const { siteId } = await directory.getUnit(caller.unitId);
-  const { timeZone } = await directory.getSite(siteId);
-  const forms = await listApprovedForms(context, period, timeZone);
-  const file = await storeTemporaryFile(context, {
-    fileName: `FRM_${period.startDate}_${period.endDate}.csv`,
-    mime: CSV_MIME,
-    content: Buffer.from(buildFormsCsv(forms, language, timeZone)),
-  });
-  return createDownloadLink(context, file);
-});
+export const exportForms = defineCallable(
+  exportFormsContract,
+  { roles: MAIL_ROLES, profile: 'transfer' },
+  async (context, { period, language }) => {
+    const { caller, directory } = context;
+    if (!caller.unitId) {
+      throw new DomainError('forms.noUnit');
+    }
+    const { siteId } = await directory.getUnit(caller.unitId);
+    const { timeZone } = await directory.getSite(siteId);
+    const forms = await listApprovedForms(context, period, timeZone);
+    const file = await storeTemporaryFile(context, {
+      fileName: `FRM_${period.startDate}_${period.endDate}.csv`,
+      mime: CSV_MIME,
+      content: Buffer.from(buildFormsCsv(forms, language, timeZone)),
+    });
+    return createDownloadLink(context, file);
+  },
+);

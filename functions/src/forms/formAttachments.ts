@@ -1,23 +1,38 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { listFileKeys } from '../../../domain/forms/FormInput';
-import { FORM_ATTACHMENTS, type FormAttachment } from '../../../domain/forms/FormRequest';
+import {
+  FORM_ATTACHMENTS,
+  type FormAttachment,
+} from '../../../domain/forms/FormRequest';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
 import { stageRemovedAttachments } from '../mail/mailAttachments';
 import { getCollection, listDocuments } from '../runtime/collections';
 import type { Services, WorkContext } from '../runtime/Services';
 
-export function listFormAttachments({ firestore }: Services, formId: string): Promise<FormAttachment[]> {
-  return listDocuments(getCollection(firestore, FORM_ATTACHMENTS).where('parentType', '==', 'form').where('parentId', '==', formId));
+export function listFormAttachments(
+  { firestore }: Services,
+  formId: string,
+): Promise<FormAttachment[]> {
+  return listDocuments(
+    getCollection(firestore, FORM_ATTACHMENTS)
+      .where('parentType', '==', 'form')
+      .where('parentId', '==', formId),
+  );
 }
 
 /** Splits `attachments` by whether `values` names them. */
-export function partitionAttachments(attachments: FormAttachment[], values: Record<string, unknown>) {
+export function partitionAttachments(
+  attachments: FormAttachment[],
+  values: Record<string, unknown>,
+) {
   const fileKeys = listFileKeys(values);
   return {
     used: attachments.filter(({ fileKey }) => fileKeys.includes(fileKey)),
     unused: attachments.filter(({ fileKey }) => !fileKeys.includes(fileKey)),
-    missingFileKeys: fileKeys.filter(key => attachments.every(({ fileKey }) => fileKey !== key)),
+    missingFileKeys: fileKeys.filter(key =>
+      attachments.every(({ fileKey }) => fileKey !== key),
+    ),
   };
 }
 
@@ -35,7 +50,10 @@ export class AttachmentRemoval {
   /** Never throws, because the command has already committed. */
   async removeFiles(): Promise<void> {
     await removeAttachmentFiles(this.context, this.attachments).catch(error =>
-      logger.error(`Files not removed: attachmentIds=${this.attachments.map(({ id }) => id)}`, error),
+      logger.error(
+        `Files not removed: attachmentIds=${this.attachments.map(({ id }) => id)}`,
+        error,
+      ),
     );
   }
 }

@@ -1,10 +1,16 @@
 import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 import { DomainError } from '../../../domain/common/DomainError';
-import { getReferenceSeries, type IssuedReference } from '../../../domain/common/reference';
+import {
+  getReferenceSeries,
+  type IssuedReference,
+} from '../../../domain/common/reference';
 import { submitFormContract } from '../../../domain/forms/contracts';
 import { buildFormApprovalRow } from '../../../domain/forms/formMoves';
-import { FORM_REQUESTS, type SubmittedForm } from '../../../domain/forms/FormRequest';
+import {
+  FORM_REQUESTS,
+  type SubmittedForm,
+} from '../../../domain/forms/FormRequest';
 import { FORM_TEMPLATES } from '../../../domain/forms/FormTemplate';
 import { prepareSubmission } from '../../../domain/forms/prepareSubmission';
 import { UNITS } from '../../../domain/organisation/Unit';
@@ -15,7 +21,11 @@ import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
-import { AttachmentRemoval, listFormAttachments, partitionAttachments } from './formAttachments';
+import {
+  AttachmentRemoval,
+  listFormAttachments,
+  partitionAttachments,
+} from './formAttachments';
 import { loadOwnDraft, prefetchForm, toFormState } from './formStore';
 
 type SubmitInput = z.output<typeof submitFormContract.input>;
@@ -30,7 +40,9 @@ async function loadSubmission(context: CallContext, input: SubmitInput) {
   const { caller, directory, reader } = context;
   const draft = await loadOwnDraft(context, input.formId);
   if (input.unitId !== caller.unitId || input.templateId !== draft.templateId) {
-    throw new DomainError(caller.unitId ? 'common.versionConflict' : 'forms.noUnit');
+    throw new DomainError(
+      caller.unitId ? 'common.versionConflict' : 'forms.noUnit',
+    );
   }
   const template = await reader.get(FORM_TEMPLATES, input.templateId);
   if (!template.active) {
@@ -47,7 +59,11 @@ async function loadSubmission(context: CallContext, input: SubmitInput) {
   return { draft, template, unit, site, language: input.language };
 }
 
-function stageSubmittedForm({ firestore, reader }: CallContext, batch: WriteBatch, form: SubmittedForm): void {
+function stageSubmittedForm(
+  { firestore, reader }: CallContext,
+  batch: WriteBatch,
+  form: SubmittedForm,
+): void {
   batch.update(
     getDocumentRef(firestore, FORM_REQUESTS, form.id),
     { ...form, lines: FieldValue.delete(), halfDays: FieldValue.delete() },
@@ -61,23 +77,33 @@ export const submitForm = defineCallable(
   { roles: ROLES, prefetch: prefetchSubmission },
   async (callContext, input) => {
     const removal = new AttachmentRemoval(callContext);
-    const state = await runCommand(callContext, input.commandId, async context => {
-      const [submission, attachments] = await Promise.all([loadSubmission(context, input), listFormAttachments(context, input.formId)]);
-      const prepared = await prepareSubmission(context, submission);
-      const { used, unused, missingFileKeys } = partitionAttachments(attachments, prepared.values);
-      if (missingFileKeys.length > 0) {
-        throw new DomainError('forms.fileMissing');
-      }
-      return {
-        series: getReferenceSeries('form', submission.site, context.now),
-        stage(batch: WriteBatch, { reference }: IssuedReference) {
-          const form = { ...prepared, files: used, reference };
-          stageSubmittedForm(context, batch, form);
-          removal.stageDocuments(batch, unused);
-          return toFormState(form);
-        },
-      };
-    });
+    const state = await runCommand(
+      callContext,
+      input.commandId,
+      async context => {
+        const [submission, attachments] = await Promise.all([
+          loadSubmission(context, input),
+          listFormAttachments(context, input.formId),
+        ]);
+        const prepared = await prepareSubmission(context, submission);
+        const { used, unused, missingFileKeys } = partitionAttachments(
+          attachments,
+          prepared.values,
+        );
+        if (missingFileKeys.length > 0) {
+          throw new DomainError('forms.fileMissing');
+        }
+        return {
+          series: getReferenceSeries('form', submission.site, context.now),
+          stage(batch: WriteBatch, { reference }: IssuedReference) {
+            const form = { ...prepared, files: used, reference };
+            stageSubmittedForm(context, batch, form);
+            removal.stageDocuments(batch, unused);
+            return toFormState(form);
+          },
+        };
+      },
+    );
     await removal.removeFiles();
     return state;
   },

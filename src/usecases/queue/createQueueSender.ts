@@ -3,10 +3,11 @@ import { createMediaLinks } from '../../api/mediaLinks';
 import type { Adapters } from '../../services/Adapters';
 import type { QueueSender } from '../../sync/QueueSender';
 import { uploadFile } from '../files/uploadFile';
+import { formDraftHandler } from './formDraftHandler';
 import type { QueueClients, QueueHandler } from './QueueHandler';
 import { registrationHandler } from './registrationHandler';
 
-const HANDLERS: QueueHandler[] = [registrationHandler];
+const HANDLERS: QueueHandler[] = [registrationHandler, formDraftHandler];
 
 export function createQueueSender(
   {
