@@ -143,6 +143,83 @@ service cloud.firestore {
         && isApprover(getCaller(), resource.data.approverKey, true);
     }
 
+    match /formTemplates/{templateId} {
+      allow read: if isActive();
+    }
+
+    // The next three functions mirror domain/forms/access.ts.
+    function isFormApprover(user, form) {
+      return form.siteId in user.siteIds && hasMailRole(user) && (
+        user.id in form.approverKeys
+        || ('admins' in form.approverKeys && hasAnyRole(user, ['admin']))
+        || (form.approverKey != null && isApprover(user, form.approverKey, true))
+      );
+    }
+
+    function fulfilsForm(user, form) {
+      return hasMailRole(user) && (
+        (user.unitId != null && form.fulfillingUnitId == user.unitId)
+        || form.fulfillingUnitId in listManagedUnitIds(user)
+      );
+    }
+
+    function canReadForm(form) {
+      return isOwner(form.requesterId) || (
+        isActive()
+        && form.status != 'draft'
+        && (isFormApprover(getCaller(), form) || fulfilsForm(getCaller(), form))
+      );
+    }
+
+    function isOwnDraft(form) {
+      return isOwner(form.requesterId) && form.status == 'draft';
+    }
+
+    function isShortText(value) {
+      return value is string && value.size() <= 128;
+    }
+
+    // Mirrors FormDraft in domain/forms/FormRequest.ts. The id is a version 4 uuid, so it can't
+    // equal the version 5 id of a mail item, with which it shares the approvals collection.
+    function isWellFormedDraft(form, formId) {
+      return form.keys().hasOnly([
+          'id', 'status', 'templateId', 'templateName', 'kind', 'requesterId', 'unitId',
+          'values', 'lines', 'halfDays', 'updatedAt'
+        ])
+        && form.id == formId
+        && formId.matches('[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[0-9a-f]{4}-[0-9a-f]{12}')
+        && isShortText(form.templateId)
+        && isShortText(form.templateName)
+        && isShortText(form.unitId)
+        && form.kind in ['leave', 'purchase', 'mission', 'other']
+        && form['values'] is map && form['values'].size() <= 150
+        && form.lines is list && form.lines.size() <= 100
+        && form.halfDays.keys().hasOnly(['startsAtNoon', 'endsAtNoon'])
+        && form.halfDays.startsAtNoon is bool
+        && form.halfDays.endsAtNoon is bool
+        && form.updatedAt is int;
+    }
+
+    // The deleteFormDraft function deletes a draft, together with its files.
+    match /formRequests/{formId} {
+      // The editor watches a new draft before its first save.
+      allow get: if isActive() && (resource == null || canReadForm(resource.data));
+      allow list: if isOwner(resource.data.requesterId);
+      allow list: if isActive() && fulfilsForm(getCaller(), resource.data);
+      allow create: if isOwnDraft(request.resource.data)
+        && isWellFormedDraft(request.resource.data, formId);
+      allow update: if isOwnDraft(resource.data)
+        && isOwnDraft(request.resource.data)
+        && isWellFormedDraft(request.resource.data, formId);
+    }
+
+    match /attachments/{attachmentId} {
+      // Only the requester uploads, and the editor watches a new draft's files before its first save.
+      allow read: if resource.data.parentType == 'form' && isOwner(resource.data.uploadedBy);
+      allow read: if resource.data.parentType == 'form'
+        && canReadForm(getDocument('formRequests', resource.data.parentId));
+    }
+
     function hasAnyRoleAtSite(siteId, roles) {
       return isActiveAtSite(siteId) && hasAnyRole(getCaller(), roles);
     }
