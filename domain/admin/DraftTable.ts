@@ -31,12 +31,17 @@ export class DraftTable<Document extends { id: string }> {
   }
 
   async getById(id: string): Promise<Document> {
-    return this.documentsById.get(id) ?? this.addStored(await this.source.getById(id));
+    return (
+      this.documentsById.get(id) ??
+      this.addStored(await this.source.getById(id))
+    );
   }
 
   /** Reads many keys together, so that later `listByKey` calls make no request. */
   async preloadKeys(keys: string[]): Promise<void> {
-    const missingKeys = removeDuplicates(keys).filter(key => !this.loadedKeys.has(key));
+    const missingKeys = removeDuplicates(keys).filter(
+      key => !this.loadedKeys.has(key),
+    );
     if (missingKeys.length > 0) {
       const documents = await this.source.listByKeys(missingKeys);
       documents.forEach(document => this.addStored(document));
@@ -50,14 +55,19 @@ export class DraftTable<Document extends { id: string }> {
   }
 
   /** Applies the uncommitted writes to a query's result. `isMatch` repeats the query's filter. */
-  overlayResult(storedDocuments: Document[], isMatch: (document: Document) => boolean): Document[] {
+  overlayResult(
+    storedDocuments: Document[],
+    isMatch: (document: Document) => boolean,
+  ): Document[] {
     storedDocuments.forEach(document => this.addStored(document));
     return [...this.documentsById.values()].filter(isMatch);
   }
 
   putDocument(document: Document): void {
     const change = this.changesById.get(document.id);
-    const before = change ? change.before : (this.documentsById.get(document.id) ?? null);
+    const before = change
+      ? change.before
+      : (this.documentsById.get(document.id) ?? null);
     if (isEqual(before, document)) {
       this.changesById.delete(document.id);
     } else {
@@ -66,7 +76,10 @@ export class DraftTable<Document extends { id: string }> {
     this.indexDocument(document);
   }
 
-  async updateById(id: string, getPatch: (document: Document) => Partial<Document>): Promise<void> {
+  async updateById(
+    id: string,
+    getPatch: (document: Document) => Partial<Document>,
+  ): Promise<void> {
     const document = await this.getById(id);
     this.putDocument({ ...document, ...getPatch(document) });
   }
@@ -84,7 +97,9 @@ export class DraftTable<Document extends { id: string }> {
 
   private indexDocument(document: Document): Document {
     const listOthers = (key: string) =>
-      (this.documentsByKey.get(key) ?? []).filter(({ id }) => id !== document.id);
+      (this.documentsByKey.get(key) ?? []).filter(
+        ({ id }) => id !== document.id,
+      );
     const previous = this.documentsById.get(document.id);
     if (previous) {
       const previousKey = this.getKey(previous);

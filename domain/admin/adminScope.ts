@@ -1,4 +1,10 @@
-import { hasAnyRole, hasRole, isActiveAtSite, MAIL_ROLES, type User } from '../organisation/User';
+import {
+  hasAnyRole,
+  hasRole,
+  isActiveAtSite,
+  MAIL_ROLES,
+  type User,
+} from '../organisation/User';
 
 export function isActiveAdmin(user: User): boolean {
   return user.active && hasRole(user, 'admin');

@@ -6,7 +6,10 @@ import type { UserFields } from './schemas';
 
 /** Keeps the stored order, so the same sites in another order are no change. */
 function mergeSiteIds(storedIds: string[], siteIds: string[]): string[] {
-  return removeDuplicates([...storedIds.filter(id => siteIds.includes(id)), ...siteIds]);
+  return removeDuplicates([
+    ...storedIds.filter(id => siteIds.includes(id)),
+    ...siteIds,
+  ]);
 }
 
 /** A user document with its derived fields. Relations to other documents carry over from `before`. */
@@ -21,7 +24,9 @@ export function buildUser(
     id,
     authSubject: id,
     ...fields,
-    extraRoles: ROLES.filter(role => role !== fields.role && fields.extraRoles.includes(role)),
+    extraRoles: ROLES.filter(
+      role => role !== fields.role && fields.extraRoles.includes(role),
+    ),
     siteIds,
     unitId: unit?.id ?? null,
     unitName: unit?.name ?? null,

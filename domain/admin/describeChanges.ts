@@ -4,7 +4,12 @@ import type { OrganisationSettings } from '../organisation/OrganisationSettings'
 import type { Site } from '../organisation/Site';
 import type { Unit } from '../organisation/Unit';
 import type { User } from '../organisation/User';
-import type { AuditField, AuditRecord, AuditValue, FieldChange } from './AuditEntry';
+import type {
+  AuditField,
+  AuditRecord,
+  AuditValue,
+  FieldChange,
+} from './AuditEntry';
 import { getSiteFields } from './editableFields';
 import type { OrganisationDraft } from './OrganisationDraft';
 
@@ -16,10 +21,20 @@ function toStoredValue(value: AuditValue | undefined): AuditValue {
 }
 
 /** `hasNewId` marks references that changed, since two documents can have the same name. */
-function listFieldChanges(before: AuditValues | null, after: AuditValues, hasNewId: Partial<Record<AuditField, boolean>> = {}): FieldChange[] {
+function listFieldChanges(
+  before: AuditValues | null,
+  after: AuditValues,
+  hasNewId: Partial<Record<AuditField, boolean>> = {},
+): FieldChange[] {
   return (Object.keys(after) as AuditField[])
-    .map(field => ({ field, before: toStoredValue(before?.[field]), after: toStoredValue(after[field]) }))
-    .filter(change => hasNewId[change.field] || !isEqual(change.before, change.after));
+    .map(field => ({
+      field,
+      before: toStoredValue(before?.[field]),
+      after: toStoredValue(after[field]),
+    }))
+    .filter(
+      change => hasNewId[change.field] || !isEqual(change.before, change.after),
+    );
 }
 
 function getSiteValues(site: Site): AuditValues {
@@ -27,9 +42,15 @@ function getSiteValues(site: Site): AuditValues {
   return { ...fields, ...letterhead };
 }
 
-async function getUnitValues(draft: OrganisationDraft, unit: Unit): Promise<AuditValues> {
-  const getUnitName = async (id: string | null) => (id ? (await draft.units.getById(id)).name : null);
-  const stepUnitNames = await Promise.all(unit.approvalSteps.map(step => getUnitName(step.unitId)));
+async function getUnitValues(
+  draft: OrganisationDraft,
+  unit: Unit,
+): Promise<AuditValues> {
+  const getUnitName = async (id: string | null) =>
+    id ? (await draft.units.getById(id)).name : null;
+  const stepUnitNames = await Promise.all(
+    unit.approvalSteps.map(step => getUnitName(step.unitId)),
+  );
   return {
     name: unit.name,
     site: (await draft.sites.getById(unit.siteId)).code,
@@ -43,8 +64,13 @@ async function getUnitValues(draft: OrganisationDraft, unit: Unit): Promise<Audi
   };
 }
 
-async function getUserValues(draft: OrganisationDraft, user: User): Promise<AuditValues> {
-  const sites = await Promise.all(user.siteIds.map(id => draft.sites.getById(id)));
+async function getUserValues(
+  draft: OrganisationDraft,
+  user: User,
+): Promise<AuditValues> {
+  const sites = await Promise.all(
+    user.siteIds.map(id => draft.sites.getById(id)),
+  );
   return {
     name: user.displayName,
     email: user.email,
@@ -61,39 +87,64 @@ async function getSettingsValues(
   draft: OrganisationDraft,
   { alternateApproverId, ...values }: OrganisationSettings,
 ): Promise<AuditValues> {
-  const alternate = alternateApproverId ? await draft.users.getById(alternateApproverId) : null;
+  const alternate = alternateApproverId
+    ? await draft.users.getById(alternateApproverId)
+    : null;
   return { ...values, alternateApprover: alternate?.displayName ?? null };
 }
 
-export function describeSiteChange(before: Site | null, after: Site): AuditRecord {
+export function describeSiteChange(
+  before: Site | null,
+  after: Site,
+): AuditRecord {
   return {
     action: before ? 'siteChanged' : 'siteAdded',
     subjectName: after.name,
     siteIds: [after.id],
-    changes: listFieldChanges(before && getSiteValues(before), getSiteValues(after)),
+    changes: listFieldChanges(
+      before && getSiteValues(before),
+      getSiteValues(after),
+    ),
   };
 }
 
-export async function describeUnitChange(draft: OrganisationDraft, before: Unit | null, after: Unit): Promise<AuditRecord> {
+export async function describeUnitChange(
+  draft: OrganisationDraft,
+  before: Unit | null,
+  after: Unit,
+): Promise<AuditRecord> {
   return {
     action: before ? 'unitChanged' : 'unitAdded',
     subjectName: after.name,
     siteIds: removeDuplicates([before?.siteId, after.siteId].filter(isPresent)),
-    changes: listFieldChanges(before && (await getUnitValues(draft, before)), await getUnitValues(draft, after), {
-      parent: before !== null && before.parentUnitId !== after.parentUnitId,
-      manager: before !== null && before.managerUserId !== after.managerUserId,
-    }),
+    changes: listFieldChanges(
+      before && (await getUnitValues(draft, before)),
+      await getUnitValues(draft, after),
+      {
+        parent: before !== null && before.parentUnitId !== after.parentUnitId,
+        manager:
+          before !== null && before.managerUserId !== after.managerUserId,
+      },
+    ),
   };
 }
 
-export async function describeUserChange(draft: OrganisationDraft, before: User | null, after: User): Promise<AuditRecord> {
+export async function describeUserChange(
+  draft: OrganisationDraft,
+  before: User | null,
+  after: User,
+): Promise<AuditRecord> {
   return {
     action: before ? 'userChanged' : 'userAdded',
     subjectName: after.displayName,
     siteIds: removeDuplicates([...(before?.siteIds ?? []), ...after.siteIds]),
-    changes: listFieldChanges(before && (await getUserValues(draft, before)), await getUserValues(draft, after), {
-      unit: before !== null && before.unitId !== after.unitId,
-    }),
+    changes: listFieldChanges(
+      before && (await getUserValues(draft, before)),
+      await getUserValues(draft, after),
+      {
+        unit: before !== null && before.unitId !== after.unitId,
+      },
+    ),
   };
 }
 
@@ -106,8 +157,13 @@ export async function describeSettingsChange(
     action: 'settingsChanged',
     subjectName: '',
     siteIds: [],
-    changes: listFieldChanges(await getSettingsValues(draft, before), await getSettingsValues(draft, after), {
-      alternateApprover: before.alternateApproverId !== after.alternateApproverId,
-    }),
+    changes: listFieldChanges(
+      await getSettingsValues(draft, before),
+      await getSettingsValues(draft, after),
+      {
+        alternateApprover:
+          before.alternateApproverId !== after.alternateApproverId,
+      },
+    ),
   };
 }

@@ -1,18 +1,28 @@
 import isEqual from 'fast-deep-equal';
 import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import { v4 as uuidV4 } from 'uuid';
-import { AUDIT_ENTRIES, type AuditRecord } from '../../../domain/admin/AuditEntry';
+import {
+  AUDIT_ENTRIES,
+  type AuditRecord,
+} from '../../../domain/admin/AuditEntry';
 import type { DocumentChange } from '../../../domain/admin/DraftTable';
 import type { OrganisationDraft } from '../../../domain/admin/OrganisationDraft';
 import { listWorkScopes } from '../../../domain/admin/workScopes';
-import { defineCollection, type Collection } from '../../../domain/common/collection';
+import {
+  defineCollection,
+  type Collection,
+} from '../../../domain/common/collection';
 import { JOBS } from '../../../domain/common/Job';
 import { SITES } from '../../../domain/organisation/Site';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { USERS, type User } from '../../../domain/organisation/User';
 import { buildJob } from '../jobs/buildJob';
 import { getDocumentRef } from '../runtime/collections';
-import { createWorkContext, type Services, type WorkContext } from '../runtime/Services';
+import {
+  createWorkContext,
+  type Services,
+  type WorkContext,
+} from '../runtime/Services';
 import { createOrganisationDraft } from './createOrganisationDraft';
 import { reorganiseJob, type ReorganiseInput } from './reorganiseJob';
 
@@ -23,9 +33,14 @@ function getRevisionRef({ firestore }: Services) {
   return getDocumentRef(firestore, REVISIONS, ORGANISATION_REVISION_ID);
 }
 
-function getChangedFields<Document extends object>(before: Document, after: Document) {
+function getChangedFields<Document extends object>(
+  before: Document,
+  after: Document,
+) {
   return Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => !isEqual(before[field as keyof Document], value)),
+    Object.entries(after).filter(
+      ([field, value]) => !isEqual(before[field as keyof Document], value),
+    ),
   );
 }
 
@@ -43,24 +58,46 @@ export class OrganisationWriter {
   ) {}
 
   /** Throws `common.forbidden` unless `callerId` is an active admin. */
-  static async open(services: Services, callerId: string): Promise<OrganisationWriter> {
+  static async open(
+    services: Services,
+    callerId: string,
+  ): Promise<OrganisationWriter> {
     const revision = await getRevisionRef(services).get();
     const context = createWorkContext(services);
     const draft = createOrganisationDraft(context, callerId);
     await draft.assertAdminOf([]);
-    return new OrganisationWriter(context, draft, await draft.getCaller(), revision.updateTime);
+    return new OrganisationWriter(
+      context,
+      draft,
+      await draft.getCaller(),
+      revision.updateTime,
+    );
   }
 
   /** Stages the draft's changes, their audit entries and any job they need. Returns the job's id. */
-  stageChanges(batch: WriteBatch, records: AuditRecord[], followUp: Partial<ReorganiseInput> = {}): string | null {
+  stageChanges(
+    batch: WriteBatch,
+    records: AuditRecord[],
+    followUp: Partial<ReorganiseInput> = {},
+  ): string | null {
     const changes = this.draft.takeChanges();
     this.stageRevision(batch);
     this.stageDocuments(batch, SITES, changes.sites);
     this.stageDocuments(batch, UNITS, changes.units);
     this.stageDocuments(batch, USERS, changes.users);
-    records.filter(record => record.changes.length > 0).forEach(record => this.stageAuditEntry(batch, record));
+    records
+      .filter(record => record.changes.length > 0)
+      .forEach(record => this.stageAuditEntry(batch, record));
     const scopes = [...listWorkScopes(changes), ...(followUp.scopes ?? [])];
-    return scopes.length > 0 ? this.stageJob(batch, { actorId: this.actor.id, handover: null, mergedUnitId: null, ...followUp, scopes }) : null;
+    return scopes.length > 0
+      ? this.stageJob(batch, {
+          actorId: this.actor.id,
+          handover: null,
+          mergedUnitId: null,
+          ...followUp,
+          scopes,
+        })
+      : null;
   }
 
   /** Commits the changes so far. The draft stays usable, unless this throws. */
@@ -74,7 +111,9 @@ export class OrganisationWriter {
   private stageRevision(batch: WriteBatch): void {
     const revision = { revisionId: uuidV4() };
     if (this.revisionTime) {
-      batch.update(getRevisionRef(this.context), revision, { lastUpdateTime: this.revisionTime });
+      batch.update(getRevisionRef(this.context), revision, {
+        lastUpdateTime: this.revisionTime,
+      });
     } else {
       batch.create(getRevisionRef(this.context), revision);
     }
@@ -108,7 +147,12 @@ export class OrganisationWriter {
   }
 
   private stageJob(batch: WriteBatch, input: ReorganiseInput): string {
-    const job = buildJob(reorganiseJob, { id: uuidV4(), input, createdBy: this.actor.id, createdAt: this.context.now });
+    const job = buildJob(reorganiseJob, {
+      id: uuidV4(),
+      input,
+      createdBy: this.actor.id,
+      createdAt: this.context.now,
+    });
     batch.create(getDocumentRef(this.context.firestore, JOBS, job.id), job);
     return job.id;
   }

@@ -5,7 +5,8 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { DomainError } from '../../../domain/common/DomainError';
 import { createFirstAdmin } from './createFirstAdmin';
 
-const USAGE = 'Usage: npm run create-first-admin -- --project PROJECT_ID --email ADDRESS --name "FULL NAME"';
+const USAGE =
+  'Usage: npm run create-first-admin -- --project PROJECT_ID --email ADDRESS --name "FULL NAME"';
 
 function describeError(error: unknown): string {
   if (!(error instanceof DomainError)) {
@@ -19,7 +20,11 @@ function describeError(error: unknown): string {
 
 async function runCommandLine(): Promise<void> {
   const { project, email, name } = parseArgs({
-    options: { project: { type: 'string' }, email: { type: 'string' }, name: { type: 'string' } },
+    options: {
+      project: { type: 'string' },
+      email: { type: 'string' },
+      name: { type: 'string' },
+    },
   }).values;
   if (!project || !email || !name) {
     throw new Error(USAGE);

@@ -1,6 +1,13 @@
-import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
-import { REORGANISE_JOB_KIND, type WorkScope } from '../../../domain/admin/workScopes';
+import {
+  REORGANISE_JOB_KIND,
+  type WorkScope,
+} from '../../../domain/admin/workScopes';
 import { PENDING_APPROVALS } from '../../../domain/approvals/PendingApproval';
 import type { Job } from '../../../domain/common/Job';
 import { isOpen, MAIL_ITEMS } from '../../../domain/mail/MailItem';
@@ -26,17 +33,28 @@ interface ReorganiseCursor {
   lastId: string | null;
 }
 
-export function getScopeQuery({ firestore }: Services, scope: WorkScope): Query {
+export function getScopeQuery(
+  { firestore }: Services,
+  scope: WorkScope,
+): Query {
   if (scope.type === 'approvals') {
     const approvals = firestore.collection(PENDING_APPROVALS.name);
-    return scope.approverKeys ? approvals.where('approverKey', 'in', scope.approverKeys) : approvals;
+    return scope.approverKeys
+      ? approvals.where('approverKey', 'in', scope.approverKeys)
+      : approvals;
   }
   const operator = scope.field === 'unitPath' ? 'array-contains-any' : 'in';
-  const items = firestore.collection(MAIL_ITEMS.name).where(scope.field, operator, scope.ids);
+  const items = firestore
+    .collection(MAIL_ITEMS.name)
+    .where(scope.field, operator, scope.ids);
   return scope.isOpenOnly ? items.where('closedAt', '==', null) : items;
 }
 
-async function reorganiseDocument(context: WorkContext, input: ReorganiseInput, document: QueryDocumentSnapshot): Promise<void> {
+async function reorganiseDocument(
+  context: WorkContext,
+  input: ReorganiseInput,
+  document: QueryDocumentSnapshot,
+): Promise<void> {
   const { directory, reader } = context;
   const caller = await directory.getUser(input.actorId);
   const handover = input.handover && {
@@ -50,14 +68,26 @@ async function reorganiseDocument(context: WorkContext, input: ReorganiseInput, 
 
   const item = await reader.find(MAIL_ITEMS, document.id);
   if (item) {
-    const followsSuccessor = isOpen(item) || item.ownerUnitId === input.mergedUnitId;
-    const successorUnitId = followsSuccessor ? await findSuccessorId(item.ownerUnitId) : null;
-    await reorganiseMailItem(context, item.id, { caller, successorUnitId, handover });
+    const followsSuccessor =
+      isOpen(item) || item.ownerUnitId === input.mergedUnitId;
+    const successorUnitId = followsSuccessor
+      ? await findSuccessorId(item.ownerUnitId)
+      : null;
+    await reorganiseMailItem(context, item.id, {
+      caller,
+      successorUnitId,
+      handover,
+    });
   }
 }
 
-async function countScopes(context: WorkContext, scopes: WorkScope[]): Promise<number> {
-  const counts = await Promise.all(scopes.map(scope => countDocuments(getScopeQuery(context, scope))));
+async function countScopes(
+  context: WorkContext,
+  scopes: WorkScope[],
+): Promise<number> {
+  const counts = await Promise.all(
+    scopes.map(scope => countDocuments(getScopeQuery(context, scope))),
+  );
   return counts.reduce((sum, count) => sum + count, 0);
 }
 
@@ -65,20 +95,33 @@ async function countScopes(context: WorkContext, scopes: WorkScope[]): Promise<n
 export const reorganiseJob = defineJob(
   REORGANISE_JOB_KIND,
   async (context, job: Job<ReorganiseInput, ReorganiseCursor, null>) => {
-    const { scopeIndex, lastId } = job.cursor ?? { scopeIndex: 0, lastId: null };
+    const { scopeIndex, lastId } = job.cursor ?? {
+      scopeIndex: 0,
+      lastId: null,
+    };
     const scope = job.input.scopes[scopeIndex];
     if (!scope) {
       return { isDone: true, result: null };
     }
-    const totalCount = job.totalCount ?? (await countScopes(context, job.input.scopes));
-    const query = getScopeQuery(context, scope).orderBy(FieldPath.documentId()).select('subjectType').limit(PAGE_SIZE);
+    const totalCount =
+      job.totalCount ?? (await countScopes(context, job.input.scopes));
+    const query = getScopeQuery(context, scope)
+      .orderBy(FieldPath.documentId())
+      .select('subjectType')
+      .limit(PAGE_SIZE);
     const { docs } = await (lastId ? query.startAfter(lastId) : query).get();
     const limit = pLimit(MAX_CONCURRENT_ITEM_COUNT);
-    await Promise.all(docs.map(document => limit(() => reorganiseDocument(context, job.input, document))));
+    await Promise.all(
+      docs.map(document =>
+        limit(() => reorganiseDocument(context, job.input, document)),
+      ),
+    );
     const lastOfFullPage = docs[PAGE_SIZE - 1];
     return {
       isDone: false,
-      cursor: lastOfFullPage ? { scopeIndex, lastId: lastOfFullPage.id } : { scopeIndex: scopeIndex + 1, lastId: null },
+      cursor: lastOfFullPage
+        ? { scopeIndex, lastId: lastOfFullPage.id }
+        : { scopeIndex: scopeIndex + 1, lastId: null },
       doneCount: Math.min(job.doneCount + docs.length, totalCount),
       totalCount,
     };
