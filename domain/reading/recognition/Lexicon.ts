@@ -2,12 +2,17 @@ import { splitIntoChunks } from '../../common/arrays';
 import { normalizeText } from '../../common/text';
 import { createTimeSlicer } from '../createTimeSlicer';
 
+export interface Spelling {
+  word: string;
+  rank: number;
+}
+
 /** Common words, keyed by `toLexiconKey`. Rank 0 is a language's most frequent word. */
 export interface Lexicon {
   englishRanks: Map<string, number>;
   frenchRanks: Map<string, number>;
   /** The French words that share a key, such as "cote", "côte" and "côté". */
-  frenchSpellings: Map<string, string[]>;
+  frenchSpellings: Map<string, Spelling[]>;
 }
 
 const WORDS_PER_SLICE = 10_000;
@@ -21,7 +26,7 @@ export function toLexiconKey(word: string): string {
 
 async function indexWords(
   rankedLists: string[][],
-  onWord?: (key: string, word: string) => void,
+  onWord?: (key: string, spelling: Spelling) => void,
 ): Promise<Map<string, number>> {
   const yieldIfDue = createTimeSlicer();
   const ranks = new Map<string, number>();
@@ -34,7 +39,7 @@ async function indexWords(
       words.forEach((word, index) => {
         const key = keys[index] ?? word;
         ranks.set(key, Math.min(rank, ranks.get(key) ?? rank));
-        onWord?.(key, word);
+        onWord?.(key, { word, rank });
         rank += 1;
       });
     }
@@ -47,10 +52,10 @@ export async function buildLexicon(
   englishLists: string[][],
   frenchLists: string[][],
 ): Promise<Lexicon> {
-  const frenchSpellings = new Map<string, string[]>();
+  const frenchSpellings = new Map<string, Spelling[]>();
   const englishRanks = await indexWords(englishLists);
-  const frenchRanks = await indexWords(frenchLists, (key, word) =>
-    frenchSpellings.set(key, (frenchSpellings.get(key) ?? []).concat(word)),
+  const frenchRanks = await indexWords(frenchLists, (key, spelling) =>
+    frenchSpellings.set(key, (frenchSpellings.get(key) ?? []).concat(spelling)),
   );
   return { englishRanks, frenchRanks, frenchSpellings };
 }

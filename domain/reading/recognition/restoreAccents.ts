@@ -2,6 +2,7 @@ import { findMaxBy, sumBy } from '../statistics';
 import { toLexiconKey, type Lexicon } from './Lexicon';
 
 const WORD_PATTERN = /[0-9A-Za-zÀ-ÿ]+/g;
+const COMMON_WORD_RANK = 2000;
 const UNLISTED_RANK = 100_000;
 /** How much likelier in French than in English a line must be, as a log ratio. */
 const MIN_FRENCH_EVIDENCE = 3;
@@ -16,9 +17,25 @@ function isFrench(text: string, lexicon: Lexicon): boolean {
   return evidence >= MIN_FRENCH_EVIDENCE;
 }
 
+/** The lists also hold misspellings such as "etre", which show as a much rarer form without accents. */
+function listSpellings(key: string, lexicon: Lexicon): string[] {
+  const bestRank = lexicon.frenchRanks.get(key) ?? 0;
+  const maxPlainRank = Math.max(COMMON_WORD_RANK, 2 * bestRank);
+  const spellings = lexicon.frenchSpellings.get(key) ?? [];
+  // Beside a participle such as "invité", the plain form is a word too.
+  const hasParticiple = spellings.some(
+    ({ word }) => word !== key && word.replace(/é(?=s?$)/, 'e') === key,
+  );
+  return spellings
+    .filter(
+      ({ word, rank }) => word !== key || hasParticiple || rank <= maxPlainRank,
+    )
+    .map(({ word }) => word);
+}
+
 function respellWord(word: string, lexicon: Lexicon): string {
   const lowerCaseWord = word.toLowerCase();
-  const spellings = lexicon.frenchSpellings.get(toLexiconKey(word)) ?? [];
+  const spellings = listSpellings(toLexiconKey(word), lexicon);
   const closest = findMaxBy(spellings, spelling =>
     sumBy([...spelling.split('').entries()], ([index, letter]) =>
       Number(letter === lowerCaseWord[index]),
