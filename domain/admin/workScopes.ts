@@ -23,8 +23,15 @@ export interface ApprovalsScope {
   approverKeys: string[] | null;
 }
 
+/** The forms whose `field` is one of `ids`. */
+export interface FormsScope {
+  type: 'forms';
+  field: 'unitId' | 'fulfillingUnitId';
+  ids: string[];
+}
+
 /** One query's worth of work that a change to the organisation may affect. */
-export type WorkScope = MailScope | ApprovalsScope;
+export type WorkScope = MailScope | ApprovalsScope | FormsScope;
 
 export const ALL_APPROVALS: ApprovalsScope = {
   type: 'approvals',
@@ -42,6 +49,15 @@ export function buildMailScopes(
     ids: chunk,
     isOpenOnly: statuses === 'open',
   }));
+}
+
+function buildFormsScopes(unitIds: string[]): FormsScope[] {
+  return splitIntoChunks(unitIds, MAX_DISJUNCTION_COUNT).flatMap(
+    (ids): FormsScope[] => [
+      { type: 'forms', field: 'unitId', ids },
+      { type: 'forms', field: 'fulfillingUnitId', ids },
+    ],
+  );
 }
 
 /** The changes to existing documents in which one of `fields` differs. */
@@ -107,5 +123,6 @@ export function listWorkScopes(changes: OrganisationChanges): WorkScope[] {
       'open',
     ),
     ...approvalScopes,
+    ...buildFormsScopes(listUnitIds('name', 'siteId', 'successorUnitId')),
   ];
 }

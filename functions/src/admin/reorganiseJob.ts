@@ -1,8 +1,4 @@
-import {
-  FieldPath,
-  type Query,
-  type QueryDocumentSnapshot,
-} from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import {
   REORGANISE_JOB_KIND,
@@ -10,8 +6,10 @@ import {
 } from '../../../domain/admin/workScopes';
 import { PENDING_APPROVALS } from '../../../domain/approvals/PendingApproval';
 import type { Job } from '../../../domain/common/Job';
+import { FORM_REQUESTS } from '../../../domain/forms/FormRequest';
 import { isOpen, MAIL_ITEMS } from '../../../domain/mail/MailItem';
 import { resolveCurrentUnitId } from '../../../domain/organisation/Directory';
+import { reorganiseForm } from '../forms/reorganiseForm';
 import { reorganiseMailItem } from '../mail/reorganiseMailItem';
 import { defineJob } from '../runtime/Endpoint';
 import type { Services, WorkContext } from '../runtime/Services';
@@ -43,6 +41,11 @@ export function getScopeQuery(
       ? approvals.where('approverKey', 'in', scope.approverKeys)
       : approvals;
   }
+  if (scope.type === 'forms') {
+    return firestore
+      .collection(FORM_REQUESTS.name)
+      .where(scope.field, 'in', scope.ids);
+  }
   const operator = scope.field === 'unitPath' ? 'array-contains-any' : 'in';
   const items = firestore
     .collection(MAIL_ITEMS.name)
@@ -50,35 +53,31 @@ export function getScopeQuery(
   return scope.isOpenOnly ? items.where('closedAt', '==', null) : items;
 }
 
+/** `id` names a mail item or a form. */
 async function reorganiseDocument(
   context: WorkContext,
   input: ReorganiseInput,
-  document: QueryDocumentSnapshot,
+  id: string,
 ): Promise<void> {
   const { directory, reader } = context;
-  const caller = await directory.getUser(input.actorId);
   const handover = input.handover && {
     fromUserId: input.handover.fromUserId,
     toUser: await directory.getUser(input.handover.toUserId),
   };
-  async function findSuccessorId(unitId: string): Promise<string | null> {
-    const currentUnitId = await resolveCurrentUnitId(directory, unitId);
-    return currentUnitId === unitId ? null : currentUnitId;
+  const item = await reader.find(MAIL_ITEMS, id);
+  if (!item) {
+    await reorganiseForm(context, id, { handover });
+    return;
   }
-
-  const item = await reader.find(MAIL_ITEMS, document.id);
-  if (item) {
-    const followsSuccessor =
-      isOpen(item) || item.ownerUnitId === input.mergedUnitId;
-    const successorUnitId = followsSuccessor
-      ? await findSuccessorId(item.ownerUnitId)
-      : null;
-    await reorganiseMailItem(context, item.id, {
-      caller,
-      successorUnitId,
-      handover,
-    });
-  }
+  const currentUnitId = await resolveCurrentUnitId(directory, item.ownerUnitId);
+  const movesToSuccessor =
+    currentUnitId !== item.ownerUnitId &&
+    (isOpen(item) || item.ownerUnitId === input.mergedUnitId);
+  await reorganiseMailItem(context, id, {
+    caller: await directory.getUser(input.actorId),
+    successorUnitId: movesToSuccessor ? currentUnitId : null,
+    handover,
+  });
 }
 
 async function countScopes(
@@ -107,13 +106,13 @@ export const reorganiseJob = defineJob(
       job.totalCount ?? (await countScopes(context, job.input.scopes));
     const query = getScopeQuery(context, scope)
       .orderBy(FieldPath.documentId())
-      .select('subjectType')
+      .select()
       .limit(PAGE_SIZE);
     const { docs } = await (lastId ? query.startAfter(lastId) : query).get();
     const limit = pLimit(MAX_CONCURRENT_ITEM_COUNT);
     await Promise.all(
       docs.map(document =>
-        limit(() => reorganiseDocument(context, job.input, document)),
+        limit(() => reorganiseDocument(context, job.input, document.id)),
       ),
     );
     const lastOfFullPage = docs[PAGE_SIZE - 1];
