@@ -1,7 +1,7 @@
 // Builds the release bundle of each platform as the native builds do: Metro,
 // then the Hermes compiler. Fails if a bundle holds anything but the app.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { CACHE_DIRECTORY, ROOT_DIRECTORY } from '../../dev/paths';
 
@@ -64,19 +64,17 @@ function checkBundle(platform: string): void {
     );
     return;
   }
+  // Optimisation is off, because it takes most of the compiler's time.
   const bytecodePath = `${bundlePath}.hbc`;
   runCommand(HERMESC_PATH, [
     '-emit-binary',
-    '-O',
+    '-O0',
     '-w',
     '-out',
     bytecodePath,
     bundlePath,
   ]);
-  const { size } = statSync(bytecodePath);
-  console.log(
-    `${platform}: ${sources.length} modules, ${size} bytes of bytecode`,
-  );
+  console.log(`${platform}: bundled and compiled ${sources.length} modules`);
 }
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
