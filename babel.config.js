@@ -9,4 +9,8 @@ module.exports = {
     // This plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Metro handles `import()` itself, but Jest doesn't.
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };
