@@ -29,6 +29,7 @@ export function MailSourcesScreen({ navigation }: ScreenProps<'MailSources'>) {
       actions={hasSources && <IconButton {...checkAction} />}
     >
       <PagedList
+        readable
         hasFloatingButton
         list={{ ...list, items: list.rows }}
         getKey={source => source.id}

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { DomainError } from '../../../../domain/common/DomainError';
 import { MAX_ATTACHMENT_COUNT } from '../../../../domain/files/StagedUpload';
 import type {
@@ -16,6 +17,9 @@ import { isContainer, type UnpackedPart } from './unpackMessage';
 const MAX_LOGO_PIXEL_COUNT = 160_000;
 /** Keeps an entry well under Firestore's document size. The original message holds any further parts. */
 const MAX_LISTED_PART_COUNT = 500;
+
+/** Checks that run in turn reuse one PDFium instance. Concurrent ones would each start their own. */
+const limitChecks = pLimit(1);
 
 export interface DocumentPart {
   part: UnpackedPart;
@@ -53,7 +57,7 @@ async function classifyPart(
     return 'count';
   }
   try {
-    return await checkDocument(part);
+    return await limitChecks(checkDocument, part);
   } catch (error) {
     if (error instanceof DomainError) {
       return 'size';
