@@ -14,9 +14,10 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock'),
 );
-jest.mock('react-native-reanimated', () =>
-  require('react-native-reanimated/mock'),
-);
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
 
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeNativeFs'));
 jest.mock('react-native-vision-camera', () => require('./fakeVisionCamera'));
