@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
-import { createFormatters, type Formatters } from './createFormatters';
+import {
+  createFormatters,
+  type Formatters,
+} from '../../domain/common/createFormatters';
 import { useLanguage } from './useLanguage';
 
 export function useFormatters(): Formatters {

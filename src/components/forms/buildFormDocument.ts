@@ -1,4 +1,5 @@
 import { getDateInTimeZone } from '../../../domain/common/calendar';
+import { createFormatters } from '../../../domain/common/createFormatters';
 import type { Language } from '../../../domain/common/Preferences';
 import type { SubmittedForm } from '../../../domain/forms/FormRequest';
 import type { Purchase } from '../../../domain/forms/purchase';
@@ -9,7 +10,6 @@ import {
   type PrintTextStyle,
 } from '../../../domain/letters/PrintDocument';
 import type { Site } from '../../../domain/organisation/Site';
-import { createFormatters } from '../../i18n/createFormatters';
 import { i18n } from '../../i18n/i18n';
 import { createFormText } from './createFormText';
 

@@ -1,4 +1,5 @@
 import { getPendingStep } from '../../../domain/approvals/Approval';
+import { createFormatters } from '../../../domain/common/createFormatters';
 import type { Language } from '../../../domain/common/Preferences';
 import {
   toDateRange,
@@ -19,7 +20,6 @@ import { listFieldFiles } from '../../../domain/forms/listFieldFiles';
 import { toMajorUnits } from '../../../domain/forms/money';
 import { toNumberText } from '../../../domain/forms/numbers';
 import type { PurchaseLine } from '../../../domain/forms/purchase';
-import { createFormatters } from '../../i18n/createFormatters';
 import { i18n } from '../../i18n/i18n';
 
 /** Formats a form's values for screens and for its PDF. */
@@ -30,10 +30,7 @@ export function createFormText(language: Language) {
   // Ungrouped, because a group separator is what makes a number such as 1,250 ambiguous.
   const formatDecimal = (value: number) => toNumberText(value, language);
   const formatAmount = (amountMinor: number, currency: string) =>
-    formatMoney(
-      toMajorUnits(amountMinor, currency),
-      currency
-    );
+    formatMoney(toMajorUnits(amountMinor, currency), currency);
   const formatDayCount = (count: number) =>
     t('leave.dayCount', { count, value: formatNumber(count) });
   const formatLinePrice = (

@@ -1,3 +1,4 @@
+import { createFormatters } from '../../../domain/common/createFormatters';
 import { composeEmail } from '../../../domain/letters/composeEmail';
 import {
   toParagraphBlocks,
@@ -8,7 +9,6 @@ import {
 import type { Attachment } from '../../../domain/files/Attachment';
 import type { DispatchLabel } from '../../../domain/mail/contracts';
 import type { Letter, MailItem } from '../../../domain/mail/MailItem';
-import { createFormatters } from '../../i18n/createFormatters';
 import { i18n } from '../../i18n/i18n';
 
 /** The last paragraph, a blank line and the closing formula. */

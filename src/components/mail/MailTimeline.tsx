@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeDuplicates } from '../../../domain/common/arrays';
+import { describeEvent } from '../../../domain/mail/describeEvent';
 import type { RoutingEvent } from '../../../domain/mail/RoutingEvent';
 import { useFormatters } from '../../i18n/useFormatters';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -51,24 +52,12 @@ export function MailTimeline({ events, timeZone }: MailTimelineProps) {
     return principal ? t('approvals:onBehalfOf', { name, principal }) : name;
   };
 
-  const describeRecipient = (event: RoutingEvent) =>
-    event.toUserName ??
-    event.toUnitName ??
-    t(
-      event.type === 'approval_requested'
-        ? 'timeline.anAdministrator'
-        : 'timeline.theRegistry',
-    );
-
   const buildEntry = (group: EventGroup): TimelineEntry => {
     const [event] = group;
     return {
       id: event.id,
       ...EVENT_APPEARANCES[event.action],
-      title: t(`events.${event.action}`, {
-        actor: describeActor(group),
-        recipient: describeRecipient(event),
-      }),
+      title: describeEvent(t, event, describeActor(group)),
       caption: [formatDateTime(event.at), event.relatedReference]
         .filter(Boolean)
         .join(' · '),

@@ -1,3 +1,4 @@
+import mailTerms from '../../../domain/mail/locales/en.json';
 import admin from './en/admin.json';
 import approvals from './en/approvals.json';
 import auth from './en/auth.json';
@@ -25,7 +26,7 @@ export const en = {
   forms,
   intake,
   letters,
-  mail,
+  mail: { ...mailTerms, ...mail },
   offline,
   reading,
   reports,

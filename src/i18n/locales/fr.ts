@@ -1,3 +1,4 @@
+import mailTerms from '../../../domain/mail/locales/fr.json';
 import admin from './fr/admin.json';
 import approvals from './fr/approvals.json';
 import auth from './fr/auth.json';
@@ -25,7 +26,7 @@ export const fr = {
   forms,
   intake,
   letters,
-  mail,
+  mail: { ...mailTerms, ...mail },
   offline,
   reading,
   reports,

@@ -6,6 +6,7 @@ import {
   getDateInTimeZone,
   toCalendarDate,
 } from '../../../../domain/common/calendar';
+import { createFormatters } from '../../../../domain/common/createFormatters';
 import {
   letterFormSchema,
   mergeLetterForm,
@@ -20,7 +21,6 @@ import { useSession } from '../../../context/SessionContext';
 import { useSite } from '../../../hooks/organisation/useSite';
 import { useUnit } from '../../../hooks/organisation/useUnit';
 import { useNow } from '../../../hooks/useNow';
-import { createFormatters } from '../../../i18n/createFormatters';
 import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
 import type { ComposerSetup } from './useComposerSetup';
 

@@ -1,9 +1,9 @@
 import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
-import { toLocalDate, type CalendarDate } from '../../domain/common/calendar';
-import type { Language } from '../../domain/common/Preferences';
-import { BYTES_PER_MEGABYTE } from '../../domain/files/limits';
+import { toLocalDate, type CalendarDate } from './calendar';
+import type { Language } from './Preferences';
+import { BYTES_PER_MEGABYTE } from '../files/limits';
 
 const BYTES_PER_KILOBYTE = 1024;
 

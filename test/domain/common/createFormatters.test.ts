@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createFormatters } from '../../../src/i18n/createFormatters';
+import { createFormatters } from '../../../domain/common/createFormatters';
 
 test.each([
   ['en', '1 Feb 2026'],
