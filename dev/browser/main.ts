@@ -18,9 +18,11 @@ createBrowserFirebase().then(firebase => {
   });
 });
 
-// A device has every screen in its bundle. A browser must fetch them before it can work offline.
-setTimeout(() => {
-  Object.values({ ...DESTINATION_ROUTES, ...STACK_ROUTES }).forEach(route =>
-    route.load(),
-  );
-}, PRELOAD_DELAY_MS);
+// A bundle holds every screen. The dev server sends them on demand, so they are fetched ahead for offline use.
+if (process.env.NODE_ENV === 'development') {
+  setTimeout(() => {
+    Object.values({ ...DESTINATION_ROUTES, ...STACK_ROUTES }).forEach(route =>
+      route.load(),
+    );
+  }, PRELOAD_DELAY_MS);
+}

@@ -77,7 +77,14 @@ export function createViteConfig(
         moduleTypes: MODULE_TYPES,
         // Libraries' 'use client' directives matter only to server rendering.
         checks: { moduleLevelDirective: false },
- treeshake: { moduleSideEffects: id => APP_MODULE_PATTERN.test(path.relative(ROOT_DIRECTORY, id)) ? false : undefined },
+        // One bundle whose screens are evaluated on first use, as on a device.
+        output: { codeSplitting: false },
+        treeshake: {
+          moduleSideEffects: id =>
+            APP_MODULE_PATTERN.test(path.relative(ROOT_DIRECTORY, id))
+              ? false
+              : undefined,
+        },
       },
     },
   };
