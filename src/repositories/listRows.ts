@@ -38,7 +38,9 @@ export async function listRows<Row>(
   maxCount: number,
 ): Promise<Row[]> {
   const queries = buildQueries(firestore, listQuery);
-  const snapshots = await runQueries(queries, maxCount, getDocsFromServer);
+  const snapshots = await runQueries(queries, maxCount, limitedQuery =>
+    getDocsFromServer(limitedQuery),
+  );
   return mergeEntries(
     snapshots.flatMap(snapshot => snapshot.docs.map(toRowEntry)),
     createComparator<Row>(listQuery.orderBy),

@@ -3,6 +3,7 @@ import {
   type DomainError,
   type ErrorCode,
 } from '../../domain/common/DomainError';
+import { isStaleUploadError } from '../../domain/files/isStaleUploadError';
 import { ServerError } from '../api/toDomainError';
 import type { QueueEntry } from './QueueEntry';
 
@@ -14,10 +15,6 @@ const MAX_DELAY_MS = 60_000;
 const SESSION_CODES: ErrorCode[] = [
   'common.signedOut',
   'common.accountNotEnabled',
-];
-const STALE_UPLOAD_CODES: ErrorCode[] = [
-  'files.uploadMissing',
-  'files.uploadCorrupted',
 ];
 
 /** Exponential backoff, with jitter so that an office's devices don't retry together. */
@@ -40,7 +37,7 @@ export function getFailureChanges(
   if (isUnreachable || SESSION_CODES.includes(error.code)) {
     return { error: details };
   }
-  const isStaleUpload = STALE_UPLOAD_CODES.includes(error.code);
+  const isStaleUpload = isStaleUploadError(error);
   const failureCount = entry.failureCount + 1;
   const canRetry =
     (isStaleUpload || error.kind === 'unavailable') &&

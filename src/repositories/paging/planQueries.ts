@@ -5,8 +5,6 @@ import {
 import { getMaxDisjunctionCount } from '../../../domain/common/queryLimits';
 import type { DisjunctiveFilter, Filter, ListQuery } from '../ListQuery';
 
-export { MAX_DISJUNCTION_COUNT } from '../../../domain/common/queryLimits';
-
 export interface PlanOptions {
   /** Splits an `array-contains-any` filter only if it can't fit one query, since a row may match two of its parts. */
   avoidsOverlap?: boolean;

@@ -39,18 +39,19 @@ function SentNotice({ sentEntries }: { sentEntries: SentEntry[] }) {
   );
 }
 
-function renderRecord(record: QueueRecord) {
-  return record.status === 'sent' ? (
-    <SentEntryRow entry={record} />
-  ) : (
-    <QueueEntryCard entry={record} />
-  );
-}
-
 export function QueueScreen({ navigation }: ScreenProps<'Queue'>) {
   const { t } = useTranslation('offline');
   const styles = useStyles();
   const { isLoaded, entries, sentEntries } = useQueueState();
+  const renderRecord = (record: QueueRecord) =>
+    record.status === 'sent' ? (
+      <Stack gap="sm">
+        {record === sentEntries[0] && <SentNotice sentEntries={sentEntries} />}
+        <SentEntryRow entry={record} />
+      </Stack>
+    ) : (
+      <QueueEntryCard key={record.id} entry={record} />
+    );
   return (
     <Screen
       title={t('queue.title')}
@@ -63,11 +64,6 @@ export function QueueScreen({ navigation }: ScreenProps<'Queue'>) {
           list={{ items: [...entries, ...sentEntries], isLoading: !isLoaded }}
           getKey={record => record.id}
           renderItem={renderRecord}
-          header={
-            sentEntries.length > 0 ? (
-              <SentNotice sentEntries={sentEntries} />
-            ) : null
-          }
           empty={{
             icon: 'cloud-check-outline',
             title: t('queue.emptyTitle'),
