@@ -122,12 +122,13 @@ test('a cold start offline opens the cached inbox, item and scan, read-only', as
     { subject },
     [{ fileName: 'invoice.png', content: await createScan('white') }],
   );
-  const page = await app.openAs(users.manager);
+  const page = await app.openAs(users.manager, { device: 'phone' });
   const scanImage = page.frameLocator('iframe').last().locator('img');
   await page.getByText(subject).click();
   await expect(
     page.getByRole('button', { name: 'Assign', exact: true }),
   ).toBeEnabled();
+  await page.getByText('invoice.png').click();
   await scanImage.waitFor();
 
   await goOffline(page);
@@ -139,6 +140,7 @@ test('a cold start offline opens the cached inbox, item and scan, read-only', as
   await expect(
     page.getByRole('button', { name: 'Assign', exact: true, disabled: false }),
   ).toBeHidden();
+  await page.getByText('invoice.png').click();
   await expect(scanImage).toBeVisible();
 });
 

@@ -1,15 +1,7 @@
-import { DomainError } from '../../../domain/common/DomainError';
+import { isStaleUploadError } from '../../../domain/files/isStaleUploadError';
 import type { StagedUpload } from '../../../domain/files/StagedUpload';
 import type { LocalFile } from '../../services/LocalFile';
 import { uploadFile, type UploadServices } from './uploadFile';
-
-export function isStaleUploadError(error: unknown): boolean {
-  return (
-    error instanceof DomainError &&
-    (error.code === 'files.uploadMissing' ||
-      error.code === 'files.uploadCorrupted')
-  );
-}
 
 /**
  * Uploads `files` one at a time, then calls `submit`. `uploadsByUri` records
