@@ -26,7 +26,8 @@ export function parseNumber(
   const match = CONVENTIONS[language].patterns
     .map(pattern => pattern.exec(normalizedText))
     .find(Boolean);
-  if (!match || !/\d/.test(normalizedText)) {
+  // Normalisation would turn a superscript into a plain digit.
+  if (!match || !/\d/.test(normalizedText) || /\p{No}/u.test(text)) {
     throw new DomainError('forms.invalidNumber');
   }
   const [, sign, integerText = '', fractionText = ''] = match;

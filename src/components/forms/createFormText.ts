@@ -24,7 +24,7 @@ import { i18n } from '../../i18n/i18n';
 
 /** Formats a form's values for screens and for its PDF. */
 export function createFormText(language: Language) {
-  const t = i18n.getFixedT(language, ['forms', 'approvals']);
+  const t = i18n.getFixedT(language, ['forms', 'approvals', 'common']);
   const { formatDate, formatMoney, formatNumber } = createFormatters(language);
 
   // Ungrouped, because a group separator is what makes a number such as 1,250 ambiguous.
@@ -110,7 +110,10 @@ export function createFormText(language: Language) {
     return template.fields
       .filter(({ key }) => form.values[key] !== null)
       .slice(0, 2)
-      .map(field => formatValue(form, field));
+      .map(field => {
+ const value = formatValue(form, field);
+ return field.type === 'number' ? t('common:field.labelledValue', { label: field.label, value }) : value;
+});
   }
 
   /** One line that tells a form from others of its template. */
