@@ -122,7 +122,8 @@ export function parseTemplateForm(
   const schemaIssues =
     templateDefinitionSchema.safeParse(definition).error?.issues ?? [];
   const issues = schemaIssues.map(({ path, message }): Issue => ({
-    path: path.join('.'),
+    // All options of a field share one input, so the option's index is dropped.
+    path: path.slice(0, 3).join('.'),
     code: isErrorCode(message) ? message : 'common.invalidInput',
     params: {},
   }));

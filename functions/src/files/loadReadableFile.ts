@@ -6,6 +6,7 @@ import type {
   FileParentType,
 } from '../../../domain/files/contracts';
 import type { StoredFile } from '../../../domain/files/StoredFile';
+import { loadReadableForm } from '../forms/formStore';
 import { loadEntryFile } from '../intake/tray/entryStore';
 import { loadReadableMail } from '../mail/loadReadableMail';
 import type { CallContext } from '../runtime/Services';
@@ -58,8 +59,9 @@ const loadOwnUpload: FileLoader = async (
   };
 };
 
-const FILE_LOADERS: Partial<Record<FileParentType, FileLoader>> = {
+const FILE_LOADERS: Record<FileParentType, FileLoader> = {
   mail: createAttachmentLoader(loadReadableMail),
+  form: createAttachmentLoader(loadReadableForm),
   intake: loadEntryFile,
   upload: loadOwnUpload,
 };
@@ -69,9 +71,5 @@ export function loadReadableFile(
   context: CallContext,
   locator: FileLocator,
 ): Promise<StoredFile> {
-  const loadFile = FILE_LOADERS[locator.parentType];
-  if (!loadFile) {
-    throw new DomainError('common.notFound');
-  }
-  return loadFile(context, locator);
+  return FILE_LOADERS[locator.parentType](context, locator);
 }

@@ -47,7 +47,10 @@ export async function loadOwnDraft(
 }
 
 /** Checks no access, so that a deputy who has just lost it can be told why. Each command authorises its caller. */
-export async function loadSubmittedForm({ reader }: WorkContext, formId: string): Promise<SubmittedForm> {
+export async function loadSubmittedForm(
+  { reader }: WorkContext,
+  formId: string,
+): Promise<SubmittedForm> {
   const form = await reader.get(FORM_REQUESTS, formId);
   if (form.status === 'draft') {
     throw new DomainError('common.notFound');

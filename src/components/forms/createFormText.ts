@@ -111,9 +111,11 @@ export function createFormText(language: Language) {
       .filter(({ key }) => form.values[key] !== null)
       .slice(0, 2)
       .map(field => {
- const value = formatValue(form, field);
- return field.type === 'number' ? t('common:field.labelledValue', { label: field.label, value }) : value;
-});
+        const value = formatValue(form, field);
+        return field.type === 'number'
+          ? t('common:field.labelledValue', { label: field.label, value })
+          : value;
+      });
   }
 
   /** One line that tells a form from others of its template. */

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildPurchaseInput, createFormsClient } from '../../../dev/forms/createFormsClient';
+import {
+  buildPurchaseInput,
+  createFormsClient,
+} from '../../../dev/forms/createFormsClient';
 import { drawQuote } from '../../../dev/forms/drawQuote';
 import { PURCHASE_DEFINITION } from '../../../dev/forms/templateDefinitions';
 import { setDeputyContract } from '../../../domain/approvals/contracts';
@@ -11,16 +14,34 @@ export async function setUpFormsBackend() {
   const { backend, users, units } = await setUpBackend();
   const forms = createFormsClient(backend);
   const quote = await drawQuote();
-  const template = await forms.saveTemplate(users.admin, { ...PURCHASE_DEFINITION, fulfillingUnitId: units.legal.id });
-  await backend.call(users.manager, setDeputyContract, { deputy: { userId: users.secondProcessor.id, startDate: '2020-01-01', endDate: '2099-01-01' } });
+  const template = await forms.saveTemplate(users.admin, {
+    ...PURCHASE_DEFINITION,
+    fulfillingUnitId: units.legal.id,
+  });
+  await backend.call(users.manager, setDeputyContract, {
+    deputy: {
+      userId: users.secondProcessor.id,
+      startDate: '2020-01-01',
+      endDate: '2099-01-01',
+    },
+  });
 
-  async function submitPurchase(unitPrice = '40', requester = users.employee): Promise<string> {
-    return (await forms.submitForm(requester, template, buildPurchaseInput(unitPrice))).id;
+  async function submitPurchase(
+    unitPrice = '40',
+    requester = users.employee,
+  ): Promise<string> {
+    return (
+      await forms.submitForm(requester, template, buildPurchaseInput(unitPrice))
+    ).id;
   }
 
   async function putDraftWithFile() {
     const fileKey = randomUUID();
-    const draft = await forms.putDraft(users.employee, template, buildPurchaseInput('40', [fileKey]));
+    const draft = await forms.putDraft(
+      users.employee,
+      template,
+      buildPurchaseInput('40', [fileKey]),
+    );
     await forms.attachFile(users.employee, draft.id, fileKey, quote);
     const [attachment] = await listFormAttachments(backend.services, draft.id);
     if (!attachment) {
@@ -29,5 +50,14 @@ export async function setUpFormsBackend() {
     return { draft, attachment };
   }
 
-  return { backend, users, units, forms, template, quote, submitPurchase, putDraftWithFile };
+  return {
+    backend,
+    users,
+    units,
+    forms,
+    template,
+    quote,
+    submitPurchase,
+    putDraftWithFile,
+  };
 }
