@@ -143,6 +143,10 @@ service cloud.firestore {
         && isApprover(getCaller(), resource.data.approverKey, true);
     }
 
+    match /correspondents/{correspondentId} {
+      allow read: if isActiveAtSite(resource.data.siteId) && hasMailRole(getCaller());
+    }
+
     match /formTemplates/{templateId} {
       allow read: if isActive();
     }
