@@ -13,6 +13,11 @@ function createEntryPath(subjectPart: string) {
   };
 }
 
+async function getBatchPath({ backend }: SceneData): Promise<string> {
+  const [batch] = await backend.listDocuments(SCAN_BATCHES);
+  return `/intake/batches/${batch?.id}`;
+}
+
 function waitForText(
   key: string,
   params?: Record<string, string | number>,
@@ -70,16 +75,22 @@ export const scenes: Scene[] = [
   {
     name: 'batch-editor',
     user: 'clerk',
-    async path({ backend }) {
-      const [batch] = await backend.listDocuments(SCAN_BATCHES);
-      return `/intake/batches/${batch?.id}`;
-    },
+    path: getBatchPath,
     prepare: page =>
       page
         .getByRole('radio')
         .locator('img')
         .first()
         .waitFor({ state: 'attached' }),
+  },
+  {
+    name: 'blank-pages',
+    user: 'clerk',
+    path: getBatchPath,
+    async prepare(page, { translate }) {
+      await page.getByText(translate('intake:batch.reviewBlankPages')).click();
+      await page.getByRole('checkbox').first().waitFor();
+    },
   },
   {
     name: 'separator-sheet',

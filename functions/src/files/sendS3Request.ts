@@ -1,5 +1,6 @@
-import type { AwsClient } from 'aws4fetch';
+import { AwsV4Signer, type AwsClient } from 'aws4fetch';
 import pRetry, { AbortError } from 'p-retry';
+import { request as sendHttpRequest, type Dispatcher } from 'undici';
 
 const RETRY_OPTIONS = {
   retries: 3,
@@ -44,28 +45,37 @@ async function sendOnce(
   const failureMessage = `Storage request failed: method=${method} path=${url.pathname}`;
 
   let timeout = startTimeout(body?.length ?? 0);
-  let response: Response;
+  let response: Dispatcher.ResponseData;
   let responseBody: Buffer;
   try {
-    response = await client.fetch(url, {
+    const signed = await new AwsV4Signer({
+      ...client,
       method,
+      url: url.href,
       headers,
-      body: body && new Uint8Array(body),
+    }).sign();
+    // Not `fetch`, whose web streams copy each body several times.
+    response = await sendHttpRequest(signed.url, {
+      method,
+      headers: Object.fromEntries(signed.headers),
+      body,
       signal: controller.signal,
     });
     clearTimeout(timeout);
     timeout = startTimeout(getContentLength(response));
-    responseBody = Buffer.from(await response.arrayBuffer());
+    responseBody = Buffer.from(await response.body.arrayBuffer());
   } catch (cause) {
     throw new Error(failureMessage, { cause });
   } finally {
     clearTimeout(timeout);
   }
 
-  const isMissing = allowMissing && response.status === 404;
-  if (!response.ok && !isMissing) {
-    const error = new Error(`${failureMessage} status=${response.status}`);
-    throw isTransientStatus(response.status) ? error : new AbortError(error);
+  const isMissing = allowMissing && response.statusCode === 404;
+  if (response.statusCode >= 300 && !isMissing) {
+    const error = new Error(`${failureMessage} status=${response.statusCode}`);
+    throw isTransientStatus(response.statusCode)
+      ? error
+      : new AbortError(error);
   }
   return {
     isMissing,
@@ -74,8 +84,8 @@ async function sendOnce(
   };
 }
 
-function getContentLength(response: Response): number {
-  return Number(response.headers.get('Content-Length'));
+function getContentLength(response: Dispatcher.ResponseData): number {
+  return Number(response.headers['content-length'] ?? 0);
 }
 
 /** Retries network errors and transient statuses, and fails within seconds if the server is down. */

@@ -21,7 +21,9 @@ async function decodeBody(node: MimeNode, body: Buffer): Promise<Buffer> {
     const [file] = extractUuencodedFiles(body.toString('latin1')).files;
     return file?.content ?? body;
   }
-  return Buffer.concat(await node.getDecoder().end(body).toArray());
+  return node.encoding === 'base64' || node.encoding === 'quoted-printable'
+    ? Buffer.concat(await node.getDecoder().end(body).toArray())
+    : body;
 }
 
 function getMime(node: MimeNode): string {
