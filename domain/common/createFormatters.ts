@@ -4,6 +4,7 @@ import { fr } from 'date-fns/locale/fr';
 import { toLocalDate, type CalendarDate } from './calendar';
 import type { Language } from './Preferences';
 import { BYTES_PER_MEGABYTE } from '../files/limits';
+import { getMinorDigitCount } from '../forms/money';
 
 const BYTES_PER_KILOBYTE = 1024;
 
@@ -39,7 +40,13 @@ export function createFormatters(language: Language) {
       ratio.toLocaleString(locale.code, { style: 'percent' }),
     /** `amount` is in major units, and `currency` is an ISO 4217 code. */
     formatMoney: (amount: number, currency: string) =>
-      amount.toLocaleString(locale.code, { style: 'currency', currency }),
+      amount.toLocaleString(locale.code, {
+        style: 'currency',
+        currency,
+        // Intl rounds some currencies, such as IQD, to whole units.
+        minimumFractionDigits: getMinorDigitCount(currency),
+        maximumFractionDigits: getMinorDigitCount(currency),
+      }),
     formatFileSize: (sizeBytes: number) =>
       sizeBytes < BYTES_PER_MEGABYTE
         ? `${formatNumber(Math.ceil(sizeBytes / BYTES_PER_KILOBYTE))}\u00a0${kilobyteSymbol}`

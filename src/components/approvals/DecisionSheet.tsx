@@ -4,7 +4,7 @@ import { CommentSheet, type CommentSheetProps } from '../mail/CommentSheet';
 
 interface DecisionSheetProps extends Pick<
   CommentSheetProps,
-  'subtitle' | 'busy' | 'error' | 'onSubmit' | 'onClose'
+  'subtitle' | 'description' | 'busy' | 'error' | 'onSubmit' | 'onClose'
 > {
   outcome: DecisionOutcome;
 }

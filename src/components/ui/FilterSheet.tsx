@@ -4,13 +4,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { Button } from './Button';
+import { DismissArea } from './DismissArea';
 import { Overlay } from './Overlay';
 import { Sheet } from './Sheet';
 import { Row, Stack } from './Stack';
@@ -46,13 +47,7 @@ function DraggablePanel({
   const insets = useSafeAreaInsets();
   return (
     <GestureHandlerRootView style={styles.scrim}>
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
-        style={StyleSheet.absoluteFill}
-      />
+      <DismissArea onClose={onClose} />
       <BottomSheet
         enablePanDownToClose
         accessible={false}

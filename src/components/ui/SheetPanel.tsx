@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useLayout } from '../../theme/useLayout';
 import { ConsumedInsets } from './ConsumedInsets';
+import { DismissArea } from './DismissArea';
 
 interface SheetPanelProps {
   /** Centres the panel on a phone too. */
@@ -41,13 +37,7 @@ export function SheetPanel({
           isDialog && [styles.dialogArea, bottomPadding],
         ]}
       >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
+        <DismissArea onClose={onClose} />
         <View
           onAccessibilityEscape={onClose}
           style={[

@@ -31,8 +31,6 @@ export function ApprovalsPane({
   const now = useNow();
   const result = usePagedQuery(buildApprovalsQuery(user, now));
   const [decision, setDecision] = useState<RowDecision | null>(null);
-  const decide =
-    decision && SUBJECT_HANDLERS[decision.approval.subjectType]?.decide;
   const deputy = getCurrentDeputy(user, now);
 
   const renderRow = (approval: PendingApproval) => (
@@ -71,10 +69,11 @@ export function ApprovalsPane({
           message: t('emptyMessage'),
         }}
       />
-      {decision && decide && (
+      {decision && (
         <RowDecisionSheet
           {...decision}
-          decide={decide}
+          decide={SUBJECT_HANDLERS[decision.approval.subjectType].decide}
+
           onClose={() => setDecision(null)}
         />
       )}

@@ -14,15 +14,12 @@ export function ApprovalsScreen() {
     coversList,
     openItem,
     closePane,
-  } = useDetailPane<PendingApproval>(({ id, subjectType }) => {
-    const handler = SUBJECT_HANDLERS[subjectType];
-    if (handler) {
-      navigation.dispatch(handler.createOpenAction(id));
-    }
-  });
+  } = useDetailPane<PendingApproval>(({ id, subjectType }) =>
+    navigation.dispatch(SUBJECT_HANDLERS[subjectType].createOpenAction(id)),
+  );
   const detail =
     approval &&
-    SUBJECT_HANDLERS[approval.subjectType]?.renderPane(
+    SUBJECT_HANDLERS[approval.subjectType].renderPane(
       approval.id,
       coversList ? closePane : undefined,
     );

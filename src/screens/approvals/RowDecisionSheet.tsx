@@ -23,10 +23,12 @@ export function RowDecisionSheet({
   decide,
   onClose,
 }: RowDecisionSheetProps) {
-  const { t } = useTranslation('approvals');
+  const { t } = useTranslation(['approvals', 'forms']);
   const showResultToast = useApprovalToast();
   const { mutate, isPending, error } = useDecideApproval(decide);
   const { reference, title } = approval;
+  const isFormApproval =
+    approval.subjectType === 'form' && outcome === 'approved';
 
   const handleDecided = (state: MailState | null) => {
     showResultToast(t(`decision.${outcome}.done`, { reference }), state);
@@ -37,6 +39,11 @@ export function RowDecisionSheet({
     <DecisionSheet
       outcome={outcome}
       subtitle={[reference, title].filter(Boolean).join(' · ')}
+      description={
+        isFormApproval
+          ? t('forms:detail.approvalDescription')
+          : t(`decision.${outcome}.description`)
+      }
       busy={isPending}
       error={error}
       onSubmit={comment =>

@@ -18,3 +18,9 @@ test.each([
     expect(createFormatters(language).formatFileSize(sizeBytes)).toBe(expected);
   },
 );
+
+test('shows every minor digit of an amount', () => {
+  expect(createFormatters('en').formatMoney(1250.125, 'IQD')).toContain(
+    '1,250.125',
+  );
+});
