@@ -30,6 +30,10 @@ export class DraftTable<Document extends { id: string }> {
     return this.changesById.size;
   }
 
+  listChangedDocuments(): Document[] {
+    return [...this.changesById.values()].map(({ after }) => after);
+  }
+
   async getById(id: string): Promise<Document> {
     return (
       this.documentsById.get(id) ??

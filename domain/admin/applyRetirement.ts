@@ -3,6 +3,7 @@ import type { Unit } from '../organisation/Unit';
 import type { OrganisationDraft } from './OrganisationDraft';
 import {
   assertDepth,
+  assertMembersCanMove,
   countLevelsBelow,
   setManager,
   setMembership,
@@ -47,11 +48,13 @@ async function moveToSuccessor(
     });
   }
   assertDepth(successor, await countLevelsBelow(draft, unit));
+  const members = await draft.listMembers(unit.id);
+  assertMembersCanMove(members);
 
   for (const child of children) {
     await setParent(draft, child.id, successor);
   }
-  await setMembership(draft, await draft.listMembers(unit.id), successor);
+  await setMembership(draft, members, successor);
 }
 
 /** Retires `unit`. Its members and the units below it pass to `successor`; a job moves the mail. */

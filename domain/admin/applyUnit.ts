@@ -8,6 +8,7 @@ import type { OrganisationDraft } from './OrganisationDraft';
 import type { UnitFields } from './schemas';
 import {
   assertDepth,
+  assertMembersCanMove,
   countLevelsBelow,
   setManager,
   setMembership,
@@ -98,6 +99,19 @@ async function assertStepUnitsExist(
   await Promise.all(unitIds.map(id => draft.units.getById(id)));
 }
 
+async function listAffectedMembers(
+  draft: OrganisationDraft,
+  before: Unit,
+  unit: Unit,
+) {
+  if (unit.siteId === before.siteId) {
+    return unit.name === before.name ? [] : draft.listMembers(unit.id);
+  }
+  const members = await draft.listMembers(unit.id);
+  assertMembersCanMove(members);
+  return members;
+}
+
 /** Adds a unit, or changes `before`. To retire an active unit, use `applyRetirement`. */
 export async function applyUnit(
   draft: OrganisationDraft,
@@ -133,13 +147,12 @@ export async function applyUnit(
       name: manager.displayName,
     });
   }
+  const members = before ? await listAffectedMembers(draft, before, unit) : [];
 
   draft.units.putDocument(unit);
   await setParent(draft, unit.id, parent);
   await setManager(draft, unit.id, manager);
-  if (before && (before.name !== unit.name || before.siteId !== unit.siteId)) {
-    await setMembership(draft, await draft.listMembers(unit.id), unit);
-  }
+  await setMembership(draft, members, unit);
   // The first admin has no unit until one exists.
   const caller = await draft.getCaller();
   if (active && caller.unitId === null) {

@@ -15,6 +15,7 @@ export const ADMIN_ERRORS = {
   'admin.unitNameTaken': 'refused',
   'admin.unitCycle': 'refused',
   'admin.unitTooDeep': 'refused',
+  'admin.tooManyMembers': 'refused',
   'admin.unitNotActive': 'refused',
   'admin.unitNotEmpty': 'refused',
   'admin.unitSiteMissing': 'refused',

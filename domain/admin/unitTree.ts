@@ -6,6 +6,16 @@ import { buildUserSearchable } from '../organisation/userSearch';
 import type { OrganisationDraft } from './OrganisationDraft';
 
 export const MAX_UNIT_DEPTH = 20;
+/** Members move in one commit, which Firestore limits to 10 MiB with its index entries. */
+const MAX_MOVED_MEMBER_COUNT = 1_000;
+
+export function assertMembersCanMove(members: User[]): void {
+  if (members.length > MAX_MOVED_MEMBER_COUNT) {
+    throw new DomainError('admin.tooManyMembers', {
+      maxCount: MAX_MOVED_MEMBER_COUNT,
+    });
+  }
+}
 
 /** Throws if `levelCount` more levels below `parent` would exceed MAX_UNIT_DEPTH. */
 export function assertDepth(parent: Unit, levelCount: number): void {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { buildUser } from '../../../dev/backend/builders';
 import { buildOrganisation } from '../../../dev/backend/standardOrganisation';
 import {
   canManageAtSite,
@@ -219,6 +220,18 @@ test('search tokens follow each user', () =>
       );
     }
   }));
+
+test('a unit with more than 1,000 members cannot be merged', async () => {
+  const { finance, legal } = organisation.units;
+  const draft = createDraft();
+  const member = buildUser(finance);
+  for (let index = 0; index < 1_000; index += 1) {
+    draft.users.putDocument({ ...member, id: `member-${index}` });
+  }
+  await expect(applyRetirement(draft, finance, legal)).rejects.toThrow(
+    'admin.tooManyMembers',
+  );
+});
 
 test('an active admin remains', () =>
   assertInvariant(({ users }) => {

@@ -10,6 +10,7 @@ import { UNITS } from '../../../domain/organisation/Unit';
 import { USERS } from '../../../domain/organisation/User';
 import { createFirstAdmin } from '../../../functions/src/admin/createFirstAdmin';
 import { STEP_ROW_COUNT } from '../../../functions/src/admin/importJob';
+import { OrganisationWriter } from '../../../functions/src/admin/OrganisationWriter';
 import { setUpEmptyBackend } from '../../support/setUpBackend';
 import { setUpAdminTests } from './setUpAdminTests';
 
@@ -166,7 +167,7 @@ describe('a users file', () => {
     expect(storedUsers.filter(user => user.email === email)).toHaveLength(1);
   });
 
-  test('resumes from its last step after a storage failure', async () => {
+  test('resumes from its last step after a failed write', async () => {
     const firstStepRows = Array<string>(STEP_ROW_COUNT).fill(
       'early@northfield.example,Early,employee,Finance,HQ1,yes',
     );
@@ -175,9 +176,10 @@ describe('a users file', () => {
       'late@northfield.example,Late,employee,Finance,HQ1,yes',
     );
     const jobId = await startImport(users.admin, 'users', file);
-    vi.spyOn(backend.services.objectStore, 'getObject')
-      .mockResolvedValueOnce(Buffer.from(file))
-      .mockRejectedValueOnce(new Error('Injected storage failure'));
+    const { commitChanges } = OrganisationWriter.prototype;
+    vi.spyOn(OrganisationWriter.prototype, 'commitChanges')
+      .mockImplementationOnce(commitChanges)
+      .mockRejectedValueOnce(new Error('Injected write failure'));
     await backend.waitForJobs();
     expect(await backend.getDocument(JOBS, jobId)).toMatchObject({
       doneCount: STEP_ROW_COUNT,
