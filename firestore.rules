@@ -90,9 +90,9 @@ service cloud.firestore {
         .concat(hasAnyRole(user, ['processor']) && user.unitId != null ? ['members:' + user.unitId] : []);
     }
 
-    function listWaitingKeys(user) {
+    function listInboxKeys(user) {
       return listManagedUnitIds(user)
-        .concat(hasMailRole(user) ? [user.id] : [])
+        .concat(hasMailRole(user) ? [user.id, 'copy:' + user.id] : [])
         .concat(hasAnyRole(user, ['admin']) ? ['admins'] : [])
         .concat(hasAnyRole(user, ['clerk']) ? ['registry'] : []);
     }
@@ -121,7 +121,7 @@ service cloud.firestore {
       allow read: if isActiveAtSite(resource.data.siteId)
         && resource.data.readers.hasAny(listReaderKeys(getCaller()));
       allow read: if isActiveAtSite(resource.data.siteId)
-        && resource.data.waitingFor.hasAny(listWaitingKeys(getCaller()));
+        && resource.data.waitingFor.hasAny(listInboxKeys(getCaller()));
       allow read: if isActiveAtSite(resource.data.siteId)
         && resource.data.routedBy.hasAny(listRouterKeys(getCaller()));
     }
