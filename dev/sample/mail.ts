@@ -132,7 +132,8 @@ export async function loadSample(context: SampleContext): Promise<void> {
     await loadLetter(context, letter);
   }
   const { backend, users, units, setDaysAgo } = context;
-  await createMailClient(backend).registerMail(users.clerk, units.planning.id, {
+  const mail = createMailClient(backend);
+  const memo = await mail.registerMail(users.clerk, units.planning.id, {
     direction: 'internal',
     channel: 'hand',
     correspondentName: '',
@@ -140,5 +141,10 @@ export async function loadSample(context: SampleContext): Promise<void> {
     subject: 'Budget estimates for next year',
     body: 'Please send your unit’s estimates by the end of the month.',
     receivedAt: setDaysAgo(0.05),
+  });
+  await mail.moveMail(users.manager, memo.mailId, {
+    action: 'copy',
+    userId: users.processor.id,
+    comment: 'I will need your figures next week.',
   });
 }

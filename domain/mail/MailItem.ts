@@ -115,6 +115,8 @@ export interface MailItem extends IssuedReference, MailOwnership, MailDetails {
   returnTargets: ReturnTarget[];
   /** Users who routed the item, or to whom it was routed or copied. */
   participantIds: string[];
+  /** Users who were sent a copy and have neither opened nor dismissed it. */
+  pendingCopyUserIds: string[];
   /** Access keys of those who routed the item. */
   routedBy: string[];
 
@@ -122,6 +124,8 @@ export interface MailItem extends IssuedReference, MailOwnership, MailDetails {
   linkedReference: string | null;
   /** Set on a reply and on its original until the reply leaves or is abandoned. */
   pairedMailId: string | null;
+  /** Set on a reply, whose own `dueDate` is null so that a late exchange counts as overdue once. */
+  originalDueDate: CalendarDate | null;
   /** Null unless the item was written in the composer. */
   letter: Letter | null;
   approval: Approval | null;

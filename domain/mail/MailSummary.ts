@@ -1,6 +1,7 @@
 import { ADMINS_KEY, getPendingStep } from '../approvals/Approval';
 import { defineCollection } from '../common/collection';
-import { isAdminKey, REGISTRY_KEY } from './access';
+import { getCopyKey, isAdminKey, REGISTRY_KEY } from './access';
+import { getEffectiveDueDate } from './deadlines';
 import {
   isOpen,
   isRestricted,
@@ -40,9 +41,9 @@ export interface MailSummary extends Pick<MailItem, SharedField> {
   /** The correspondent, or the sending unit. Null when restricted. */
   correspondentLabel: string | null;
   dispatchState: DispatchState | null;
-  /** The due date while the item is open, so that one range query finds overdue items. */
+  /** The item's own due date while it is open, so that one range query finds overdue items. */
   openDueDate: MailItem['dueDate'];
-  /** Access keys of those who must act next. */
+  /** Access keys of those who must act next, and of those with a pending copy. */
   waitingFor: string[];
 }
 
@@ -96,6 +97,12 @@ export function listWaitingFor(item: MailItem): string[] {
   }
 }
 
+function listCopyKeys(item: MailItem): string[] {
+  return isRestricted(item) || item.status === 'archived'
+    ? []
+    : item.pendingCopyUserIds.map(getCopyKey);
+}
+
 function listVisibleRouters(item: MailItem): string[] {
   if (!isOpen(item)) {
     return [];
@@ -122,7 +129,7 @@ export function buildMailSummary(item: MailItem): MailSummary {
     priority: item.priority,
     confidentiality: item.confidentiality,
     status: item.status,
-    dueDate: item.dueDate,
+    dueDate: getEffectiveDueDate(item),
     openDueDate: isOpen(item) ? item.dueDate : null,
     siteId: item.siteId,
     timeZone: item.timeZone,
@@ -135,7 +142,7 @@ export function buildMailSummary(item: MailItem): MailSummary {
     correspondentLabel: isRestricted(item) ? null : getCorrespondentLabel(item),
     dispatchState: item.dispatch?.state ?? null,
     readers: item.readers,
-    waitingFor: listWaitingFor(item),
+    waitingFor: [...listWaitingFor(item), ...listCopyKeys(item)],
     routedBy: listVisibleRouters(item),
     receivedAt: item.receivedAt,
     closedAt: item.closedAt,

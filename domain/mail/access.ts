@@ -34,6 +34,11 @@ export function getAdminKey(userId: string): string {
   return `${ADMINS_KEY}:${userId}`;
 }
 
+/** Lists an item in one user's inbox for information only. */
+export function getCopyKey(userId: string): string {
+  return `copy:${userId}`;
+}
+
 export function isAdminKey(key: string): boolean {
   return key.startsWith(getAdminKey(''));
 }
@@ -79,7 +84,7 @@ export function listReaderKeys(user: User): string[] {
   ].filter(isPresent);
 }
 
-/** The keys with which `user` queries `waitingFor`. */
+/** The keys in `waitingFor` of the items on which `user` must act. */
 export function listWaitingKeys(user: User): string[] {
   return [
     hasAnyRole(user, MAIL_ROLES) ? user.id : null,
@@ -87,6 +92,21 @@ export function listWaitingKeys(user: User): string[] {
     hasRole(user, 'clerk') ? REGISTRY_KEY : null,
     ...listManagedUnitIds(user),
   ].filter(isPresent);
+}
+
+/** The keys in `waitingFor` of everything in the user's inbox, copies included. */
+export function listInboxKeys(user: User): string[] {
+  return hasAnyRole(user, MAIL_ROLES)
+    ? [...listWaitingKeys(user), getCopyKey(user.id)]
+    : [];
+}
+
+/** Whether an item is in the user's inbox as a copy and for no other reason. */
+export function isPendingCopy(user: User, waitingFor: string[]): boolean {
+  return (
+    waitingFor.includes(getCopyKey(user.id)) &&
+    !listWaitingKeys(user).some(key => waitingFor.includes(key))
+  );
 }
 
 /** The keys with which `user` queries `routedBy`. */

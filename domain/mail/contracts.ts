@@ -126,6 +126,12 @@ export const deleteMailContract = defineContract<null>()(
   mailCommandSchema,
 );
 
+/** Removes the caller's copy from their inbox. It takes no version, and changes none. */
+export const dismissCopyContract = defineContract<null>()(
+  'dismissCopy',
+  z.object({ commandId: commandIdSchema, mailId: idSchema }),
+);
+
 /** The only source of restricted content. It commits the "viewed" event first. */
 export const readMailContract = defineContract<MailRecord>()(
   'readMail',

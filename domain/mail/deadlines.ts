@@ -9,7 +9,7 @@ import {
 import { DomainError } from '../common/DomainError';
 import type { OrganisationSettings } from '../organisation/OrganisationSettings';
 import type { Site } from '../organisation/Site';
-import { isOpen, type MailItem } from './MailItem';
+import { isOpen, isPairedReply, type MailItem } from './MailItem';
 
 export function getDefaultDueDate(
   { receivedAt, priority }: Pick<MailItem, 'receivedAt' | 'priority'>,
@@ -24,6 +24,11 @@ export function getDefaultDueDate(
   return settings.countsWorkingDays
     ? addWorkingDays(receivedDate, dayCount, site)
     : addCalendarDays(receivedDate, dayCount);
+}
+
+/** The date by which lists show and sort an item. Until a reply leaves, it has its original's. */
+export function getEffectiveDueDate(item: MailItem): CalendarDate | null {
+  return isPairedReply(item) ? item.originalDueDate : item.dueDate;
 }
 
 /** Days past the due date at the item's site. Zero if due today or later, closed or archived. */

@@ -157,7 +157,7 @@ export async function prepareNewLetter(
       ...getAssigneeFields(caller),
       participantIds: [caller.id],
       receivedAt: now,
-      // A reply has no due date of its own, so a late exchange counts as overdue once.
+      originalDueDate: original?.dueDate ?? null,
       dueDate: original
         ? null
         : getDefaultDueDate(

@@ -1,8 +1,8 @@
 import { ATTACHMENTS, type Attachment } from '../../domain/files/Attachment';
 import {
+  listInboxKeys,
   listReaderKeys,
   listRouterKeys,
-  listWaitingKeys,
 } from '../../domain/mail/access';
 import type { Channel, Direction, Priority } from '../../domain/mail/MailItem';
 import {
@@ -44,7 +44,7 @@ function getTabQuery(
   switch (tab) {
     case 'ToProcess':
       return {
-        filters: [['waitingFor', 'array-contains-any', listWaitingKeys(user)]],
+        filters: [['waitingFor', 'array-contains-any', listInboxKeys(user)]],
         orderBy: [['dueDate', 'asc']],
       };
     case 'AssignedByMe':

@@ -1,7 +1,7 @@
 import { DomainError } from '../../common/DomainError';
 import { MAX_ATTACHMENT_COUNT } from '../../files/StagedUpload';
 import { assertValidDates } from '../deadlines';
-import { changeMail } from '../MailChange';
+import { changeMail, type MailChange } from '../MailChange';
 import { isOpen, type MailDetails, type MailItem } from '../MailItem';
 import type { MoveOf } from '../Move';
 import { getEligibleRecipient, resolveOwnership } from '../ownership';
@@ -52,6 +52,24 @@ async function getConfidentialityFields(
   );
 }
 
+function syncReplyDueDate(
+  context: MoveContext,
+  { dueDate }: MailItem,
+): MailChange[] {
+  const changes = listFieldChanges(context.item, { dueDate });
+  if (!context.paired || changes.length === 0) {
+    return [];
+  }
+  return [
+    changeMail(
+      context,
+      context.paired,
+      { originalDueDate: dueDate },
+      { action: 'correct', changes },
+    ),
+  ];
+}
+
 export async function correctMail(
   context: MoveContext,
   move: MoveOf<'correct'>,
@@ -91,5 +109,6 @@ export async function correctMail(
       comment: move.comment,
       changes,
     }),
+    ...syncReplyDueDate(context, corrected),
   ];
 }

@@ -1,9 +1,10 @@
+import { removeDuplicates } from '../../common/arrays';
 import { DomainError } from '../../common/DomainError';
 import { resolveCurrentUnitId } from '../../organisation/Directory';
 import type { User } from '../../organisation/User';
 import { canReceiveMail } from '../access';
-import { changeMail, type EventDraft } from '../MailChange';
-import type { MailOwnership, ReturnTarget } from '../MailItem';
+import { changeMail, type EventDraft, type MailChange } from '../MailChange';
+import type { MailItem, MailOwnership, ReturnTarget } from '../MailItem';
 import type { MoveOf } from '../Move';
 import {
   addParticipants,
@@ -172,8 +173,28 @@ export async function copyToPerson(
     changeMail(
       context,
       item,
-      { participantIds: addParticipants(item, [recipient.id]) },
+      {
+        participantIds: addParticipants(item, [recipient.id]),
+        pendingCopyUserIds: removeDuplicates([
+          ...item.pendingCopyUserIds,
+          recipient.id,
+        ]),
+      },
       { action: 'copy', comment: move.comment, ...getToUserFields(recipient) },
     ),
   ];
+}
+
+/** Keeps `version` and records no event, so it can't conflict with another user's move. */
+export function removePendingCopy(
+  item: MailItem,
+  userId: string,
+): MailChange[] {
+  if (!item.pendingCopyUserIds.includes(userId)) {
+    return [];
+  }
+  const pendingCopyUserIds = item.pendingCopyUserIds.filter(
+    id => id !== userId,
+  );
+  return [{ before: item, after: { ...item, pendingCopyUserIds }, events: [] }];
 }

@@ -14,6 +14,7 @@ import {
 } from '../../../domain/common/calendar';
 import { MAX_DISJUNCTION_COUNT } from '../../../domain/common/queryLimits';
 import {
+  listInboxKeys,
   listManagedUnitIds,
   listWaitingKeys,
 } from '../../../domain/mail/access';
@@ -115,7 +116,7 @@ export async function loadDigest(
       summaries.where('updatedAt', '>', since).orderBy('updatedAt', 'desc'),
       user,
       'waitingFor',
-      listWaitingKeys(user),
+      listInboxKeys(user),
     ),
     listSummaries(
       summaries.where('openDueDate', '<=', today).orderBy('openDueDate'),

@@ -1,5 +1,6 @@
 import type { Endpoint } from '../runtime/Endpoint';
 import { deleteMail } from './deleteMail';
+import { dismissCopy } from './dismissCopy';
 import { moveMail, moveManyMail } from './moveMail';
 import { readDispatchLabel, readMail } from './readMail';
 import { registerMail } from './registerMail';
@@ -13,6 +14,7 @@ export const mailEndpoints: Endpoint[] = [
   submitLetter,
   sendMail,
   deleteMail,
+  dismissCopy,
   readMail,
   readDispatchLabel,
   expireInterruptedSends,

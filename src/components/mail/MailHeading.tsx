@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getEffectiveDueDate } from '../../../domain/mail/deadlines';
 import { isRestricted, type MailItem } from '../../../domain/mail/MailItem';
 import { getCorrespondentLabel } from '../../../domain/mail/MailSummary';
 import { PaperLabelChip } from '../offline/PaperLabelChip';
@@ -33,7 +34,10 @@ export function MailHeading({ item, now }: { item: MailItem; now: number }) {
         )}
         {item.letter?.isInterim && <Chip label={t('detail.interim')} />}
         {item.paperLabel !== null && <PaperLabelChip label={item.paperLabel} />}
-        <DueLabel mail={item} now={now} />
+        <DueLabel
+          mail={{ ...item, dueDate: getEffectiveDueDate(item) }}
+          now={now}
+        />
       </Row>
     </Stack>
   );

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { countOverdueDays } from '../../../domain/mail/deadlines';
 import { isRestricted } from '../../../domain/mail/MailItem';
 import type { MailSummary } from '../../../domain/mail/MailSummary';
-import { Icon, Row, RowCard, Stack, Text, type RowCardProps } from '../ui';
+import {
+  Chip,
+  Icon,
+  Row,
+  RowCard,
+  Stack,
+  Text,
+  type RowCardProps,
+} from '../ui';
 import { DueLabel } from './DueLabel';
 import { HighlightedText } from './HighlightedText';
 import { DIRECTION_ICONS } from './mailAppearance';
@@ -34,6 +42,8 @@ interface MailRowProps extends Omit<
   now: number;
   /** Shown in lists of other people's work. */
   assigneeName?: string | null;
+  /** Marks a copy for information, whose deadline is someone else's. */
+  isCopy?: boolean;
   /** Shown below the correspondent, such as a search excerpt. */
   children?: ReactNode;
   /** Search tokens whose matches are marked. */
@@ -44,13 +54,14 @@ export function MailRow({
   mail,
   now,
   assigneeName,
+  isCopy = false,
   children,
   highlightTokens = [],
   ...cardProps
 }: MailRowProps) {
   const { t } = useTranslation('mail');
   const { tone } = useStatusAppearance(mail);
-  const isOverdue = countOverdueDays(mail, now) > 0;
+  const isOverdue = !isCopy && countOverdueDays(mail, now) > 0;
   return (
     <RowCard
       tone={isOverdue ? 'danger' : tone}
@@ -109,7 +120,11 @@ export function MailRow({
           status={mail.status}
           dispatchState={mail.dispatchState}
         />
-        <DueLabel mail={mail} now={now} />
+        {isCopy ? (
+          <Chip icon="content-copy" label={t('copy.label')} />
+        ) : (
+          <DueLabel mail={mail} now={now} />
+        )}
       </Row>
     </RowCard>
   );

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { MailRecord } from '../../../domain/mail/contracts';
-import type { EventType } from '../../../domain/mail/RoutingEvent';
+import type {
+  EventType,
+  RoutingEvent,
+} from '../../../domain/mail/RoutingEvent';
 import { Notice } from '../ui';
 
 const HANDOFF_EVENT_TYPES: EventType[] = [
@@ -11,16 +14,23 @@ const HANDOFF_EVENT_TYPES: EventType[] = [
   'reopened',
 ];
 
-/** The comment that came with the latest hand-off, which its recipient should read first. */
-export function RoutingNote({ record }: { record: MailRecord }) {
+interface RoutingNoteProps {
+  record: MailRecord;
+  readerId: string;
+}
+
+/** The comment that came with the latest hand-off or with the reader's copy, which they should read first. */
+export function RoutingNote({ record, readerId }: RoutingNoteProps) {
   const { t } = useTranslation('mail');
+  const isOwnCopy = (event: RoutingEvent) =>
+    event.action === 'copy' && event.toUserId === readerId;
   const lastMove = record.events
-    .filter(event => event.type !== 'annotated')
+    .filter(event => event.type !== 'annotated' || isOwnCopy(event))
     .pop();
   if (
     !lastMove?.comment ||
     !lastMove.fromUserName ||
-    !HANDOFF_EVENT_TYPES.includes(lastMove.type)
+    !(HANDOFF_EVENT_TYPES.includes(lastMove.type) || isOwnCopy(lastMove))
   ) {
     return null;
   }

@@ -6,6 +6,7 @@ import {
   Screen,
   SkeletonList,
 } from '../../components/ui';
+import { useDismissCopyOnOpen } from '../../hooks/useDismissCopyOnOpen';
 import {
   useMailRecord,
   type MailRecordResult,
@@ -61,6 +62,7 @@ function MailDetail({ mailId, onBack, onDeleted }: MailDetailPaneProps) {
   );
   const { record, cachedAt, retry } = result;
   const item = record?.item;
+  useDismissCopyOnOpen(result.isLive ? item : undefined);
   return (
     <>
       <Screen

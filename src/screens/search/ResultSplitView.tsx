@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Screen, SplitView, type ScreenProps } from '../../components/ui';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDetailPane } from '../../hooks/useDetailPane';
+import { useRefreshOnMailChange } from '../../hooks/useRefreshOnMailChange';
 import type { ResultPages } from '../../hooks/useResultPages';
 import { SelectedMailPane } from '../mail/SelectedMailPane';
 import { ResultList, type ResultListProps } from './ResultList';
@@ -27,6 +28,10 @@ export function ResultSplitView({
   const pane = useDetailPane<string>(mailId =>
     navigation.navigate('MailDetail', { mailId }),
   );
+  const openHit = results.items.find(
+    hit => hit.summary.id === pane.selectedItem,
+  );
+  useRefreshOnMailChange(openHit?.summary, results.refresh);
   const handleDeleted = () => {
     pane.closePane();
     results.refresh();

@@ -208,7 +208,11 @@ export class MailSimulation {
       comment: 'Reason',
       userId: random.pickItem(this.users).id,
       unitId: random.pickItem(Object.values(this.organisation.units)).id,
-      details: { ...item, confidentiality: random.pickItem(CONFIDENTIALITIES) },
+      details: {
+        ...item,
+        confidentiality: random.pickItem(CONFIDENTIALITIES),
+        dueDate: random.pickItem(['2026-03-12', '2026-03-20']),
+      },
       dueDate: '2026-04-01',
       sentDate: '2026-03-02',
       channel: random.pickItem(CHANNELS),

@@ -1,12 +1,19 @@
 import { expect, test } from 'vitest';
 import { SeededRandom } from '../../../dev/SeededRandom';
-import { canReadMail, listWaitingKeys } from '../../../domain/mail/access';
+import {
+  canReadMail,
+  isPendingCopy,
+  listWaitingKeys,
+} from '../../../domain/mail/access';
 import {
   isOpen,
   isRestricted,
   type MailItem,
 } from '../../../domain/mail/MailItem';
-import { listWaitingFor } from '../../../domain/mail/MailSummary';
+import {
+  buildMailSummary,
+  listWaitingFor,
+} from '../../../domain/mail/MailSummary';
 import type { MailAction } from '../../../domain/mail/Move';
 import { MOVE_TABLE } from '../../../domain/mail/moveTable';
 import { listAllowedActions } from '../../../domain/mail/permissions';
@@ -122,6 +129,31 @@ test('a reply and its original point at each other and share a status', () => {
       item.pairedMailId !== null &&
       (paired?.pairedMailId !== item.id || paired.status !== item.status)
     );
+  });
+  expect(violation).toBeNull();
+});
+
+test('a reply and its original are listed with the same due date', () => {
+  const violation = findViolation((item, { items }) => {
+    const paired = items.find(({ id }) => id === item.pairedMailId);
+    return (
+      paired !== undefined &&
+      buildMailSummary(paired).dueDate !== buildMailSummary(item).dueDate
+    );
+  });
+  expect(violation).toBeNull();
+});
+
+test('a copy waits only for a user who can read the item', () => {
+  const violation = findViolation((item, { activeUsers }) => {
+    const { waitingFor } = buildMailSummary(item);
+    // The inbox query and the rules leave out other sites.
+    return activeUsers
+      .filter(user => user.siteIds.includes(item.siteId))
+      .some(
+        user =>
+          isPendingCopy(user, waitingFor) && !canReadMail(user, item, NOW),
+      );
   });
   expect(violation).toBeNull();
 });

@@ -15,7 +15,7 @@ import {
   canReadMail,
   listReaderKeys,
   listRouterKeys,
-  listWaitingKeys,
+  listInboxKeys,
 } from '../../../domain/mail/access';
 import { USERS, type User } from '../../../domain/organisation/User';
 import {
@@ -210,7 +210,7 @@ describe('list rows', () => {
       listReaderKeys,
       [where('status', '==', 'closed'), orderBy('updatedAt', 'desc')],
     ],
-    ['waitingFor', listWaitingKeys, [orderBy('dueDate')]],
+    ['waitingFor', listInboxKeys, [orderBy('dueDate')]],
     ['routedBy', listRouterKeys, [orderBy('updatedAt', 'desc')]],
   ] as const;
 

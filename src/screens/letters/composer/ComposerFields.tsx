@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ATTACHMENT_COUNT } from '../../../../domain/files/StagedUpload';
 import { isRestricted } from '../../../../domain/mail/MailItem';
 import { canWriteForUnit } from '../../../../domain/mail/permissions';
-import { useMailOptions } from '../../../components/mail/useMailOptions';
+import { HandlingFields } from '../../../components/mail/HandlingFields';
 import {
   Columns,
   Divider,
@@ -33,7 +33,6 @@ export function ComposerFields({
 }: ComposerFieldsProps) {
   const { t } = useTranslation('letters');
   const { user } = useSession();
-  const { priorities, confidentialities } = useMailOptions();
   const languages = useLanguageOptions();
   const { control, draft, keptAttachments } = state;
   return (
@@ -91,22 +90,11 @@ export function ComposerFields({
           options={languages}
         />
       </Columns>
-      <Columns>
-        <FormChoiceField
-          control={control}
-          name="priority"
-          label={t('fields.priority')}
-          options={priorities}
-        />
-        {isNewLetter && (
-          <FormChoiceField
-            control={control}
-            name="confidentiality"
-            label={t('fields.confidentiality')}
-            options={confidentialities}
-          />
-        )}
-      </Columns>
+      <HandlingFields
+        control={control}
+        priorityName="priority"
+        confidentialityName={isNewLetter ? 'confidentiality' : undefined}
+      />
       {hasOriginal && (
         <FormSwitchRow
           control={control}

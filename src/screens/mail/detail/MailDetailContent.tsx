@@ -39,7 +39,7 @@ export function MailDetailContent({ record }: { record: MailRecord }) {
       {isRestricted(item) && (
         <Notice tone="neutral" icon="lock" message={t('restricted.notice')} />
       )}
-      <RoutingNote record={record} />
+      <RoutingNote record={record} readerId={user.id} />
       <PendingReplyNotice record={record} onOpenMail={openMail} />
       <DispatchPanel item={item} attachments={attachments} />
       <Columns minColumnWidth={MIN_COLUMN_WIDTH}>

@@ -64,9 +64,10 @@ export function BulkActionBar({ rows, onFinished }: BulkActionBarProps) {
     );
   }
 
+  const areAllClosed = rows.every(row => row.status === 'closed');
   const offeredActions = BULK_ACTIONS.filter(
     ({ forClosedMail, roles }) =>
-      forClosedMail === (target.status === 'closed') && hasAnyRole(user, roles),
+      forClosedMail === areAllClosed && hasAnyRole(user, roles),
   );
   const submitMove = (move: Move) =>
     command.mutate({

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { isPendingCopy } from '../../../../domain/mail/access';
 import type { MailSummary } from '../../../../domain/mail/MailSummary';
 import { hasRole } from '../../../../domain/organisation/User';
 import { MailRow } from '../../../components/mail/MailRow';
@@ -21,6 +22,7 @@ import {
   type InboxTab,
 } from '../../../repositories/mailRepository';
 import { PendingRegistrations } from '../../offline/PendingRegistrations';
+import { DismissCopyButton } from './DismissCopyButton';
 import type { MailSelection } from './useMailSelection';
 
 const EMPTY_ICONS: Record<InboxTab, IconName> = {
@@ -92,17 +94,25 @@ export function InboxList({
     );
   };
 
-  const renderRow = (mail: MailSummary) => (
-    <MailRow
-      mail={mail}
-      now={now}
-      assigneeName={tab === 'AssignedByMe' ? mail.assigneeName : null}
-      active={mail.id === openMailId}
-      checked={isSelecting ? isSelected(mail) : undefined}
-      onPress={() => (isSelecting ? toggleRow(mail) : onOpenMail(mail))}
-      onLongPress={() => toggleRow(mail)}
-    />
-  );
+  const renderRow = (mail: MailSummary) => {
+    const isCopy = tab === 'ToProcess' && isPendingCopy(user, mail.waitingFor);
+    const isDismissible = isCopy && !isSelecting && cachedAt === null;
+    return (
+      <MailRow
+        mail={mail}
+        now={now}
+        isCopy={isCopy}
+        footer={
+          isDismissible && <DismissCopyButton key={mail.id} mail={mail} />
+        }
+        assigneeName={tab === 'AssignedByMe' ? mail.assigneeName : null}
+        active={mail.id === openMailId}
+        checked={isSelecting ? isSelected(mail) : undefined}
+        onPress={() => (isSelecting ? toggleRow(mail) : onOpenMail(mail))}
+        onLongPress={() => toggleRow(mail)}
+      />
+    );
+  };
 
   return (
     <PagedList

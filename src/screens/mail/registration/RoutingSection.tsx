@@ -1,14 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMailOptions } from '../../../components/mail/useMailOptions';
-import {
-  Columns,
-  DateField,
-  FormChoiceField,
-  Notice,
-  Section,
-  useFormField,
-} from '../../../components/ui';
+import { HandlingFields } from '../../../components/mail/HandlingFields';
+import { DateField, Section, useFormField } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import type { RegistrationForm } from '../../../hooks/useRegistrationForm';
 import { FormUnitField } from '../../organisation/UnitPicker';
@@ -40,12 +33,8 @@ interface RoutingSectionProps {
 export function RoutingSection({ form, isCorrection }: RoutingSectionProps) {
   const { t } = useTranslation('mail');
   const { user } = useSession();
-  const { priorities, confidentialities } = useMailOptions();
   const { control } = form;
-  const [direction, confidentiality] = useWatch({
-    control,
-    name: ['direction', 'confidentiality'],
-  });
+  const direction = useWatch({ control, name: 'direction' });
   return (
     <Section title={t('register.routingSection')}>
       {!isCorrection && direction === 'internal' && (
@@ -65,23 +54,11 @@ export function RoutingSection({ form, isCorrection }: RoutingSectionProps) {
           siteIds={user.siteIds}
         />
       )}
-      <Columns>
-        <FormChoiceField
-          control={control}
-          name="priority"
-          label={t('fields.priority')}
-          options={priorities}
-        />
-        <FormChoiceField
-          control={control}
-          name="confidentiality"
-          label={t('fields.confidentiality')}
-          options={confidentialities}
-        />
-      </Columns>
-      {confidentiality === 'restricted' && (
-        <Notice tone="neutral" icon="lock" message={t('restricted.notice')} />
-      )}
+      <HandlingFields
+        control={control}
+        priorityName="priority"
+        confidentialityName="confidentiality"
+      />
       <DueDateField form={form} isCorrection={isCorrection} />
     </Section>
   );
