@@ -1,7 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import { useLayout } from '../theme/useLayout';
+import { useAndroidBack } from './useAndroidBack';
 
 /**
  * The selection of a SplitView. In a narrow window `openItem` calls `openScreen`
@@ -13,21 +12,7 @@ export function useDetailPane<Item>(openScreen: (item: Item) => void) {
   const closePane = useCallback(() => setSelectedItem(null), []);
   const coversList = selectedItem !== null && !isWide;
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!coversList || Platform.OS !== 'android') {
-        return;
-      }
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          closePane();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }, [coversList, closePane]),
-  );
+  useAndroidBack(coversList, closePane);
 
   return {
     selectedItem,

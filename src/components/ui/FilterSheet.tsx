@@ -46,7 +46,10 @@ function DraggablePanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={styles.scrim}>
+    <GestureHandlerRootView
+      onAccessibilityEscape={onClose}
+      style={styles.scrim}
+    >
       <DismissArea onClose={onClose} />
       <BottomSheet
         enablePanDownToClose

@@ -43,6 +43,8 @@ export function FramedTextInput({
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.brandText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
+        // The input grows instead, so that iOS scrolls the form to keep the caret above the keyboard.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={event => {
           setIsFocused(true);

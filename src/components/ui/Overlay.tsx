@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { FocusGroup } from './FocusGroup';
 
 export interface OverlayProps {
   visible: boolean;
@@ -20,6 +22,7 @@ export function Overlay({
   onClosed,
   children,
 }: OverlayProps) {
+  const isMotionReduced = useReducedMotion();
   const hasDismissEvent = Platform.OS === 'ios';
   const wasVisible = useRef(visible);
   const notifyClosed = useEffectEvent(() => onClosed?.());
@@ -38,12 +41,14 @@ export function Overlay({
       navigationBarTranslucent
       aria-label={title}
       visible={visible}
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
       onDismiss={hasDismissEvent ? onClosed : undefined}
     >
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        <FocusGroup>{children}</FocusGroup>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -104,6 +104,7 @@ export function PagedList<Item>({
       )}
       // Otherwise a row that arrives at the top of a live list stays out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       style={readable ? styles.readable : undefined}
       onEndReached={canLoadMore ? list.loadMore : undefined}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { ConsumedInsets } from './ConsumedInsets';
+import { FocusGroup } from './FocusGroup';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollArea } from './ScrollArea';
@@ -38,13 +39,15 @@ export function Screen({
       <KeyboardSafeView>
         <View style={[styles.body, sidePadding]}>
           <ConsumedInsets top left right bottom={Boolean(footer)}>
-            {scroll ? (
-              <ScrollArea ref={scrollRef} fullWidth={fullWidth}>
-                {children}
-              </ScrollArea>
-            ) : (
-              children
-            )}
+            <FocusGroup>
+              {scroll ? (
+                <ScrollArea ref={scrollRef} fullWidth={fullWidth}>
+                  {children}
+                </ScrollArea>
+              ) : (
+                children
+              )}
+            </FocusGroup>
           </ConsumedInsets>
         </View>
         {footer ? (

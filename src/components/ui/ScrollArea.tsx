@@ -21,6 +21,7 @@ export function ScrollArea({
     <ScrollView
       ref={ref}
       tabIndex={0}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.container,

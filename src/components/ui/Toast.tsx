@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import FlashMessage, { showMessage } from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Icon } from './Icon';
@@ -39,10 +40,12 @@ function ToastMessage({
 
 /** Ignores touches, so that a toast never blocks the header below it. */
 export function ToastHost() {
+  const isMotionReduced = useReducedMotion();
   return (
     <Stack style={useStyles().host}>
       <FlashMessage
         position="top"
+        animated={!isMotionReduced}
         hideOnPress={false}
         MessageComponent={ToastMessage}
       />

@@ -14,6 +14,7 @@ import {
   Stack,
 } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { NO_INBOX_FILTERS } from '../../../repositories/mailRepository';
 import { BulkActionBar } from './BulkActionBar';
@@ -32,6 +33,9 @@ export function InboxPane(
   const [bulkReport, setBulkReport] = useState<BulkReport | null>(null);
   const selection = useMailSelection();
   const { isSelecting, selectedRows } = selection;
+  const closeBulkReport = () => setBulkReport(null);
+  useAndroidBack(isSelecting, selection.endSelection);
+  useAndroidBack(bulkReport !== null, closeBulkReport);
 
   const showBulkReport = (report: BulkReport) => {
     selection.endSelection();
@@ -93,10 +97,7 @@ export function InboxPane(
         </Screen>
       </Stack>
       {bulkReport && (
-        <BulkReportView
-          report={bulkReport}
-          onDone={() => setBulkReport(null)}
-        />
+        <BulkReportView report={bulkReport} onDone={closeBulkReport} />
       )}
     </>
   );

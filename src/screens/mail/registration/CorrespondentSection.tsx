@@ -27,8 +27,6 @@ export function CorrespondentSection({ form }: { form: RegistrationForm }) {
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('correspondentOrg')}
         />
         <FormTextField
           optional

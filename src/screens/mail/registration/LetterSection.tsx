@@ -56,7 +56,6 @@ export function LetterSection({ form, children }: LetterSectionProps) {
         name="subject"
         label={t('fields.subject')}
         enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('correspondentName')}
       />
       <Columns>
