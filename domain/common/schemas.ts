@@ -4,6 +4,9 @@ import { DomainError, isErrorCode, type ErrorParams } from './DomainError';
 export const MAX_COMMENT_LENGTH = 2_000;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_INSTANT_MS = Date.UTC(2200, 0, 1);
+/** Far enough from years 0 and 9999 that date arithmetic keeps four digits. */
+const MIN_DATE = '1500-01-01';
+const MAX_DATE = '2999-12-31';
 
 /** Safe as a Firestore document id: no slash, and not of the form `__x__`. */
 export const idSchema = z
@@ -13,7 +16,9 @@ export const idSchema = z
 
 export const commandIdSchema = z.uuid('common.invalidInput');
 
-export const calendarDateSchema = z.iso.date('common.invalidDate');
+export const calendarDateSchema = z.iso
+  .date('common.invalidDate')
+  .refine(date => date >= MIN_DATE && date <= MAX_DATE, 'common.invalidDate');
 
 export const instantSchema = z
   .int('common.invalidDate')

@@ -1,4 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
+import { defineString } from 'firebase-functions/params';
 import { ENDPOINTS } from './endpoints';
 import { createFunctions } from './runtime/createFunctions';
 import { getEnvironmentServices } from './runtime/getEnvironmentServices';
@@ -16,4 +17,6 @@ if (process.env.K_SERVICE) {
 export const functionsByName = createFunctions(ENDPOINTS, {
   getServices: getEnvironmentServices,
   secrets: SECRET_NAMES,
+  // A parameter, because the CLI loads this module before it reads functions/.env.
+  region: defineString('FUNCTIONS_REGION', { default: 'us-central1' }),
 });

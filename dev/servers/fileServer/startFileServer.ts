@@ -23,6 +23,9 @@ interface FileServerOptions {
   port?: number;
   /** The clock for link expiry and modification times. */
   getNow?(): number;
+  /** Defaults to a random key. */
+  secretAccessKey?: string;
+  createBucket?(directory: string): DirectoryBucket;
 }
 
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
@@ -37,12 +40,14 @@ const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
 export async function startFileServer({
   port,
   getNow = Date.now,
+  secretAccessKey = randomBytes(20).toString('hex'),
+  createBucket = directory => new DirectoryBucket(directory, getNow),
 }: FileServerOptions = {}): Promise<FileServer> {
   const directory = createCacheDirectory('files');
-  const bucket = new DirectoryBucket(directory, getNow);
+  const bucket = createBucket(directory);
   const credentials = {
     accessKeyId: 'chancery',
-    secretAccessKey: randomBytes(20).toString('hex'),
+    secretAccessKey,
   };
   const app = express()
     .use(cors({ exposedHeaders: '*', maxAge: 600 }))

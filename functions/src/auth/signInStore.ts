@@ -6,7 +6,11 @@ import {
 import { defineCollection } from '../../../domain/common/collection';
 import { getDocumentRef } from '../runtime/collections';
 import { retryOnContention } from '../runtime/contention';
+import { buildExpiry } from '../runtime/expiry';
 import type { WorkContext } from '../runtime/Services';
+
+/** Longer than a code, a lock-out and the throttling window. */
+const STATE_RETENTION_DAYS = 1;
 
 export const SIGN_IN_CODES = defineCollection<SignInState>('signInCodes');
 
@@ -31,13 +35,14 @@ export function updateSignInState<Result extends { state: SignInState }>(
   return retryOnContention(workContext, async ({ reader, now }) => {
     const storedState = await reader.find(SIGN_IN_CODES, id);
     const result = transition(storedState ?? INITIAL_SIGN_IN_STATE, now);
+    const state = {
+      ...result.state,
+      ...buildExpiry(now, STATE_RETENTION_DAYS),
+    };
     if (storedState) {
-      await stateRef.update(
-        { ...result.state },
-        reader.getPrecondition(SIGN_IN_CODES, id),
-      );
+      await stateRef.update(state, reader.getPrecondition(SIGN_IN_CODES, id));
     } else {
-      await stateRef.create(result.state);
+      await stateRef.create(state);
     }
     return result;
   });

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import type {
   Attachment,
   AttachmentParent,
@@ -8,12 +7,10 @@ import type { StagedUpload } from '../../../domain/files/StagedUpload';
 import type { StoredFile } from '../../../domain/files/StoredFile';
 import type { CallContext } from '../runtime/Services';
 import { checkDocument } from './checkDocument';
+import { limitTransfers } from './limitTransfers';
 import { readStagedUpload } from './readStagedUpload';
 import { UNCONFIRMED_PREFIX } from './storageKeys';
 import { buildStoredFile } from './storedFiles';
-
-/** Bounds the files that one process holds in memory, across all its requests. */
-const limitTransfers = pLimit(12);
 
 async function storeUpload(
   context: CallContext,

@@ -11,6 +11,7 @@ import { loadEntryFile } from '../intake/tray/entryStore';
 import { loadReadableMail } from '../mail/loadReadableMail';
 import type { CallContext } from '../runtime/Services';
 import { checkDocument } from './checkDocument';
+import { limitTransfers } from './limitTransfers';
 import { getStagingKey } from './storageKeys';
 import { buildStoredFile } from './storedFiles';
 
@@ -63,7 +64,7 @@ const FILE_LOADERS: Record<FileParentType, FileLoader> = {
   mail: createAttachmentLoader(loadReadableMail),
   form: createAttachmentLoader(loadReadableForm),
   intake: loadEntryFile,
-  upload: loadOwnUpload,
+  upload: (context, locator) => limitTransfers(loadOwnUpload, context, locator),
 };
 
 /** The access check behind every file link and page link. */

@@ -72,7 +72,10 @@ async function sendOnce(
 
   const isMissing = allowMissing && response.statusCode === 404;
   if (response.statusCode >= 300 && !isMissing) {
-    const error = new Error(`${failureMessage} status=${response.statusCode}`);
+    const error = Object.assign(
+      new Error(`${failureMessage} status=${response.statusCode}`),
+      { code: `STORAGE_HTTP_${response.statusCode}` },
+    );
     throw isTransientStatus(response.statusCode)
       ? error
       : new AbortError(error);

@@ -1,3 +1,5 @@
+import type { QuerySnapshot } from 'firebase-admin/firestore';
+import { DAY_MS } from '../../../domain/common/calendar';
 import { DomainError } from '../../../domain/common/DomainError';
 import { JOBS, retryJobContract, type Job } from '../../../domain/common/Job';
 import { ROLES } from '../../../domain/organisation/User';
@@ -10,6 +12,12 @@ import {
 import { MAX_JOB_ATTEMPT_COUNT } from './runJob';
 
 const MAX_RESUMED_JOB_COUNT = 500;
+const RETRY_FIELDS: Partial<Job> = {
+  status: 'queued',
+  error: null,
+  attemptCount: 0,
+  leaseExpiresAt: null,
+};
 
 function getExpiredJobFields(job: Job): Partial<Job> {
   return job.attemptCount < MAX_JOB_ATTEMPT_COUNT
@@ -21,6 +29,20 @@ function getExpiredJobFields(job: Job): Partial<Job> {
       };
 }
 
+/** Skips a job that changed after `snapshot` was read. The next run checks it again. */
+async function updateUnchangedJobs(
+  snapshot: QuerySnapshot<Job>,
+  getFields: (job: Job) => Partial<Job>,
+): Promise<void> {
+  await Promise.allSettled(
+    snapshot.docs.map(document =>
+      document.ref.update(getFields(document.data()), {
+        lastUpdateTime: document.updateTime,
+      }),
+    ),
+  );
+}
+
 /** Queues again the jobs whose worker crashed, or whose retry delay has passed. */
 const resumeJobs = defineSchedule(
   { name: 'resumeJobs', schedule: '* * * * *', profile: 'light' },
@@ -29,14 +51,21 @@ const resumeJobs = defineSchedule(
       .where('leaseExpiresAt', '<=', now)
       .limit(MAX_RESUMED_JOB_COUNT)
       .get();
-    // A rejected update means that the job changed meanwhile. The next run checks it again.
-    await Promise.allSettled(
-      expired.docs.map(document =>
-        document.ref.update(getExpiredJobFields(document.data()), {
-          lastUpdateTime: document.updateTime,
-        }),
-      ),
-    );
+    await updateUnchangedJobs(expired, getExpiredJobFields);
+  },
+);
+
+/** No user can resume a job that the server started, so a failed one is retried for a day. */
+const retryServerJobs = defineSchedule(
+  { name: 'retryServerJobs', schedule: '*/30 * * * *', profile: 'light' },
+  async ({ firestore, now }) => {
+    const failed = await getCollection(firestore, JOBS)
+      .where('createdBy', '==', null)
+      .where('status', '==', 'failed')
+      .where('createdAt', '>', now - DAY_MS)
+      .limit(MAX_RESUMED_JOB_COUNT)
+      .get();
+    await updateUnchangedJobs(failed, () => RETRY_FIELDS);
   },
 );
 
@@ -49,14 +78,8 @@ const retryJob = defineCallable(
       throw new DomainError('common.forbidden');
     }
     if (job.error) {
-      const queuedFields: Partial<Job> = {
-        status: 'queued',
-        error: null,
-        attemptCount: 0,
-        leaseExpiresAt: null,
-      };
       await getDocumentRef(firestore, JOBS, jobId).update(
-        queuedFields,
+        RETRY_FIELDS,
         reader.getPrecondition(JOBS, jobId),
       );
     }
@@ -64,4 +87,8 @@ const retryJob = defineCallable(
   },
 );
 
-export const jobsEndpoints: Endpoint[] = [resumeJobs, retryJob];
+export const jobsEndpoints: Endpoint[] = [
+  resumeJobs,
+  retryServerJobs,
+  retryJob,
+];

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { MINUTE_MS } from '../../../domain/common/calendar';
 import {
   ERROR_KINDS,
@@ -8,6 +7,8 @@ import { JOBS, type Job } from '../../../domain/common/Job';
 import { getDocumentRef } from '../runtime/collections';
 import { ignoreContention } from '../runtime/contention';
 import type { Endpoint } from '../runtime/Endpoint';
+import { buildExpiry, type Expiring } from '../runtime/expiry';
+import { logFailure } from '../runtime/logFailure';
 import { RESOURCE_PROFILES } from '../runtime/resourceProfiles';
 import { createWorkContext, type Services } from '../runtime/Services';
 
@@ -16,13 +17,18 @@ export const MAX_JOB_ATTEMPT_COUNT = 5;
 const LEASE_MS = RESOURCE_PROFILES.compute.timeoutSeconds * 1000;
 /** A job that runs longer is queued again, to continue in a new invocation. */
 const RUN_BUDGET_MS = 5 * MINUTE_MS;
+const DONE_RETENTION_DAYS = 7;
+/** Longer, because a failed job can still be resumed. */
+const UNFINISHED_RETENTION_DAYS = 365;
+
+type JobPatch = Partial<Job & Expiring>;
 
 /** Runs one step and returns the fields to update. Never throws. */
 async function runNextStep(
   services: Services,
   endpoints: Endpoint[],
   job: Job,
-): Promise<Partial<Job>> {
+): Promise<JobPatch> {
   try {
     const endpoint = endpoints
       .filter(candidate => candidate.type === 'job')
@@ -37,6 +43,7 @@ async function runNextStep(
         result: step.result,
         doneCount: job.totalCount ?? job.doneCount,
         leaseExpiresAt: null,
+        ...buildExpiry(services.getNow(), DONE_RETENTION_DAYS),
       };
     }
     return {
@@ -46,7 +53,7 @@ async function runNextStep(
       attemptCount: 1,
     };
   } catch (cause) {
-    logger.error(`Job step failed: jobId=${job.id} kind=${job.kind}`, cause);
+    logFailure(`Job step failed: jobId=${job.id} kind=${job.kind}`, cause);
     const error = toErrorDetails(cause);
     const isRetryable =
       ERROR_KINDS[error.code] === 'unavailable' &&
@@ -75,7 +82,7 @@ export async function runJob(
   }
   let job: Job = queuedJob;
   let lastUpdateTime = snapshot.updateTime;
-  async function updateJob(patch: Partial<Job>): Promise<void> {
+  async function updateJob(patch: JobPatch): Promise<void> {
     lastUpdateTime = (await jobRef.update(patch, { lastUpdateTime })).writeTime;
     job = { ...job, ...patch };
   }
@@ -87,6 +94,7 @@ export async function runJob(
       error: null,
       attemptCount: job.attemptCount + 1,
       leaseExpiresAt: startedAt + LEASE_MS,
+      ...buildExpiry(startedAt, UNFINISHED_RETENTION_DAYS),
     });
     while (job.status === 'running' && !job.error) {
       const isOverBudget = services.getNow() - startedAt > RUN_BUDGET_MS;

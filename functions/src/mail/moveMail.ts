@@ -1,5 +1,4 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 import {
   DomainError,
@@ -21,6 +20,7 @@ import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { acceptUploads } from '../files/acceptUploads';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
+import { logFailure } from '../runtime/logFailure';
 import { deriveId, runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
 import { listMailAttachments, stageNewAttachments } from './mailAttachments';
@@ -116,7 +116,7 @@ async function executeBulkItem(
     return { mailId: command.mailId, error: null };
   } catch (error) {
     if (!(error instanceof DomainError)) {
-      logger.error(`Bulk move failed: mailId=${command.mailId}`, error);
+      logFailure(`Bulk move failed: mailId=${command.mailId}`, error);
     }
     return { mailId: command.mailId, error: toErrorDetails(error) };
   }

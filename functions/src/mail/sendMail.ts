@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { WriteBatch } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 import { MINUTE_MS } from '../../../domain/common/calendar';
 import { DomainError } from '../../../domain/common/DomainError';
 import {
@@ -28,6 +29,9 @@ import { stageMailChanges } from './stageMailChanges';
 /** After this long, the function that began a send can't still be running. */
 export const SENDING_TIMEOUT_MS =
   RESOURCE_PROFILES.transfer.timeoutSeconds * 1000 + MINUTE_MS;
+
+/** Bounds the letters whose attachments one process holds in memory, and its SMTP connections. */
+const limitSends = pLimit(8);
 
 interface SendRequest {
   commandId: string;
@@ -87,7 +91,7 @@ async function readMailState(
   );
 }
 
-async function sendLetterOnce(
+async function claimAndSend(
   context: CallContext,
   request: SendRequest,
 ): Promise<MailState> {
@@ -103,6 +107,16 @@ async function sendLetterOnce(
       recordSendOutcome({ ...pair, caller: context.caller, now }, outcome),
   );
   return toMailState(change.after);
+}
+
+function sendLetterOnce(
+  context: CallContext,
+  request: SendRequest,
+): Promise<MailState> {
+  // SENDING_TIMEOUT_MS counts from the claim, not from the wait before it.
+  return limitSends(() =>
+    claimAndSend({ ...context, now: context.getNow() }, request),
+  );
 }
 
 /** Completes a command that may have left an e-mail letter ready to send. `state` is that command's result. */

@@ -1,4 +1,4 @@
-import * as logger from 'firebase-functions/logger';
+import type { GlobalOptions } from 'firebase-functions/v2';
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 import {
   HttpsError,
@@ -15,6 +15,7 @@ import type { ErrorKind } from '../../../domain/common/errors';
 import { JOBS } from '../../../domain/common/Job';
 import { runJob } from '../jobs/runJob';
 import type { CallableEndpoint, Endpoint, ScheduleEndpoint } from './Endpoint';
+import { logFailure, runWithSafeErrors } from './logFailure';
 import { RESOURCE_PROFILES, type ResourceProfile } from './resourceProfiles';
 import type { Services } from './Services';
 
@@ -33,13 +34,15 @@ export interface FunctionsOptions {
   /** Called on each invocation, because secrets can't be read while functions are being deployed. */
   getServices(): Services;
   secrets: string[];
+  /** Defaults to us-central1. */
+  region?: GlobalOptions['region'];
 }
 
 function getRuntimeOptions(
   profile: ResourceProfile,
-  { secrets }: FunctionsOptions,
+  { secrets, region }: FunctionsOptions,
 ) {
-  return { ...RESOURCE_PROFILES[profile], secrets };
+  return { ...RESOURCE_PROFILES[profile], secrets, ...(region && { region }) };
 }
 
 export function createCallableFunction(
@@ -52,7 +55,7 @@ export function createCallableFunction(
       return await endpoint.handle(options.getServices(), userId, request.data);
     } catch (error) {
       if (!(error instanceof DomainError)) {
-        logger.error(
+        logFailure(
           `Callable failed: name=${endpoint.contract.name} userId=${userId}`,
           error,
         );
@@ -77,7 +80,10 @@ function createScheduledFunction(
       schedule: endpoint.schedule,
       timeZone: 'Etc/UTC',
     },
-    () => endpoint.run(options.getServices()),
+    () =>
+      runWithSafeErrors(`Schedule failed: name=${endpoint.name}`, () =>
+        endpoint.run(options.getServices()),
+      ),
   );
 }
 
@@ -86,11 +92,15 @@ function createJobTrigger(endpoints: Endpoint[], options: FunctionsOptions) {
     {
       ...getRuntimeOptions('compute', options),
       document: `${JOBS.name}/{jobId}`,
+      // Without redelivery, a job whose worker dies before claiming it stays queued.
+      retry: true,
     },
     async event => {
       const job = event.data?.after;
       if (job?.get('status') === 'queued') {
-        await runJob(options.getServices(), endpoints, job.id);
+        await runWithSafeErrors(`Job run failed: jobId=${job.id}`, () =>
+          runJob(options.getServices(), endpoints, job.id),
+        );
       }
     },
   );

@@ -9,7 +9,11 @@ import type {
 import { commitWithReference } from '../references/commitWithReference';
 import { getDocumentRef } from './collections';
 import { retryOnContention } from './contention';
+import { buildExpiry, type Expiring } from './expiry';
 import type { CallContext } from './Services';
+
+/** Longer than a device plausibly stays offline between a lost response and its retry. */
+const RECORD_RETENTION_DAYS = 90;
 
 /** Committed with a command's writes, so that a repeat returns `result` and writes nothing. */
 interface CommandRecord {
@@ -51,8 +55,16 @@ function readRecordedResult<Result>(
   return record.result as Result;
 }
 
-function buildRecord(context: CallContext, result: unknown): CommandRecord {
-  return { callableName: context.callableName, result, at: context.now };
+function buildRecord(
+  context: CallContext,
+  result: unknown,
+): CommandRecord & Expiring {
+  return {
+    callableName: context.callableName,
+    result,
+    at: context.now,
+    ...buildExpiry(context.now, RECORD_RETENTION_DAYS),
+  };
 }
 
 /**
@@ -66,20 +78,28 @@ export function runCommand<Result>(
   buildPlan: (context: CallContext) => Promise<CommandPlan<Result>>,
 ): Promise<Result> {
   const recordId = getCommandRecordId(callContext.caller.id, commandId);
+  const recordRef = getDocumentRef(callContext.firestore, COMMANDS, recordId);
   return retryOnContention(callContext, async context => {
     const record = await context.reader.find(COMMANDS, recordId);
     if (record) {
       return readRecordedResult<Result>(context, record);
     }
     function stageRecord(batch: WriteBatch, result: Result): Result {
-      batch.create(
-        getDocumentRef(context.firestore, COMMANDS, recordId),
-        buildRecord(context, result),
-      );
+      batch.create(recordRef, buildRecord(context, result));
       return result;
     }
 
-    const plan = await buildPlan(context);
+    let plan: CommandPlan<Result>;
+    try {
+      plan = await buildPlan(context);
+    } catch (error) {
+      // A concurrent repeat may have committed after `record` was read, and caused this refusal.
+      const lateRecord = (await recordRef.get()).data();
+      if (!lateRecord) {
+        throw error;
+      }
+      return readRecordedResult<Result>(context, lateRecord);
+    }
     if (plan.series) {
       return commitWithReference(
         context.firestore,
