@@ -13,8 +13,8 @@ const CONVENTIONS = {
   fr: { locale: fr, kilobyteSymbol: 'Ko', megabyteSymbol: 'Mo' },
 } as const;
 
-/** A calendar date, or an instant that is shown in the device's time zone. */
-type DateValue = CalendarDate | number;
+/** A calendar date, or an instant. A number is shown in the device's time zone, and a TZDate in its own. */
+type DateValue = CalendarDate | number | Date;
 
 export function createFormatters(language: Language) {
   const { locale, kilobyteSymbol, megabyteSymbol } = CONVENTIONS[language];

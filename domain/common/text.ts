@@ -55,3 +55,8 @@ export function buildPrefixTokens(text: string): string[] {
   });
   return removeDuplicates(prefixes);
 }
+
+/** Joins the lines that have text. */
+export function joinLines(...lines: (string | null | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}

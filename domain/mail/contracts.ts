@@ -30,6 +30,7 @@ export interface RegistrationReceipt {
   ownerUnitName: string;
   /** False when the caller can't open the item. */
   canRead: boolean;
+  canAcknowledge: boolean;
 }
 
 /** An item's state after a command. It holds no content. */

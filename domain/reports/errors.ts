@@ -1,3 +1,7 @@
 import type { ErrorCatalog } from '../common/errors';
 
-export const REPORTS_ERRORS = {} as const satisfies ErrorCatalog;
+export const REPORTS_ERRORS = {
+  'reports.tooManyLines': 'refused',
+  'reports.emptyPeriod': 'refused',
+  'reports.exportExpired': 'refused',
+} as const satisfies ErrorCatalog;

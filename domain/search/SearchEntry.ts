@@ -1,6 +1,7 @@
 import { isPresent } from '../common/arrays';
 import { getDateInTimeZone, type CalendarDate } from '../common/calendar';
 import { defineCollection } from '../common/collection';
+import { getMailAliasId } from '../correspondents/Correspondent';
 import type { Attachment } from '../files/Attachment';
 import { listReaderKeys } from '../mail/access';
 import type { MailChange } from '../mail/MailChange';
@@ -38,6 +39,8 @@ export interface SearchEntryState extends Pick<
   isArchived: boolean;
   readers: Flags;
   units: Flags;
+  /** Null for mail that the correspondent directory leaves out. */
+  correspondentAliasId: string | null;
   summary: MailSummary;
 }
 
@@ -85,6 +88,7 @@ export function buildSearchEntryState(item: MailItem): SearchEntryState {
     isArchived: item.status === 'archived',
     readers: toFlags([...item.readers, ...deputyKeys]),
     units: toFlags(item.unitPath),
+    correspondentAliasId: getMailAliasId(item),
     summary: buildMailSummary(item),
   };
 }

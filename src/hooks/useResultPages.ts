@@ -1,4 +1,9 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
+import { listCorrespondentMailContract } from '../../domain/correspondents/contracts';
+import {
+  listAliasIds,
+  type Correspondent,
+} from '../../domain/correspondents/Correspondent';
 import {
   listFigureMailContract,
   type Figure,
@@ -62,5 +67,17 @@ export function useFigureMail(figure: Figure, scope: FigureScope): ResultPages {
         rows: page.rows.map(summary => ({ summary, snippet: null })),
       };
     },
+  );
+}
+
+export function useCorrespondentMail(entry: Correspondent): ResultPages {
+  const api = useApi();
+  return useResultPages(
+    [listCorrespondentMailContract.name, listAliasIds(entry)],
+    cursor =>
+      api.call(listCorrespondentMailContract, {
+        correspondentId: entry.id,
+        cursor,
+      }),
   );
 }

@@ -10,7 +10,7 @@ import type { Scene, SceneData } from './runner/Scene';
 const REFERENCE_PATTERN = /-\d{4}-\d{6}/;
 
 /** The path of the first sample item that matches. */
-function findMailPath(
+export function findMailPath(
   isMatch: (item: MailItem, data: SceneData) => boolean,
   suffix = '',
 ) {

@@ -39,6 +39,7 @@ function buildRecords(unitId: string): QueueRecord[] {
         registeredAt: now,
         ownerUnitName: 'Finance',
         canRead: false,
+        canAcknowledge: true,
       },
     },
     {

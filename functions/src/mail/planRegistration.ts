@@ -3,6 +3,7 @@ import type {
   IssuedReference,
   ReferenceSeries,
 } from '../../../domain/common/reference';
+import { canAcknowledge } from '../../../domain/correspondents/Acknowledgement';
 import type { Attachment } from '../../../domain/files/Attachment';
 import { canReadMail } from '../../../domain/mail/access';
 import type { RegistrationReceipt } from '../../../domain/mail/contracts';
@@ -59,6 +60,7 @@ export async function planRegistration(
         registeredAt: item.createdAt,
         ownerUnitName: item.ownerUnitName,
         canRead: canReadMail(context.caller, item, context.now),
+        canAcknowledge: canAcknowledge(context.caller, item, context.now),
       };
     },
   };

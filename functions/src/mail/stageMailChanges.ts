@@ -9,6 +9,7 @@ import {
 } from '../../../domain/mail/MailSummary';
 import { ROUTING_EVENTS } from '../../../domain/mail/RoutingEvent';
 import { stagePendingApproval } from '../approvals/stagePendingApproval';
+import { stageCorrespondent } from '../correspondents/stageCorrespondent';
 import { stageStatistics } from '../dashboard/stageStatistics';
 import { getDocumentRef } from '../runtime/collections';
 import type { WorkContext } from '../runtime/Services';
@@ -59,15 +60,17 @@ export function stageMailChanges(
 ): void {
   for (const change of changes) {
     stageMailChange(context, batch, change);
+    stageCorrespondent(context, batch, change.before, change.after);
   }
 }
 
 /** Removes an item that was read through `context.reader`, and the documents derived from it. */
 export function stageMailDeletion(
-  { firestore, reader }: WorkContext,
+  context: WorkContext,
   batch: WriteBatch,
   item: MailItem,
 ): void {
+  const { firestore, reader } = context;
   batch.delete(
     getDocumentRef(firestore, MAIL_ITEMS, item.id),
     reader.getPrecondition(MAIL_ITEMS, item.id),
@@ -75,4 +78,5 @@ export function stageMailDeletion(
   batch.delete(getDocumentRef(firestore, MAIL_SUMMARIES, item.id));
   stageSearchEntry(firestore, batch, item, null);
   stageStatistics(firestore, batch, item, null);
+  stageCorrespondent(context, batch, item, null);
 }

@@ -51,12 +51,8 @@ function listCriteriaFilters({
 function listAccessFilters(
   keys: string[],
   siteIds: string[],
-  criteriaFilterCount: number,
+  maxDisjunctionCount: number,
 ): Filter[] {
-  const maxDisjunctionCount = getMaxDisjunctionCount(
-    criteriaFilterCount + RESERVED_FILTER_COUNT,
-    1,
-  );
   if (keys.length > maxDisjunctionCount) {
     return [];
   }
@@ -70,21 +66,39 @@ function listAccessFilters(
     : [readerFilter];
 }
 
-export function buildSearchScan(
+/** The entries that match `filters` and that the caller may read. `filters` expand to `disjunctionCount` disjunctions. */
+export function buildReadableScan(
   { firestore, caller, now }: CallContext,
-  criteria: SearchCriteria,
+  filters: Filter[],
+  disjunctionCount = 1,
 ): Scan<SearchResultEntry> {
   const keys = listSearchKeys(caller, now);
-  const criteriaFilters = listCriteriaFilters(criteria);
+  const accessFilters = listAccessFilters(
+    keys,
+    caller.siteIds,
+    getMaxDisjunctionCount(filters.length + RESERVED_FILTER_COUNT, 1) /
+      disjunctionCount,
+  );
   let query = getCollection(firestore, SEARCH_ENTRIES).select(
     ...RESULT_FIELDS,
   ) as Query<SearchResultEntry>;
-  for (const filter of [
-    ...criteriaFilters,
-    ...listAccessFilters(keys, caller.siteIds, criteriaFilters.length),
-  ]) {
+  for (const filter of [...filters, ...accessFilters]) {
     query = query.where(filter);
   }
+  return {
+    query,
+    isMatch: entry =>
+      caller.siteIds.includes(entry.siteId) &&
+      keys.some(key => entry.readers[key] === true),
+  };
+}
+
+export function buildSearchScan(
+  context: CallContext,
+  criteria: SearchCriteria,
+): Scan<SearchResultEntry> {
+  const scan = buildReadableScan(context, listCriteriaFilters(criteria));
+  let { query } = scan;
   if (criteria.toDate) {
     query = query.where(
       FieldPath.documentId(),
@@ -99,10 +113,5 @@ export function buildSearchScan(
       getEntryIdPrefix(criteria.fromDate) + ID_UPPER_BOUND,
     );
   }
-  return {
-    query,
-    isMatch: entry =>
-      caller.siteIds.includes(entry.siteId) &&
-      keys.some(key => entry.readers[key] === true),
-  };
+  return { ...scan, query };
 }

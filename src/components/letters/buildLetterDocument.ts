@@ -6,6 +6,7 @@ import {
   type PrintCell,
   type PrintDocument,
 } from '../../../domain/letters/PrintDocument';
+import { joinLines } from '../../../domain/common/text';
 import type { Attachment } from '../../../domain/files/Attachment';
 import type { DispatchLabel } from '../../../domain/mail/contracts';
 import type { Letter, MailItem } from '../../../domain/mail/MailItem';
@@ -41,10 +42,6 @@ export function toLetterView(
       enclosureNames: enclosures.map(({ fileName }) => fileName),
     }
   );
-}
-
-function joinLines(...lines: (string | null | false)[]): string {
-  return lines.filter(Boolean).join('\n');
 }
 
 export function formatPostalAddress(item: AddressFields): string {

@@ -1,3 +1,5 @@
+import { hasAnyRole } from '../../../domain/organisation/User';
+import { REGISTER_ROLES } from '../../../domain/reports/contracts';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type ReportsDestinationParams = {
@@ -6,4 +8,15 @@ export type ReportsDestinationParams = {
 
 export type ReportsStackParams = {};
 
-export const reportsRoutes: AreaRoutes = {};
+export const reportsRoutes: AreaRoutes = {
+  destinations: {
+    RegisterBook: {
+      path: 'register-book',
+      isAvailable: user => hasAnyRole(user, REGISTER_ROLES),
+      load: () =>
+        import('../../screens/reports/RegisterBookScreen').then(
+          module => module.RegisterBookScreen,
+        ),
+    },
+  },
+};

@@ -1,9 +1,11 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HighlightedText } from '../../components/mail/HighlightedText';
 import { MailRow } from '../../components/mail/MailRow';
 import {
   Notice,
   PagedList,
+  Stack,
   Text,
   type EmptyStateProps,
 } from '../../components/ui';
@@ -13,6 +15,10 @@ import type { ResultPages } from '../../hooks/useResultPages';
 export interface ResultListProps {
   results: ResultPages;
   empty: EmptyStateProps;
+  /** Scrolls with the rows, and also shows when there are none. */
+  header?: ReactNode;
+  /** Replaces the count of results. */
+  caption?: string;
   highlightTokens?: string[];
   openMailId: string | null;
   onOpenMail: (mailId: string) => void;
@@ -21,6 +27,8 @@ export interface ResultListProps {
 export function ResultList({
   results,
   empty,
+  header,
+  caption,
   highlightTokens = [],
   openMailId,
   onOpenMail,
@@ -37,18 +45,24 @@ export function ResultList({
       onPress: results.loadMore,
     },
   };
-  const header = isBudgetExhausted ? (
+  const status = isBudgetExhausted ? (
     <Notice {...pausedState} />
   ) : (
     <Text role="status" variant="label" color="muted">
-      {t(hasMore ? 'firstResults' : 'results', { count: items.length })}
+      {caption ??
+        t(hasMore ? 'firstResults' : 'results', { count: items.length })}
     </Text>
   );
   return (
     <PagedList
       list={{ ...results, hasMore: hasMore && !isBudgetExhausted }}
       getKey={hit => hit.summary.id}
-      header={items.length > 0 ? header : null}
+      header={
+        <Stack>
+          {header}
+          {items.length > 0 && status}
+        </Stack>
+      }
       empty={
         isBudgetExhausted
           ? { icon: 'pause-circle-outline', ...pausedState }

@@ -37,7 +37,7 @@ export function ComposerFields({
   const { control, draft, keptAttachments } = state;
   return (
     <>
-      <RecipientFields control={control} />
+      <RecipientFields control={control} setValue={state.setValue} />
       <FormTextField
         control={control}
         name="subject"

@@ -1,15 +1,15 @@
-import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { LetterForm } from '../../../../domain/letters/LetterForm';
 import { useMailOptions } from '../../../components/mail/useMailOptions';
-import {
-  Columns,
-  FormChoiceField,
-  FormTextField,
-} from '../../../components/ui';
+import { FormChoiceField, FormTextField } from '../../../components/ui';
+import { CorrespondentNameFields } from '../../correspondents/CorrespondentNameFields';
+import type { LetterFormState } from './useLetterForm';
 
 /** Shows the address that the channel uses, and any other that has an error. */
-export function RecipientFields({ control }: { control: Control<LetterForm> }) {
+export function RecipientFields({
+  control,
+  setValue,
+}: Pick<LetterFormState, 'control' | 'setValue'>) {
   const { t } = useTranslation('letters');
   const { channels } = useMailOptions();
   const channel = useWatch({ control, name: 'channel' });
@@ -22,23 +22,11 @@ export function RecipientFields({ control }: { control: Control<LetterForm> }) {
         label={t('fields.channel')}
         options={channels}
       />
-      <Columns>
-        <FormTextField
-          control={control}
-          name="correspondentName"
-          label={t('fields.recipient')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-        <FormTextField
-          optional
-          control={control}
-          name="correspondentOrg"
-          label={t('fields.organisation')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      </Columns>
+      <CorrespondentNameFields
+        control={control}
+        setValue={setValue}
+        nameProps={{ label: t('fields.recipient') }}
+      />
       {(channel === 'email' || errors.correspondentEmail) && (
         <FormTextField
           control={control}

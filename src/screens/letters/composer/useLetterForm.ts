@@ -103,6 +103,7 @@ export function useLetterForm({
     target.kind === 'revision' ? target.record.attachments : [];
   return {
     control,
+    setValue,
     handleSubmit,
     draft,
     unit,

@@ -18,6 +18,7 @@ import { useNow } from '../../../hooks/useNow';
 import { DispatchPanel } from '../../letters/DispatchPanel';
 import { MailDocuments } from './MailDocuments';
 import { OriginalMail } from './OriginalMail';
+import { RecordActions } from './RecordActions';
 
 const MIN_COLUMN_WIDTH = 340;
 
@@ -61,6 +62,7 @@ export function MailDetailContent({ record }: { record: MailRecord }) {
           )}
           {hasDocuments && <MailMetadata item={item} />}
           <LinkedMail record={record} onOpenMail={openMail} />
+          <RecordActions item={item} />
           <Section title={t('timeline.title')}>
             <MailTimeline events={events} timeZone={item.timeZone} />
           </Section>

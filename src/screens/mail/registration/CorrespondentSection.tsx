@@ -1,7 +1,15 @@
-import { useWatch } from 'react-hook-form';
+import { useWatch, type SetValueConfig } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ContactField } from '../../../../domain/correspondents/Correspondent';
+import type { Channel } from '../../../../domain/mail/MailItem';
 import { Columns, FormTextField, Section } from '../../../components/ui';
 import type { RegistrationForm } from '../../../hooks/useRegistrationForm';
+import { CorrespondentNameFields } from '../../correspondents/CorrespondentNameFields';
+
+const ORIGIN_FIELDS: Partial<Record<Channel, ContactField>> = {
+  email: 'correspondentEmail',
+  fax: 'correspondentFax',
+};
 
 export function CorrespondentSection({ form }: { form: RegistrationForm }) {
   const { t } = useTranslation('mail');
@@ -10,6 +18,20 @@ export function CorrespondentSection({ form }: { form: RegistrationForm }) {
     control,
     name: ['direction', 'channel', 'correspondentFax'],
   });
+  function setContactValue(
+    field: ContactField,
+    value: string,
+    options: SetValueConfig,
+  ): void {
+    // The address that a message came from stays, whatever the directory holds.
+    const isOriginAddress =
+      field === ORIGIN_FIELDS[channel] &&
+      Boolean(form.formState.defaultValues?.[field]);
+    if (!isOriginAddress) {
+      form.setValue(field, value, options);
+    }
+  }
+
   return (
     <Section
       title={t(
@@ -18,25 +40,15 @@ export function CorrespondentSection({ form }: { form: RegistrationForm }) {
           : 'register.senderSection',
       )}
     >
-      <Columns>
-        <FormTextField
-          control={control}
-          name="correspondentName"
-          label={t('fields.correspondentName')}
-          optional={direction === 'internal'}
-          autoCapitalize="words"
-          autoCorrect={false}
-          enterKeyHint="next"
-        />
-        <FormTextField
-          optional
-          control={control}
-          name="correspondentOrg"
-          label={t('fields.correspondentOrg')}
-          autoCapitalize="words"
-          autoCorrect={false}
-        />
-      </Columns>
+      <CorrespondentNameFields
+        control={control}
+        setValue={setContactValue}
+        nameProps={{
+          label: t('fields.correspondentName'),
+          optional: direction === 'internal',
+          enterKeyHint: 'next',
+        }}
+      />
       <Columns>
         <FormTextField
           control={control}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RegistrationReceipt } from '../../../../domain/mail/contracts';
 import {
@@ -12,6 +13,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useFormatters } from '../../../i18n/useFormatters';
+import { AcknowledgementSheet } from '../../correspondents/acknowledgement/AcknowledgementSheet';
 import { useDeleteMail } from '../detail/useDeleteMail';
 
 /** The version of an item that nobody has touched since its registration. */
@@ -29,9 +31,11 @@ export function RegistrationReceiptView({
   onRegisterAnother,
   onDone,
 }: RegistrationReceiptViewProps) {
-  const { t } = useTranslation(['mail', 'common']);
+  const { t } = useTranslation(['mail', 'common', 'correspondents']);
   const { formatDateTime } = useFormatters();
   const { deleteMail, isPending } = useDeleteMail(onDone);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isAcknowledged, setIsAcknowledged] = useState(false);
   const footer = (
     <Row wrap>
       <Button
@@ -68,18 +72,35 @@ export function RegistrationReceiptView({
           />
         </Columns>
       </Section>
-      <Button
-        variant="dangerText"
-        label={t('receipt.delete')}
-        busy={isPending}
-        onPress={() =>
-          deleteMail({
-            id: receipt.mailId,
-            reference: receipt.reference,
-            version: REGISTERED_VERSION,
-          })
-        }
-      />
+      {receipt.canAcknowledge && (
+        <Button
+          variant="outline"
+          icon="receipt-text-check-outline"
+          label={t('correspondents:acknowledgement.label')}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {!isAcknowledged && (
+        <Button
+          variant="dangerText"
+          label={t('receipt.delete')}
+          busy={isPending}
+          onPress={() =>
+            deleteMail({
+              id: receipt.mailId,
+              reference: receipt.reference,
+              version: REGISTERED_VERSION,
+            })
+          }
+        />
+      )}
+      {isSheetOpen && (
+        <AcknowledgementSheet
+          mailId={receipt.mailId}
+          onRecorded={() => setIsAcknowledged(true)}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
