@@ -6,6 +6,7 @@ import {
   saveFormTemplateContract,
   submitFormContract,
   withdrawFormContract,
+  type ReadHints,
 } from '../../domain/forms/contracts';
 import { BLANK_INPUT, type FormInput } from '../../domain/forms/FormInput';
 import {
@@ -79,6 +80,7 @@ export function createFormsClient(backend: Backend) {
       templateName: template.name,
       requesterId: requester.id,
       unitId: String(requester.unitId),
+      files: [],
       updatedAt: backend.clock.getNow(),
     };
   }
@@ -110,10 +112,10 @@ export function createFormsClient(backend: Backend) {
     caller: User,
     template: FormTemplate,
     formId: string,
-    commandId = randomUUID(),
+    options: { commandId?: string; readHints?: ReadHints } = {},
   ) {
     return backend.call(caller, submitFormContract, {
-      commandId,
+      ...options,
       formId,
       templateId: template.id,
       templateVersion: template.version,

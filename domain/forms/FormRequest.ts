@@ -29,6 +29,8 @@ interface FormIdentity {
   kind: FormKind;
   requesterId: string;
   unitId: string;
+  /** A copy of the form's attachments. Only the server changes it, in a draft too. */
+  files: FormAttachment[];
   updatedAt: number;
 }
 
@@ -43,7 +45,6 @@ export interface SubmittedForm extends FormIdentity, FormContent {
   reference: string;
   /** The template as it was at submission. */
   template: FormTemplate;
-  files: FormAttachment[];
   requesterName: string;
   unitName: string;
   siteId: string;

@@ -58,6 +58,16 @@ export const deleteFormDraftContract = defineContract<null>()(
   formCommandSchema,
 );
 
+const MAX_HINT_COUNT = 10;
+
+/** Lets the server read in one request what it would read one after another. Hints never affect the result. */
+const readHintsSchema = z.object({
+  siteId: idSchema,
+  unitIds: z.array(idSchema).max(MAX_HINT_COUNT),
+  userIds: z.array(idSchema).max(MAX_HINT_COUNT),
+});
+export type ReadHints = z.output<typeof readHintsSchema>;
+
 /** The template and the unit are those against which the device validated the draft. */
 export const submitFormContract = defineContract<FormState>()(
   'submitForm',
@@ -66,6 +76,7 @@ export const submitFormContract = defineContract<FormState>()(
     templateVersion: z.int(),
     unitId: idSchema,
     language: z.enum(LANGUAGES),
+    readHints: readHintsSchema.nullish(),
   }),
 );
 

@@ -72,11 +72,11 @@ function assertPending({ status }: SubmittedForm): void {
   }
 }
 
-export async function applyDecision(
-  { caller, directory, now }: FormMoveContext,
+export function applyDecision(
+  { caller, now }: FormMoveContext,
   form: SubmittedForm,
   { stepNumber, outcome, comment }: FormDecision,
-): Promise<SubmittedForm> {
+): SubmittedForm {
   assertPending(form);
   if (form.approval.steps[stepNumber - 1] !== getPendingStep(form.approval)) {
     throw new DomainError('approvals.alreadyDecided');
@@ -99,16 +99,9 @@ export async function applyDecision(
     decisionComment: comment,
     decidedAt: now,
   };
-  if (status === 'rejected') {
-    return { ...decided, leaveEndDate: null };
-  }
-  const { fulfillingUnitId } = form.template;
-  return {
-    ...decided,
-    fulfillingUnitId:
-      fulfillingUnitId &&
-      (await resolveCurrentUnitId(directory, fulfillingUnitId)),
-  };
+  return status === 'approved'
+    ? { ...decided, fulfillingUnitId: form.template.fulfillingUnitId }
+    : { ...decided, leaveEndDate: null };
 }
 
 export function applyWithdrawal(

@@ -3,10 +3,8 @@ import type { CalendarDate } from '../../domain/common/calendar';
 import { DomainError } from '../../domain/common/DomainError';
 import { listFulfillingUnitIds } from '../../domain/forms/access';
 import {
-  FORM_ATTACHMENTS,
   FORM_REQUESTS,
   SUBMITTED_FORMS,
-  type FormAttachment,
   type FormDraft,
   type FormRequest,
   type SubmittedForm,
@@ -61,21 +59,6 @@ export function buildFulfilmentQuery(user: User): ListQuery<SubmittedForm> {
   };
 }
 
-export function buildDraftAttachmentsQuery(
-  userId: string,
-  formId: string,
-): ListQuery<FormAttachment> {
-  return {
-    collection: FORM_ATTACHMENTS,
-    filters: [
-      ['parentType', '==', 'form'],
-      ['parentId', '==', formId],
-      ['uploadedBy', '==', userId],
-    ],
-    orderBy: [],
-  };
-}
-
 /** Uses a transaction, which rejects when the server is unreachable. `setDoc` would wait. */
 export function writeDraft(
   firestore: Firestore,
@@ -89,7 +72,7 @@ export function writeDraft(
       if (stored && stored.status !== 'draft') {
         throw new DomainError('forms.notDraft');
       }
-      transaction.set(formRef, draft);
+      transaction.set(formRef, { ...draft, files: stored?.files ?? [] });
     },
     { maxAttempts: 2 },
   );

@@ -10,7 +10,7 @@ import {
 import { MAIL_ROLES, ROLES } from '../../../domain/organisation/User';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
-import { stageDecisionEmailJob } from './decisionEmailJob';
+import { stageDecisionJob } from './decisionJob';
 import { loadSubmittedForm, prefetchForm, stageFormChange } from './formStore';
 
 export const decideForm = defineCallable(
@@ -19,11 +19,11 @@ export const decideForm = defineCallable(
   (callContext, input) =>
     runCommand(callContext, input.commandId, async context => {
       const form = await loadSubmittedForm(context, input.formId);
-      const decided = await applyDecision(context, form, input);
+      const decided = applyDecision(context, form, input);
       return {
         stage(batch: WriteBatch) {
           if (decided.status !== 'submitted') {
-            stageDecisionEmailJob(context, batch, form.id);
+            stageDecisionJob(context, batch, form.id);
           }
           return stageFormChange(context, batch, form, decided);
         },

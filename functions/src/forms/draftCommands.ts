@@ -20,11 +20,7 @@ import { getDocumentRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
-import {
-  AttachmentRemoval,
-  listFormAttachments,
-  partitionAttachments,
-} from './formAttachments';
+import { AttachmentRemoval, partitionAttachments } from './formAttachments';
 import { loadOwnDraft, prefetchForm } from './formStore';
 
 async function acceptFormUploads(
@@ -58,7 +54,7 @@ export const attachFormFiles = defineCallable(
       const { firestore, reader } = context;
       const draft = await loadOwnDraft(context, formId);
       const { used, unused, missingFileKeys } = partitionAttachments(
-        await listFormAttachments(context, formId),
+        draft.files,
         draft.values,
       );
       const newUploads = removeDuplicates(missingFileKeys).flatMap(
@@ -70,10 +66,9 @@ export const attachFormFiles = defineCallable(
       const attachments = await acceptFormUploads(context, formId, newUploads);
       return {
         stage(batch: WriteBatch) {
-          // Changing the draft makes this commit contend with a concurrent submission or deletion.
           batch.update(
             getDocumentRef(firestore, FORM_REQUESTS, formId),
-            { updatedAt: draft.updatedAt + 1 },
+            { files: [...used, ...attachments] },
             reader.getPrecondition(FORM_REQUESTS, formId),
           );
           for (const attachment of attachments) {
@@ -101,15 +96,14 @@ export const deleteFormDraft = defineCallable(
     }
     const removal = new AttachmentRemoval(callContext);
     await runCommand(callContext, commandId, async context => {
-      await loadOwnDraft(context, formId);
-      const attachments = await listFormAttachments(context, formId);
+      const { files } = await loadOwnDraft(context, formId);
       return {
         stage(batch: WriteBatch) {
           batch.delete(
             getDocumentRef(context.firestore, FORM_REQUESTS, formId),
             context.reader.getPrecondition(FORM_REQUESTS, formId),
           );
-          removal.stageDocuments(batch, attachments);
+          removal.stageDocuments(batch, files);
           return null;
         },
       };

@@ -1,6 +1,6 @@
 import type { Endpoint } from '../runtime/Endpoint';
 import { decideForm, withdrawForm } from './decisionCommands';
-import { decisionEmailJob } from './decisionEmailJob';
+import { decisionJob } from './decisionJob';
 import { attachFormFiles, deleteFormDraft } from './draftCommands';
 import { exportForms } from './exportForms';
 import { getLeaveContext } from './getLeaveContext';
@@ -14,7 +14,7 @@ export const formsEndpoints: Endpoint[] = [
   submitForm,
   decideForm,
   withdrawForm,
-  decisionEmailJob,
+  decisionJob,
   getLeaveContext,
   exportForms,
 ];

@@ -1,25 +1,10 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { listFileKeys } from '../../../domain/forms/FormInput';
-import {
-  FORM_ATTACHMENTS,
-  type FormAttachment,
-} from '../../../domain/forms/FormRequest';
+import type { FormAttachment } from '../../../domain/forms/FormRequest';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
 import { stageRemovedAttachments } from '../mail/mailAttachments';
-import { getCollection, listDocuments } from '../runtime/collections';
-import type { Services, WorkContext } from '../runtime/Services';
-
-export function listFormAttachments(
-  { firestore }: Services,
-  formId: string,
-): Promise<FormAttachment[]> {
-  return listDocuments(
-    getCollection(firestore, FORM_ATTACHMENTS)
-      .where('parentType', '==', 'form')
-      .where('parentId', '==', formId),
-  );
-}
+import type { WorkContext } from '../runtime/Services';
 
 /** Splits `attachments` by whether `values` names them. */
 export function partitionAttachments(

@@ -13,6 +13,7 @@ import {
 } from '../../../domain/forms/FormRequest';
 import { FORM_TEMPLATES } from '../../../domain/forms/FormTemplate';
 import { prepareSubmission } from '../../../domain/forms/prepareSubmission';
+import { SITES } from '../../../domain/organisation/Site';
 import { UNITS } from '../../../domain/organisation/Unit';
 import { ROLES, USERS } from '../../../domain/organisation/User';
 import { stagePendingApproval } from '../approvals/stagePendingApproval';
@@ -21,11 +22,7 @@ import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
-import {
-  AttachmentRemoval,
-  listFormAttachments,
-  partitionAttachments,
-} from './formAttachments';
+import { AttachmentRemoval, partitionAttachments } from './formAttachments';
 import { loadOwnDraft, prefetchForm, toFormState } from './formStore';
 
 type SubmitInput = z.output<typeof submitFormContract.input>;
@@ -34,6 +31,12 @@ function prefetchSubmission(reader: DocumentReader, input: SubmitInput): void {
   prefetchForm(reader, input);
   reader.prefetch(FORM_TEMPLATES, input.templateId);
   reader.prefetch(UNITS, input.unitId);
+  if (input.readHints) {
+    const { siteId, unitIds, userIds } = input.readHints;
+    reader.prefetch(SITES, siteId);
+    unitIds.forEach(unitId => reader.prefetch(UNITS, unitId));
+    userIds.forEach(userId => reader.prefetch(USERS, userId));
+  }
 }
 
 async function loadSubmission(context: CallContext, input: SubmitInput) {
@@ -52,9 +55,6 @@ async function loadSubmission(context: CallContext, input: SubmitInput) {
     throw new DomainError('forms.templateChanged');
   }
   const unit = await directory.getUnit(input.unitId);
-  if (unit.managerUserId) {
-    reader.prefetch(USERS, unit.managerUserId);
-  }
   const site = await directory.getSite(unit.siteId);
   return { draft, template, unit, site, language: input.language };
 }
@@ -81,13 +81,10 @@ export const submitForm = defineCallable(
       callContext,
       input.commandId,
       async context => {
-        const [submission, attachments] = await Promise.all([
-          loadSubmission(context, input),
-          listFormAttachments(context, input.formId),
-        ]);
+        const submission = await loadSubmission(context, input);
         const prepared = await prepareSubmission(context, submission);
         const { used, unused, missingFileKeys } = partitionAttachments(
-          attachments,
+          submission.draft.files,
           prepared.values,
         );
         if (missingFileKeys.length > 0) {

@@ -33,6 +33,7 @@ export function FormEditorScreen({
         formId={formId}
         unitId={unitId}
         source={source}
+        storedFiles={storedForm?.files ?? []}
         template={template.data}
         site={site.data}
       />

@@ -54,6 +54,7 @@ export function FormTemplatesPane({ onBack }: { onBack?(): void }) {
     <Screen scroll={false} title={t('templates.title')} onBack={onBack}>
       <PagedList
         flush
+        readable
         hasFloatingButton
         list={{ ...result, items: result.rows }}
         getKey={template => template.id}

@@ -38,7 +38,7 @@ export class DraftWriter {
 
   constructor(
     private readonly queue: OfflineQueue,
-    readonly formId: string,
+    private readonly formId: string,
   ) {}
 
   addFiles(files: DraftFile[]): void {

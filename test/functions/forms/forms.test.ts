@@ -23,7 +23,6 @@ import {
   FORM_REQUESTS,
 } from '../../../domain/forms/FormRequest';
 import { sweepFiles } from '../../../functions/src/files/sweepFiles';
-import { listFormAttachments } from '../../../functions/src/forms/formAttachments';
 import { createWorkContext } from '../../../functions/src/runtime/Services';
 import { getOutcome } from '../../support/getOutcome';
 import { setUpFormsBackend } from './setUpFormsBackend';
@@ -104,10 +103,12 @@ describe('submitForm', () => {
       buildPurchaseInput('40'),
     );
     const commandId = randomUUID();
-    const first = await forms.submitDraft(employee, template, id, commandId);
-    expect(await forms.submitDraft(employee, template, id, commandId)).toEqual(
-      first,
-    );
+    const first = await forms.submitDraft(employee, template, id, {
+      commandId,
+    });
+    expect(
+      await forms.submitDraft(employee, template, id, { commandId }),
+    ).toEqual(first);
   });
 
   test('accepts one of two concurrent submissions of a draft', async () => {
@@ -135,6 +136,21 @@ describe('submitForm', () => {
     expect(
       states.map(({ reference }) => reference.replace(/\d{4}-/, '')).sort(),
     ).toEqual(['FRM-BR2-000001', 'FRM-BR2-000002', 'FRM-BR2-000003']);
+  });
+
+  test('names the same approver whatever the read hints say', async () => {
+    const { id } = await forms.putDraft(
+      employee,
+      template,
+      buildPurchaseInput('40'),
+    );
+    const readHints = {
+      siteId: 'unknown',
+      unitIds: ['unknown'],
+      userIds: [director.id],
+    };
+    await forms.submitDraft(employee, template, id, { readHints });
+    expect(await listApproverKeys(id)).toEqual([manager.id]);
   });
 
   test('refuses another user’s draft', async () => {
@@ -200,9 +216,7 @@ describe('files', () => {
   test('a file sent twice is stored once', async () => {
     const { draft, attachment } = await putDraftWithFile();
     await forms.attachFile(employee, draft.id, attachment.fileKey, quote);
-    expect(await listFormAttachments(backend.services, draft.id)).toEqual([
-      attachment,
-    ]);
+    expect((await forms.getForm(draft.id)).files).toEqual([attachment]);
   });
 
   test('a draft that names a file of another form is refused', async () => {
@@ -220,9 +234,11 @@ describe('files', () => {
 
   test('a file removed from the draft is deleted at submission', async () => {
     const { draft, attachment } = await putDraftWithFile();
-    await backend.putDocuments(FORM_REQUESTS, [
-      { ...draft, ...buildPurchaseInput('40') },
-    ]);
+    await backend.updateDocument(
+      FORM_REQUESTS,
+      draft.id,
+      buildPurchaseInput('40'),
+    );
     await forms.submitDraft(employee, template, draft.id);
     expect(
       await backend.findDocument(FORM_ATTACHMENTS, attachment.id),
@@ -333,6 +349,19 @@ describe('decisions', () => {
         text: expect.stringContaining('Rejected by Diana Okafor\nOver budget'),
       },
     ]);
+  });
+
+  test('the e-mail is retried after the mail server was down', async () => {
+    const formId = await submitPurchase('40', users.legalProcessor);
+    await backend.smtp.stop();
+    await forms.decideForm(users.legalManager, formId);
+    await backend.waitForJobs();
+    await backend.smtp.restart();
+    await backend.runSchedule('resumeJobs');
+    await backend.waitForJobs();
+    expect(
+      backend.smtp.listMessagesTo(users.legalProcessor.email),
+    ).toHaveLength(1);
   });
 });
 

@@ -19,6 +19,7 @@ test('a merged unit’s successor fulfils its earlier and later forms', async ()
   });
   await backend.waitForJobs();
   await forms.decideForm(users.manager, formIds[1]);
+  await backend.waitForJobs();
 
   const approvedForms = await Promise.all(formIds.map(forms.getForm));
   expect(approvedForms.map(form => form.fulfillingUnitId)).toEqual([

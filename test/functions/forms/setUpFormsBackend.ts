@@ -6,7 +6,6 @@ import {
 import { drawQuote } from '../../../dev/forms/drawQuote';
 import { PURCHASE_DEFINITION } from '../../../dev/forms/templateDefinitions';
 import { setDeputyContract } from '../../../domain/approvals/contracts';
-import { listFormAttachments } from '../../../functions/src/forms/formAttachments';
 import { setUpBackend } from '../../support/setUpBackend';
 
 /** The standard organisation, in which Legal fulfils purchases and `secondProcessor` is deputy of `manager`. */
@@ -43,7 +42,7 @@ export async function setUpFormsBackend() {
       buildPurchaseInput('40', [fileKey]),
     );
     await forms.attachFile(users.employee, draft.id, fileKey, quote);
-    const [attachment] = await listFormAttachments(backend.services, draft.id);
+    const [attachment] = (await forms.getForm(draft.id)).files;
     if (!attachment) {
       throw new Error(`No attachment was stored for formId=${draft.id}`);
     }

@@ -172,6 +172,7 @@ describe('writes', () => {
     { fulfillingUnitId: 'unit' },
     { leaveEndDate: '2027-07-15' },
     { requesterId: 'someone' },
+    { files: [{ id: 'file' }] },
     { values: 'text' },
     { lines: {} },
     { kind: 'loan' },

@@ -99,7 +99,6 @@ export function FormDetail({ form, isLive, notice, onBack }: FormDetailProps) {
     <>
       <Screen
         compact
-        fullWidth
         title={form.reference}
         onBack={onBack}
         actions={hasCopyInHeader && <IconButton {...copyAction} />}

@@ -1,7 +1,6 @@
 import { StackActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import type { FormState } from '../../../../domain/forms/contracts';
 import type { Site } from '../../../../domain/organisation/Site';
 import {
   FieldAnchorsContext,
@@ -48,8 +47,7 @@ export function DraftEditor({ site, ...setup }: DraftSetup & { site: Site }) {
     navigation.goBack();
   }
 
-  function openSubmittedForm({ reference }: FormState): void {
-    showToast(t('editor.submitted', { reference }));
+  function openSubmittedForm(): void {
     allowLeaving();
     navigation.dispatch(StackActions.replace('FormDetail', { formId }));
   }
@@ -128,7 +126,7 @@ export function DraftEditor({ site, ...setup }: DraftSetup & { site: Site }) {
         style={submission.isPending && styles.locked}
       >
         <FieldAnchorsContext value={anchorsByPath}>
-          <DraftFilesProvider writer={writer}>
+          <DraftFilesProvider writer={writer} storedFiles={setup.storedFiles}>
             <FormFields control={form.control} layout={layout} site={site} />
           </DraftFilesProvider>
         </FieldAnchorsContext>

@@ -1,10 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { MAX_ATTACHMENT_COUNT } from '../../../../domain/files/StagedUpload';
 import type { FormAttachment } from '../../../../domain/forms/FormRequest';
 import { createRequiredContext } from '../../../context/createRequiredContext';
-import { useSession } from '../../../context/SessionContext';
-import { useLiveQuery } from '../../../hooks/useLiveQuery';
-import { buildDraftAttachmentsQuery } from '../../../repositories/formsRepository';
+import { useStableValue } from '../../../hooks/useStableValue';
 import type {
   DraftFile,
   DraftWriter,
@@ -24,24 +21,22 @@ export { useDraftFiles };
 interface DraftFilesProviderProps {
   /** Null in a template's preview, whose files are never saved. */
   writer: DraftWriter | null;
+  storedFiles: FormAttachment[];
   children: ReactNode;
 }
 
 export function DraftFilesProvider({
   writer,
+  storedFiles,
   children,
 }: DraftFilesProviderProps) {
-  const { user } = useSession();
   const [localFiles, setLocalFiles] = useState(
     () => writer?.listQueuedFiles() ?? [],
   );
-  const { data: attachments } = useLiveQuery(
-    writer && buildDraftAttachmentsQuery(user.id, writer.formId),
-    { limit: MAX_ATTACHMENT_COUNT, isCached: true },
-  );
+  const attachments = useStableValue(storedFiles);
   const draftFiles = useMemo(
     (): DraftFiles => ({
-      attachments: attachments ?? [],
+      attachments,
       localFiles,
       addFiles(files) {
         writer?.addFiles(files);

@@ -39,7 +39,7 @@ export function TemplatePreview({
     BLANK_INPUT,
   );
   return (
-    <DraftFilesProvider writer={null}>
+    <DraftFilesProvider writer={null} storedFiles={[]}>
       {name.trim() ? (
         <Text role="heading" variant="title">
           {name}
