@@ -188,7 +188,7 @@ service cloud.firestore {
     function isWellFormedDraft(form, formId) {
       return form.keys().hasOnly([
           'id', 'status', 'templateId', 'templateName', 'kind', 'requesterId', 'unitId',
-          'values', 'lines', 'halfDays', 'updatedAt'
+          'values', 'lines', 'halfDays', 'files', 'updatedAt'
         ])
         && form.id == formId
         && formId.matches('[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[0-9a-f]{4}-[0-9a-f]{12}')
@@ -211,15 +211,15 @@ service cloud.firestore {
       allow list: if isOwner(resource.data.requesterId);
       allow list: if isActive() && fulfilsForm(getCaller(), resource.data);
       allow create: if isOwnDraft(request.resource.data)
-        && isWellFormedDraft(request.resource.data, formId);
+        && isWellFormedDraft(request.resource.data, formId)
+        && request.resource.data.files == [];
       allow update: if isOwnDraft(resource.data)
         && isOwnDraft(request.resource.data)
-        && isWellFormedDraft(request.resource.data, formId);
+        && isWellFormedDraft(request.resource.data, formId)
+        && request.resource.data.files == resource.data.files;
     }
 
     match /attachments/{attachmentId} {
-      // Only the requester uploads, and the editor watches a new draft's files before its first save.
-      allow read: if resource.data.parentType == 'form' && isOwner(resource.data.uploadedBy);
       allow read: if resource.data.parentType == 'form'
         && canReadForm(getDocument('formRequests', resource.data.parentId));
     }
