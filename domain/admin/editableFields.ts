@@ -41,3 +41,8 @@ export function getUserFields(user: User): UserFields {
     active: user.active,
   };
 }
+
+/** Includes `active`, so that an editor opened before a retirement can't restore the unit. */
+export function getExpectedUnitFields(unit: Unit) {
+  return { ...getUnitFields(unit), active: unit.active };
+}

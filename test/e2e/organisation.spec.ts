@@ -1,6 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { buildUnit } from '../../dev/backend/builders';
 import { createMailClient } from '../../dev/backend/createMailClient';
+import { UNITS } from '../../domain/organisation/Unit';
 import { chooseCsvFile } from '../support/chooseCsvFile';
 import { expect, test } from '../support/e2e';
 
@@ -157,4 +159,24 @@ test('an address that is taken is refused beside its field', async ({
     page.getByText('Another user already has this e-mail address.'),
   ).toBeVisible();
   await expect(page.getByLabel('E-mail address')).toBeFocused();
+});
+
+test('merging a unit returns to the tree, where it is retired', async ({
+  app,
+  backend,
+  users,
+  sites,
+}) => {
+  const unit = buildUnit(sites.hq, { name: 'Typing Pool' });
+  await backend.putDocuments(UNITS, [unit]);
+  const page = await app.openAs(users.admin, {
+    path: '/admin/units',
+    device: 'phone',
+  });
+  await getButton(page, /^Typing Pool/).click();
+  await getButton(page, /^Merge into another unit/).click();
+  await pickValue(page, 'Taken over by', 'Finance');
+  await getButton(page, 'Merge').click();
+
+  await expect(getButton(page, /^Typing Pool.*Retired/)).toBeVisible();
 });

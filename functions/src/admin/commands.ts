@@ -25,7 +25,7 @@ import {
 } from '../../../domain/admin/describeChanges';
 import {
   getSiteFields,
-  getUnitFields,
+  getExpectedUnitFields,
   getUserFields,
 } from '../../../domain/admin/editableFields';
 import {
@@ -102,7 +102,10 @@ export const saveUnit = defineAdminCommand(
     const before = input.unitId
       ? await draft.units.getById(input.unitId)
       : null;
-    assertExpectedFields(input.expectedFields, before && getUnitFields(before));
+    assertExpectedFields(
+      input.expectedFields,
+      before && getExpectedUnitFields(before),
+    );
     const unit = await applyUnit(draft, before, input.unit);
     return {
       id: unit.id,

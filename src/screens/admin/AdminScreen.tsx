@@ -3,6 +3,7 @@ import { SplitView } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLayout } from '../../theme/useLayout';
+import { FormTemplatesPane } from '../forms/FormTemplatesScreen';
 import { AdminMenu, type AdminRoute } from './AdminMenu';
 import { AuditLogPane } from './audit/AuditLogScreen';
 import { SetUpGuide } from './setup/SetUpGuide';
@@ -16,6 +17,7 @@ const PANES = {
   Units: UnitsPane,
   Sites: SitesPane,
   AuditLog: AuditLogPane,
+  FormTemplates: FormTemplatesPane,
 };
 type PaneRoute = keyof typeof PANES;
 

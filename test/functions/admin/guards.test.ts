@@ -8,7 +8,10 @@ import {
   saveUnitContract,
   saveUserContract,
 } from '../../../domain/admin/contracts';
-import { getUserFields } from '../../../domain/admin/editableFields';
+import {
+  getExpectedUnitFields,
+  getUserFields,
+} from '../../../domain/admin/editableFields';
 import { DEFAULT_ORGANISATION_SETTINGS } from '../../../domain/organisation/OrganisationSettings';
 import { USERS, type User } from '../../../domain/organisation/User';
 import { setUpAdminTests } from './setUpAdminTests';
@@ -117,6 +120,23 @@ test('a stale editor cannot undo a deactivation', async () => {
       userId: user.id,
       expectedFields,
       user: expectedFields,
+    }),
+  ).rejects.toMatchObject({ code: 'common.versionConflict' });
+});
+
+test('a stale editor cannot undo a retirement', async () => {
+  const unit = await admin.addUnit();
+  const expectedFields = getExpectedUnitFields(unit);
+  await backend.call(users.admin, retireUnitContract, {
+    unitId: unit.id,
+    isMerge: false,
+  });
+
+  await expect(
+    backend.call(users.admin, saveUnitContract, {
+      unitId: unit.id,
+      expectedFields,
+      unit: expectedFields,
     }),
   ).rejects.toMatchObject({ code: 'common.versionConflict' });
 });

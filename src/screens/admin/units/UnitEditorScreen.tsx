@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { canManageAtSite } from '../../../../domain/admin/adminScope';
 import { saveUnitContract } from '../../../../domain/admin/contracts';
-import { getUnitFields } from '../../../../domain/admin/editableFields';
+import { getExpectedUnitFields } from '../../../../domain/admin/editableFields';
 import {
   unitFieldsSchema,
   type UnitFields,
@@ -126,7 +126,7 @@ function UnitEditor({
 }: EditorProps<Unit> & { position: Position }) {
   const { t } = useTranslation('admin');
   const { siteIds } = useSession().user;
-  const [expectedFields] = useState(stored && getUnitFields(stored));
+  const [expectedFields] = useState(stored && getExpectedUnitFields(stored));
   const form = useForm({
     resolver: zodResolver(unitFieldsSchema),
     defaultValues: expectedFields ?? {
@@ -151,12 +151,12 @@ function UnitEditor({
       onReload={onReload}
       lockMessage={isLocked && t('units.locked')}
     >
-      {stored?.active === false && (
+      {expectedFields?.active === false && (
         <Notice tone="warning" message={t('units.retiredNotice')} />
       )}
       <UnitSection control={form.control} stored={stored} />
       <LettersSection control={form.control} />
-      {stored?.active && !isLocked && (
+      {stored && expectedFields?.active && !isLocked && (
         <UnitActions
           unit={stored}
           hasUnsavedInput={form.formState.isDirty}
