@@ -78,6 +78,7 @@ const useStyles = createThemedStyles(
     tile: {
       flexGrow: 1,
       gap: spacing.xxs,
+      margin: spacing.xxs,
       padding: spacing.sm,
       borderRadius: radii.lg,
       borderWidth: sizes.focusRing,

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { toErrorDetails } from '../../../../domain/common/DomainError';
 import type { SourceCheck } from '../../../../domain/intake/contracts';
 import {
@@ -6,6 +5,7 @@ import {
   type MailSource,
 } from '../../../../domain/intake/MailSource';
 import { getDocumentRef } from '../../runtime/collections';
+import { logFailure } from '../../runtime/logFailure';
 import type { WorkContext } from '../../runtime/Services';
 import { decryptPassword, SOURCE_STATES } from '../sources/SourceState';
 import { importMailbox } from './importMailbox';
@@ -37,7 +37,7 @@ async function recordCheck(
   await getDocumentRef(firestore, MAIL_SOURCES, sourceId)
     .update(fields)
     .catch(cause =>
-      logger.warn(`Check not recorded: sourceId=${sourceId}`, cause),
+      logFailure(`Check not recorded: sourceId=${sourceId}`, cause),
     );
 }
 
@@ -66,7 +66,7 @@ export async function pollSource(
       }
     }
   } catch (error) {
-    logger.warn(`Mailbox check failed: sourceId=${source.id}`, error);
+    logFailure(`Mailbox check failed: sourceId=${source.id}`, error);
     check.error = toErrorDetails(error);
   }
   await recordCheck(context, check);

@@ -1,4 +1,3 @@
-import * as logger from 'firebase-functions/logger';
 import { pickChangedFields } from '../../../../domain/common/objects';
 import type { StoredFile } from '../../../../domain/files/StoredFile';
 import {
@@ -13,6 +12,7 @@ import { readFileText } from '../../reading/readFileText';
 import { getDocumentRef } from '../../runtime/collections';
 import { retryOnContention } from '../../runtime/contention';
 import { defineJob } from '../../runtime/Endpoint';
+import { logFailure } from '../../runtime/logFailure';
 import type { WorkContext } from '../../runtime/Services';
 
 /** A letter's heading may follow a fax cover sheet or a blank page. */
@@ -29,7 +29,7 @@ async function readFile(
       maxOcrPageCount: MAX_OCR_PAGE_COUNT,
     });
   } catch (error) {
-    logger.warn(`Text recognition failed: fileId=${file.id}`, error);
+    logFailure(`Text recognition failed: fileId=${file.id}`, error);
     return { text: '', suggestions: NO_SUGGESTIONS };
   }
 }
