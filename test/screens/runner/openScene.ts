@@ -13,6 +13,10 @@ import { fr } from '../../../src/i18n/locales/fr';
 import type { Scene, SceneContext, SceneData, Service } from './Scene';
 
 const SETTLE_TIMEOUT_MS = 30_000;
+const SCENE_VIEWPORTS = {
+  ...VIEWPORTS,
+  portrait: { width: 820, height: 1180 },
+};
 
 async function createSceneContext(
   page: Page,
@@ -72,6 +76,7 @@ export async function openScene(
 ): Promise<Page> {
   const { language = 'en' } = options;
   const page = await app.openAs(scene.user && data.users[scene.user], {
+    contextOptions: { reducedMotion: 'reduce' },
     ...options,
     language,
     device: scene.device ?? 'tablet',
@@ -83,19 +88,30 @@ export async function openScene(
   return page;
 }
 
-/** Shows an open scene on each of its devices in each theme, and calls `visit` with a label such as `phone-dark`. */
+export interface Variant {
+  device: keyof typeof SCENE_VIEWPORTS;
+  theme: 'light' | 'dark';
+}
+
+export function listDevices(scene: Scene): Device[] {
+  return scene.device ? [scene.device] : ['tablet', 'phone'];
+}
+
+/** Shows an open scene on each device in each theme. Only one of the two changes between visits. */
 export async function visitVariants(
   page: Page,
   scene: Scene,
-  visit: (label: string) => Promise<unknown>,
+  visit: (variant: Variant) => Promise<unknown>,
+  devices: Variant['device'][] = listDevices(scene),
 ): Promise<void> {
-  const devices: Device[] = scene.device ? [scene.device] : ['tablet', 'phone'];
+  const themes: Variant['theme'][] = ['light', 'dark'];
   for (const device of devices) {
-    await page.setViewportSize(VIEWPORTS[device]);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(SCENE_VIEWPORTS[device]);
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
       await waitUntilSettled(page, scene);
-      await visit(`${device}-${colorScheme}`);
+      await visit({ device, theme });
     }
+    themes.reverse();
   }
 }

@@ -16,11 +16,16 @@ import { SetupError } from '../../../dev/servers/prerequisites';
 import { ensureEmulators } from '../../../dev/servers/startEmulators';
 import { LANGUAGES, type Language } from '../../../domain/common/Preferences';
 import { listScenes } from './listScenes';
-import { openScene, visitVariants } from './openScene';
+import {
+  listDevices,
+  openScene,
+  visitVariants,
+  type Variant,
+} from './openScene';
 import type { Scene } from './Scene';
 
 const USAGE =
-  'Usage: npm run screens -- DIRECTORY [FILTER] [--language en|fr] [--data AREA,AREA]';
+  'Usage: npm run screens -- DIRECTORY [FILTER] [--language en|fr] [--data AREA,AREA] [--portrait]';
 const MAX_CAPTURE_COUNT = 6;
 
 interface CaptureOptions {
@@ -30,6 +35,8 @@ interface CaptureOptions {
   language: Language;
   /** The areas whose sample data to load. Defaults to all. */
   dataAreas?: string[];
+  /** Adds a tablet held upright. */
+  includesPortrait: boolean;
 }
 
 function parseOptions(): CaptureOptions {
@@ -38,6 +45,7 @@ function parseOptions(): CaptureOptions {
     options: {
       language: { type: 'string', default: 'en' },
       data: { type: 'string' },
+      portrait: { type: 'boolean', default: false },
     },
   });
   const [outputDirectory, filter = ''] = positionals;
@@ -50,6 +58,7 @@ function parseOptions(): CaptureOptions {
     filter: new RegExp(filter),
     language,
     dataAreas: values.data?.split(','),
+    includesPortrait: values.portrait,
   };
 }
 
@@ -71,7 +80,7 @@ async function captureScenes(
   browser: Browser,
   scenes: Scene[],
   loadData: (backend: Backend) => Promise<SampleOrganisation>,
-  { outputDirectory, language }: CaptureOptions,
+  { outputDirectory, language, includesPortrait }: CaptureOptions,
 ): Promise<void> {
   if (scenes.length === 0) {
     return;
@@ -87,11 +96,17 @@ async function captureScenes(
       const page = await openScene(app, { ...organisation, backend }, scene, {
         language,
       });
-      await visitVariants(page, scene, async label =>
+      const saveScreenshot = async ({ device, theme }: Variant) =>
         writeFile(
-          path.join(outputDirectory, `${scene.name}-${label}.png`),
+          path.join(outputDirectory, `${scene.name}-${device}-${theme}.png`),
           await takeStableScreenshot(page),
-        ),
+        );
+      const devices = listDevices(scene);
+      await visitVariants(
+        page,
+        scene,
+        saveScreenshot,
+        includesPortrait ? [...devices, 'portrait'] : devices,
       );
       console.log(`Saved ${scene.name}`);
     } catch (error) {
