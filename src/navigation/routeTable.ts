@@ -11,7 +11,11 @@ import {
   type ApprovalsDestinationParams,
   type ApprovalsStackParams,
 } from './routes/approvals';
-import { authRoutes, type AuthDestinationParams } from './routes/auth';
+import {
+  authRoutes,
+  type AuthDestinationParams,
+  type AuthStackParams,
+} from './routes/auth';
 import {
   correspondentsRoutes,
   type CorrespondentsDestinationParams,
@@ -62,6 +66,7 @@ type AreaDestinationParams = AdminDestinationParams &
 
 type AreaStackParams = AdminStackParams &
   ApprovalsStackParams &
+  AuthStackParams &
   CorrespondentsStackParams &
   FormsStackParams &
   IntakeStackParams &

@@ -47,6 +47,26 @@ export const scenes: Scene[] = [
       page.getByText(translate('shell:account.digestHint')).waitFor(),
   },
   {
+    name: 'licences',
+    user: 'clerk',
+    path: '/account',
+    async prepare(page, { translate }) {
+      await page
+        .getByRole('button', { name: translate('shell:licences.title') })
+        .click();
+      await page.getByRole('button', { name: 'PaddleOCR' }).waitFor();
+    },
+  },
+  {
+    name: 'licence-text',
+    user: 'clerk',
+    path: '/licences',
+    async prepare(page) {
+      await page.getByRole('button', { name: 'zxcvbn-ts' }).click();
+      await page.getByText('OpenSubtitles').waitFor();
+    },
+  },
+  {
     name: 'more',
     user: 'clerk',
     path: '/more',

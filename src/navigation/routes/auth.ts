@@ -4,6 +4,10 @@ export type AuthDestinationParams = {
   Account: undefined;
 };
 
+export type AuthStackParams = {
+  Licences: undefined;
+};
+
 export const authRoutes: AreaRoutes = {
   destinations: {
     Account: {
@@ -12,6 +16,15 @@ export const authRoutes: AreaRoutes = {
       load: () =>
         import('../../screens/account/AccountScreen').then(
           module => module.AccountScreen,
+        ),
+    },
+  },
+  stack: {
+    Licences: {
+      path: 'licences',
+      load: () =>
+        import('../../screens/account/LicencesScreen').then(
+          module => module.LicencesScreen,
         ),
     },
   },

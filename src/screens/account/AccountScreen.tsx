@@ -28,6 +28,18 @@ function DeputyRow({ deputy }: { deputy: Deputy | null }) {
   );
 }
 
+function LicencesRow() {
+  const { t } = useTranslation('shell');
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      icon="license"
+      title={t('licences.title')}
+      onPress={() => navigation.navigate('Licences')}
+    />
+  );
+}
+
 function SignOutRow() {
   const { t } = useTranslation(['shell', 'auth']);
   const { signOut } = useSession();
@@ -68,6 +80,9 @@ export function AccountScreen() {
         </Section>
       )}
       <PreferenceSections />
+      <Section flush>
+        <LicencesRow />
+      </Section>
       <Section flush>
         <SignOutRow />
       </Section>
