@@ -1,21 +1,27 @@
 import { useEffect, useRef, useState } from 'react';
 import { NO_SUGGESTIONS } from '../../domain/reading/fields/suggestFields';
-import { readPage, type ReadingProgress } from '../../domain/reading/readPage';
+import type { ReadingProgress } from '../../domain/reading/readPage';
 import { useAdapters } from '../services/AdaptersContext';
+import type { LocalFile } from '../services/LocalFile';
+import { readScan } from '../usecases/reading/readScan';
+import { useFileServices } from './useFileServices';
 
 interface ReadTextState extends ReadingProgress {
   status: 'idle' | 'reading' | 'done' | 'noText' | 'failed';
+  error: unknown;
 }
 
 const INITIAL_STATE: ReadTextState = {
   status: 'idle',
+  error: null,
   fraction: 0,
   suggestions: NO_SUGGESTIONS,
 };
 
-/** Reads an image on the device. Cancelling keeps the suggestions found so far, and unmounting cancels. */
-export function useReadText(imageUri: string, onText: (text: string) => void) {
-  const { ocr } = useAdapters();
+/** Reads the text of `file`. Cancelling keeps the suggestions found so far, and unmounting cancels. */
+export function useReadText(file: LocalFile, onText: (text: string) => void) {
+  const { network, ocr } = useAdapters();
+  const services = { ...useFileServices(), network, ocr };
   const [state, setState] = useState(INITIAL_STATE);
   const controllerRef = useRef<AbortController | null>(null);
   // Reading outlasts many renders, and must report to the latest one.
@@ -37,11 +43,7 @@ export function useReadText(imageUri: string, onText: (text: string) => void) {
 
     updateState({ ...INITIAL_STATE, status: 'reading' });
     try {
-      const [engine, image] = await Promise.all([
-        ocr.loadEngine(),
-        ocr.loadImage(imageUri),
-      ]);
-      const { text, suggestions } = await readPage(engine, image, {
+      const { text, suggestions } = await readScan(services, file, {
         signal,
         onProgress: updateState,
       });
@@ -53,7 +55,7 @@ export function useReadText(imageUri: string, onText: (text: string) => void) {
       if (!signal.aborted) {
         console.warn('Text recognition failed', error);
       }
-      updateState({ status: 'failed' });
+      updateState({ status: 'failed', error });
     }
   }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { DomainError } from '../../../domain/common/DomainError';
 import { MAX_OCR_TEXT_LENGTH } from '../../../domain/files/StagedUpload';
 import {
   listOffers,
@@ -15,11 +16,9 @@ import {
   Text,
 } from '../../components/ui';
 import { useReadText } from '../../hooks/useReadText';
+import { useErrorText } from '../../i18n/useErrorText';
 import type { LocalFile } from '../../services/LocalFile';
-import {
-  findFirstScan,
-  type ReadableScan,
-} from '../../usecases/reading/findFirstScan';
+import { findFirstScan } from '../../usecases/reading/findFirstScan';
 
 interface ReadTextProps {
   files: LocalFile[];
@@ -51,20 +50,28 @@ function ReadingProgressRow({
   );
 }
 
+function FailureNotice({ error }: { error: unknown }) {
+  const { t } = useTranslation('reading');
+  const { describeError } = useErrorText();
+  const message =
+    error instanceof DomainError ? describeError(error) : t('failed');
+  return <Notice tone="danger" message={message} />;
+}
+
 function ScanReader({
   scan,
   files,
   onFilesChange,
   values,
   onAccept,
-}: ReadTextProps & { scan: ReadableScan }) {
+}: ReadTextProps & { scan: LocalFile }) {
   const { t } = useTranslation('reading');
-  const { status, fraction, suggestions, startReading, cancelReading } =
-    useReadText(scan.imageUri, text => {
+  const { status, error, fraction, suggestions, startReading, cancelReading } =
+    useReadText(scan, text => {
       const ocrText = text.slice(0, MAX_OCR_TEXT_LENGTH);
       onFilesChange(
         files.map(file =>
-          file.uri === scan.fileUri ? { ...file, ocrText } : file,
+          file.uri === scan.uri ? { ...file, ocrText } : file,
         ),
       );
     });
@@ -72,7 +79,7 @@ function ScanReader({
 
   return (
     <Stack gap="sm">
-      {status === 'failed' && <Notice tone="danger" message={t('failed')} />}
+      {status === 'failed' && <FailureNotice error={error} />}
       {status === 'noText' && <Notice tone="warning" message={t('noText')} />}
       {status === 'reading' && (
         <ReadingProgressRow fraction={fraction} onCancel={cancelReading} />
@@ -107,8 +114,8 @@ function ScanReader({
   );
 }
 
-/** Offers to read the first scan among `files`. Renders nothing if the device can read none of them. */
+/** Offers to read the first scan among `files`. Renders nothing if there is none. */
 export function ReadText(props: ReadTextProps) {
   const scan = findFirstScan(props.files);
-  return scan && <ScanReader key={scan.imageUri} scan={scan} {...props} />;
+  return scan && <ScanReader key={scan.uri} scan={scan} {...props} />;
 }

@@ -1,20 +1,7 @@
 import type { LocalFile } from '../../services/LocalFile';
 import { findDeviceImage } from '../files/createLocalPageSource';
 
-export interface ReadableScan {
-  fileUri: string;
-  imageUri: string;
-}
-
-/** The first of `files` that is a photo, or a PDF joined from camera pages. */
-export function findFirstScan(
-  files: readonly LocalFile[],
-): ReadableScan | null {
-  for (const file of files) {
-    const image = findDeviceImage(file);
-    if (image) {
-      return { fileUri: file.uri, imageUri: image.uri };
-    }
-  }
-  return null;
+/** The first photo or camera scan, which needs no network, else the first of `files`. */
+export function findFirstScan(files: readonly LocalFile[]): LocalFile | null {
+  return files.find(file => findDeviceImage(file) !== null) ?? files[0] ?? null;
 }

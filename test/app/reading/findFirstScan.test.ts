@@ -9,15 +9,15 @@ const pdf = {
 };
 const photo = { ...pdf, uri: 'cache:/b.jpg', mime: 'image/jpeg' };
 
-test('a PDF joined from camera pages is read from the image of its first page', () => {
-  expect(
-    findFirstScan([{ ...pdf, previewUri: 'cache:/page.jpg' }, photo]),
-  ).toEqual({
-    fileUri: pdf.uri,
-    imageUri: 'cache:/page.jpg',
-  });
+test('a PDF joined from camera pages is read before a later photo', () => {
+  const cameraScan = { ...pdf, previewUri: 'cache:/page.jpg' };
+  expect(findFirstScan([cameraScan, photo])).toBe(cameraScan);
 });
 
-test('a picked PDF is passed over for the next photo', () => {
-  expect(findFirstScan([pdf, photo])?.fileUri).toBe(photo.uri);
+test('a picked PDF is skipped for the next photo', () => {
+  expect(findFirstScan([pdf, photo])).toBe(photo);
+});
+
+test('a picked PDF is read when there is no photo', () => {
+  expect(findFirstScan([pdf])).toBe(pdf);
 });
