@@ -18,6 +18,7 @@ import {
 } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
 import { useCheckSources } from '../../../hooks/intake/useCheckSources';
+import { useAndroidBack } from '../../../hooks/useAndroidBack';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { buildTrayQuery } from '../../../repositories/intakeRepository';
@@ -35,6 +36,7 @@ export function TrayPane({ scannerActions }: { scannerActions: MenuAction[] }) {
   const selection = useEntrySelection(list.rows);
   const checkAction = useCheckSources();
   const { isSelecting, selectedEntries } = selection;
+  useAndroidBack(isSelecting, selection.endSelection);
 
   const actions = isSelecting ? (
     <>
