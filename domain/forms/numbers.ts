@@ -23,6 +23,9 @@ export function parseNumber(
   maxFractionDigitCount = MAX_FRACTION_DIGIT_COUNT,
 ): number {
   const normalizedText = normalizeText(text).trim().replace('\u2212', '-');
+  if (!normalizedText) {
+    throw new DomainError('common.required');
+  }
   const match = CONVENTIONS[language].patterns
     .map(pattern => pattern.exec(normalizedText))
     .find(Boolean);

@@ -282,6 +282,29 @@ test('Submit moves to the first error of a long form', async ({
   await expect(getInput(page, 'Date 19')).toBeInViewport();
 });
 
+test('a draft saves itself when an item is removed', async ({
+  app,
+  backend,
+  forms,
+  users,
+}) => {
+  const template = await forms.saveTemplate(users.admin, PURCHASE_DEFINITION);
+  const lines = ['Pen', 'Ink'].map(description => ({
+    description,
+    quantity: '1',
+    unitPrice: '2',
+  }));
+  const { id } = await forms.putDraft(users.employee, template, { lines });
+  const page = await app.openAs(users.employee, {
+    path: `/form-editor?formId=${id}`,
+  });
+  await getButton(page, 'Remove item 1').click();
+  await getButton(page, 'Remove').click();
+  await expect
+    .poll(() => backend.getDocument(FORM_REQUESTS, id))
+    .toMatchObject({ lines: [{ description: 'Ink' }] });
+});
+
 test('a copy is a new draft, which its owner can delete', async ({
   app,
   backend,

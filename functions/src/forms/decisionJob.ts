@@ -1,8 +1,8 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import { DomainError } from '../../../domain/common/DomainError';
 import { JOBS, type Job } from '../../../domain/common/Job';
 import { PREFERENCES } from '../../../domain/common/Preferences';
 import { SUBMITTED_FORMS } from '../../../domain/forms/FormRequest';
+import { sendNoticeOnce } from '../email/sendNoticeOnce';
 import { buildJob } from '../jobs/buildJob';
 import { getDocumentRef } from '../runtime/collections';
 import { defineJob } from '../runtime/Endpoint';
@@ -10,11 +10,12 @@ import type { WorkContext } from '../runtime/Services';
 import { composeDecisionEmail } from './composeDecisionEmail';
 import { reorganiseForm } from './reorganiseForm';
 
-/** A failed delivery throws, to be retried. One whose outcome is unknown doesn't, because it may have arrived. */
 async function sendDecisionEmail(
-  { directory, mailer, reader }: WorkContext,
+  context: WorkContext,
   formId: string,
+  noticeId: string,
 ): Promise<void> {
+  const { directory, reader } = context;
   const form = await reader.get(SUBMITTED_FORMS, formId);
   const [requester, site, preferences] = await Promise.all([
     directory.getUser(form.requesterId),
@@ -24,7 +25,7 @@ async function sendDecisionEmail(
   if (!requester.active) {
     return;
   }
-  const outcome = await mailer.send({
+  await sendNoticeOnce(context, noticeId, {
     ...composeDecisionEmail(
       form,
       requester,
@@ -34,18 +35,15 @@ async function sendDecisionEmail(
     fromName: 'Chancery',
     isAutomatic: true,
   });
-  if (outcome.state === 'failed') {
-    throw new DomainError('common.unavailable');
-  }
 }
 
 /** Follows a form's final decision. */
 export const decisionJob = defineJob(
   'formDecision',
-  async (context, { input }: Job<{ formId: string }, null, null>) => {
+  async (context, { id, input }: Job<{ formId: string }, null, null>) => {
     // The template may name a fulfilling unit that has since been merged.
     await reorganiseForm(context, input.formId, { handover: null });
-    await sendDecisionEmail(context, input.formId);
+    await sendDecisionEmail(context, input.formId, id);
     return { isDone: true, result: null };
   },
 );

@@ -8,6 +8,7 @@ import { exportFormsContract } from '../../../domain/forms/contracts';
 import type { DateRange } from '../../../domain/forms/FormInput';
 import { SUBMITTED_FORMS } from '../../../domain/forms/FormRequest';
 import { MAIL_ROLES } from '../../../domain/organisation/User';
+import { countDocuments } from '../admin/createOrganisationDraft';
 import { createDownloadLink, storeTemporaryFile } from '../files/storedFiles';
 import { getCollection, listDocuments } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
@@ -32,8 +33,10 @@ async function listApprovedForms(
       .startAfter(getStartOfDay(addCalendarDays(period.endDate, 1), timeZone))
       .endAt(getStartOfDay(period.startDate, timeZone)),
   );
-  const counts = await Promise.all(queries.map(query => query.count().get()));
-  const formCount = sumBy(counts, snapshot => snapshot.data().count);
+  const formCount = sumBy(
+    await Promise.all(queries.map(countDocuments)),
+    Number,
+  );
   if (formCount === 0) {
     throw new DomainError('forms.exportEmpty');
   }

@@ -1,9 +1,9 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 import { listFileKeys } from '../../../domain/forms/FormInput';
 import type { FormAttachment } from '../../../domain/forms/FormRequest';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
 import { stageRemovedAttachments } from '../mail/mailAttachments';
+import { logFailure } from '../runtime/logFailure';
 import type { WorkContext } from '../runtime/Services';
 
 /** Splits `attachments` by whether `values` names them. */
@@ -35,7 +35,7 @@ export class AttachmentRemoval {
   /** Never throws, because the command has already committed. */
   async removeFiles(): Promise<void> {
     await removeAttachmentFiles(this.context, this.attachments).catch(error =>
-      logger.error(
+      logFailure(
         `Files not removed: attachmentIds=${this.attachments.map(({ id }) => id)}`,
         error,
       ),

@@ -7,10 +7,25 @@ import {
   type TemplateDefinition,
 } from '../../../domain/forms/FormTemplate';
 import { buildSearchable } from '../../../domain/organisation/Searchable';
+import { SITES } from '../../../domain/organisation/Site';
+import { countDocuments } from '../admin/createOrganisationDraft';
 import { getCollection, getDocumentRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runTransactionalCommand } from '../runtime/runCommand';
-import type { WorkContext } from '../runtime/Services';
+import type { CallContext, WorkContext } from '../runtime/Services';
+
+/** Every site shares the templates, and a template decides who reads its forms. */
+async function assertAdminOfEverySite({
+  caller,
+  firestore,
+}: CallContext): Promise<void> {
+  if (
+    caller.siteIds.length <
+    (await countDocuments(getCollection(firestore, SITES)))
+  ) {
+    throw new DomainError('admin.needsEverySite');
+  }
+}
 
 async function assertUnitsExist(
   { directory }: WorkContext,
@@ -25,11 +40,12 @@ async function assertUnitsExist(
 async function assertBelowActiveLimit({
   firestore,
 }: WorkContext): Promise<void> {
-  const snapshot = await getCollection(firestore, FORM_TEMPLATES)
-    .where('active', '==', true)
-    .count()
-    .get();
-  if (snapshot.data().count >= MAX_ACTIVE_TEMPLATE_COUNT) {
+  const activeTemplates = getCollection(firestore, FORM_TEMPLATES).where(
+    'active',
+    '==',
+    true,
+  );
+  if ((await countDocuments(activeTemplates)) >= MAX_ACTIVE_TEMPLATE_COUNT) {
     throw new DomainError('forms.tooManyTemplates', {
       maxCount: MAX_ACTIVE_TEMPLATE_COUNT,
     });
@@ -41,6 +57,7 @@ export const saveFormTemplate = defineCallable(
   { roles: ['admin'] },
   (context, { commandId, target, definition }) =>
     runTransactionalCommand(context, commandId, async transaction => {
+      await assertAdminOfEverySite(context);
       const id = target?.id ?? deriveId(context, commandId, 'formTemplate');
       const templateRef = getDocumentRef(context.firestore, FORM_TEMPLATES, id);
       const stored = (await transaction.get(templateRef)).data();

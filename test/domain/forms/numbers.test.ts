@@ -39,20 +39,12 @@ test.each([
   expect(parseNumber(text, language)).toBe(expected);
 });
 
-test.each([
-  '',
-  '-',
-  ',',
-  'ten',
-  '1e3',
-  '1,2,3',
-  '12 50',
-  '1.2.3,4',
-  '0x10',
-  '2²',
-])('%j is not a number', text => {
-  expect(() => parseNumber(text, 'en')).toThrow('forms.invalidNumber');
-});
+test.each(['-', ',', 'ten', '1e3', '1,2,3', '12 50', '1.2.3,4', '0x10', '2²'])(
+  '%j is not a number',
+  text => {
+    expect(() => parseNumber(text, 'en')).toThrow('forms.invalidNumber');
+  },
+);
 
 test('a number that a double would round is refused', () => {
   expect(() => parseNumber('9007199254740993', 'en')).toThrow(

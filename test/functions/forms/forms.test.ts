@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
+import { buildUser } from '../../../dev/backend/builders';
 import {
   buildLeaveInput,
   buildPurchaseInput,
@@ -22,6 +23,7 @@ import {
   FORM_ATTACHMENTS,
   FORM_REQUESTS,
 } from '../../../domain/forms/FormRequest';
+import { USERS } from '../../../domain/organisation/User';
 import { sweepFiles } from '../../../functions/src/files/sweepFiles';
 import { createWorkContext } from '../../../functions/src/runtime/Services';
 import { getOutcome } from '../../support/getOutcome';
@@ -30,6 +32,7 @@ import { setUpFormsBackend } from './setUpFormsBackend';
 const {
   backend,
   users,
+  units,
   forms,
   template,
   quote,
@@ -50,6 +53,14 @@ describe('templates', () => {
     expect(
       await getOutcome(forms.saveTemplate(manager, LEAVE_DEFINITION)),
     ).toBe('common.forbidden');
+  });
+
+  test('an admin of only some sites is refused', async () => {
+    const siteAdmin = buildUser(units.branch, { role: 'admin' });
+    await backend.putDocuments(USERS, [siteAdmin]);
+    expect(
+      await getOutcome(forms.saveTemplate(siteAdmin, LEAVE_DEFINITION)),
+    ).toBe('admin.needsEverySite');
   });
 
   test('a stale version is a conflict', async () => {
