@@ -32,6 +32,8 @@ export interface Approver {
 }
 
 export interface ResolvedStep extends ApprovalStep, Approver {
+  /** True when an admin gave the step to this approver, who then keeps it through later reorganisations. */
+  wasHandedOver: boolean;
   decision: Decision | null;
 }
 

@@ -29,6 +29,8 @@ export interface ApproverQuery {
 
 type UserPredicate = (user: User) => boolean;
 
+const ANY_ADMIN: Approver = { approverKey: ADMINS_KEY, approverName: null };
+
 function toApprover(user: User): Approver {
   return { approverKey: user.id, approverName: user.displayName };
 }
@@ -79,9 +81,7 @@ async function findAdminApprover(
     return null;
   }
   const isRequesterAdmin = admins.some(admin => admin.id === requesterId);
-  return isRequesterAdmin
-    ? toApprover(eligibleAdmin)
-    : { approverKey: ADMINS_KEY, approverName: null };
+  return isRequesterAdmin ? toApprover(eligibleAdmin) : ANY_ADMIN;
 }
 
 async function findStepApprover(
@@ -154,7 +154,12 @@ export async function startApproval(
         ({ approverKey }) => approverKey === approver.approverKey,
       )
     ) {
-      resolvedSteps.push({ ...step, ...approver, decision: null });
+      resolvedSteps.push({
+        ...step,
+        ...approver,
+        wasHandedOver: false,
+        decision: null,
+      });
     }
   }
   return {
@@ -170,6 +175,18 @@ export interface Handover {
   toUser: User;
 }
 
+/** The person to whom `step` is being, or once was, handed over. */
+async function findSuccessor(
+  directory: Directory,
+  step: ResolvedStep,
+  handover: Handover | null,
+): Promise<User | null> {
+  if (handover?.fromUserId === step.approverKey) {
+    return handover.toUser;
+  }
+  return step.wasHandedOver ? directory.getUser(step.approverKey) : null;
+}
+
 /**
  * Names the approvers of undecided steps again after the organisation changed.
  * A step for which nobody is left goes to whoever is or becomes an admin.
@@ -179,27 +196,20 @@ export async function refreshApprovers(
   approval: Approval,
   handover: Handover | null,
 ): Promise<Approval> {
+  const { requesterId } = approval;
   const steps: ResolvedStep[] = [];
-  for (const step of approval.steps) {
-    if (step.decision) {
-      steps.push(step);
-    } else if (
-      handover?.fromUserId === step.approverKey &&
-      isEligibleApprover(handover.toUser, approval.requesterId, query)
-    ) {
-      steps.push({ ...step, ...toApprover(handover.toUser) });
-    } else {
-      const approver = await findStepApprover(
-        query,
-        approval.requesterId,
-        step,
-        steps,
-      );
-      steps.push({
-        ...step,
-        ...(approver ?? { approverKey: ADMINS_KEY, approverName: null }),
-      });
+
+  async function refreshStep(step: ResolvedStep): Promise<ResolvedStep> {
+    const successor = await findSuccessor(query.directory, step, handover);
+    if (successor && isEligibleApprover(successor, requesterId, query)) {
+      return { ...step, ...toApprover(successor), wasHandedOver: true };
     }
+    const approver = await findStepApprover(query, requesterId, step, steps);
+    return { ...step, ...(approver ?? ANY_ADMIN), wasHandedOver: false };
+  }
+
+  for (const step of approval.steps) {
+    steps.push(step.decision ? step : await refreshStep(step));
   }
   return { ...approval, steps };
 }

@@ -6,7 +6,10 @@ import {
   selectApplicableSteps,
   type ApprovalStep,
 } from '../../../domain/approvals/ApprovalStep';
-import { startApproval } from '../../../domain/approvals/resolveApprovers';
+import {
+  refreshApprovers,
+  startApproval,
+} from '../../../domain/approvals/resolveApprovers';
 import type { User } from '../../../domain/organisation/User';
 
 const MANAGER = createApprovalStep('manager');
@@ -109,3 +112,21 @@ test.each([
     ).toHaveLength(expectedStepCount);
   },
 );
+
+test('a handed-over step stays with the successor through a later reorganisation', async () => {
+  const query = {
+    directory: createMemoryDirectory({ users, units, sites }),
+    unitId: units.finance.id,
+    siteId: sites.hq.id,
+  };
+  const approval = await startApproval(query, users.employee, [MANAGER], 0);
+  users.manager.active = false;
+  const handedOver = await refreshApprovers(query, approval, {
+    fromUserId: users.manager.id,
+    toUser: users.legalManager,
+  });
+
+  const refreshed = await refreshApprovers(query, handedOver, null);
+
+  expect(refreshed.steps[0]?.approverKey).toBe(users.legalManager.id);
+});
