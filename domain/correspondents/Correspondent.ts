@@ -27,7 +27,7 @@ type ContactName = Pick<Contact, 'correspondentName' | 'correspondentOrg'>;
 export interface Curation {
   /** The automatic entries whose mail belongs to this one. */
   aliasIds: string[];
-  /** These values win over those of any mail. */
+  /** The values that a clerk typed. They win over those of any mail. */
   overrides: Partial<Contact>;
 }
 

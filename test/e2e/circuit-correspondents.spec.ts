@@ -41,6 +41,29 @@ test('one tap on a suggestion fills the sender', async ({
   );
 });
 
+test('a suggestion in the composer leaves no address of the previous recipient', async ({
+  app,
+  backend,
+  users,
+  units,
+}) => {
+  await createMailClient(backend).registerMail(users.clerk, units.legal.id, {
+    correspondentName: 'Omar Diallo',
+  });
+  const page = await app.openAs(users.processor, {
+    path: '/compose',
+    device: 'phone',
+  });
+  await page.getByRole('radio', { name: 'E-mail' }).click();
+  await page.getByLabel('E-mail address').fill('previous@post.example');
+
+  await page.getByLabel('Recipient').fill('omar d');
+  await getRow(page, 'Omar Diallo').click();
+
+  await expect(page.getByLabel('Recipient')).toHaveValue('Omar Diallo');
+  await expect(page.getByLabel('E-mail address')).toHaveValue('');
+});
+
 test('a clerk merges a duplicate and renames the survivor', async ({
   app,
   backend,

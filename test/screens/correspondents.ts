@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
   {
     ...DIRECTORY,
     name: 'list',
-    prepare: page => getRow(page, 'Alasdair Munro').waitFor(),
+    prepare: page => getRow(page, 'Catherine Doyle').waitFor(),
   },
   {
     ...DIRECTORY,
@@ -48,13 +48,13 @@ export const scenes: Scene[] = [
     async prepare(page, context) {
       const mergeLabel = context.translate('correspondents:merge.label');
       await page.getByRole('searchbox').fill('hale');
-      await getRow(page, 'Alasdair Munro').waitFor({ state: 'hidden' });
+      await getRow(page, 'Catherine Doyle').waitFor({ state: 'hidden' });
       await openEntry(page, context, 'R. Hale');
       await getButton(page, mergeLabel).click();
       const sheet = page.getByRole('dialog');
       await sheet.getByRole('searchbox').fill('hale');
       await sheet.getByText('Rosalind Hale').click();
-      await sheet.getByText('Alasdair Munro').waitFor({ state: 'hidden' });
+      await sheet.getByText('Catherine Doyle').waitFor({ state: 'hidden' });
       await getButton(sheet, mergeLabel).waitFor();
     },
   },

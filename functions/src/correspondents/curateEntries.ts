@@ -82,14 +82,11 @@ async function replaceEntries(
   const [survivor, ...duplicates] = sources;
   const { siteId } = survivor;
   const { correspondentName, correspondentOrg } = getContact(survivor);
-  const overrides = {
-    ...survivor.curation?.overrides,
-    correspondentName,
-    correspondentOrg,
-    ...edits,
-  };
+  const overrides = { ...survivor.curation?.overrides, ...edits };
   const contact = {
     ...combineContacts(...sources.map(getContact)),
+    correspondentName,
+    correspondentOrg,
     ...overrides,
   };
   const aliasIds = await collectAliasIds(

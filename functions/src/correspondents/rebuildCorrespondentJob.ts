@@ -4,6 +4,8 @@ import {
   combineContacts,
   CONTACT_FIELDS,
   CORRESPONDENTS,
+  getAliasId,
+  getContact,
   listAliasIds,
   type Contact,
   type Correspondent,
@@ -16,15 +18,15 @@ import { defineJob } from '../runtime/Endpoint';
 
 const MAX_SOURCE_ITEM_COUNT = 50;
 
-/** The contact details of the entry's latest normal mail, newest first. */
+/** The contact details of the latest normal mail under `aliasIds`, newest first. */
 async function listMailContacts(
   firestore: Firestore,
   transaction: Transaction,
-  entry: Correspondent,
+  aliasIds: string[],
 ): Promise<Contact[]> {
   const searchEntries = await transaction.get(
     getCollection(firestore, SEARCH_ENTRIES)
-      .where('correspondentAliasId', 'in', listAliasIds(entry))
+      .where('correspondentAliasId', 'in', aliasIds)
       .select('summary.id')
       .limit(MAX_SOURCE_ITEM_COUNT),
   );
@@ -38,6 +40,41 @@ async function listMailContacts(
     { fieldMask: [...CONTACT_FIELDS] },
   );
   return items.map(item => item.data()).filter(isPresent);
+}
+
+/** Null if the entry has no mail. It keeps its name if a clerk typed it or an item still has it. */
+async function rebuildContact(
+  firestore: Firestore,
+  transaction: Transaction,
+  entry: Correspondent,
+): Promise<Contact | null> {
+  const current = getContact(entry);
+  const overrides = entry.curation?.overrides ?? {};
+  const aliasIds = listAliasIds(entry);
+  const nameAliasId = entry.curation
+    ? getAliasId(entry.siteId, current)
+    : entry.id;
+  const contacts = [
+    ...(await listMailContacts(firestore, transaction, [nameAliasId])),
+    ...(aliasIds.length > 1
+      ? await listMailContacts(firestore, transaction, aliasIds)
+      : []),
+  ];
+  const [preferred] = contacts;
+  if (!preferred) {
+    return null;
+  }
+  const wasRenamed =
+    'correspondentName' in overrides || 'correspondentOrg' in overrides;
+  const { correspondentName, correspondentOrg } = wasRenamed
+    ? current
+    : preferred;
+  return {
+    ...combineContacts(...contacts),
+    correspondentName,
+    correspondentOrg,
+    ...overrides,
+  };
 }
 
 /** Rewrites an entry from the mail that still names it, or deletes it if none does. */
@@ -55,12 +92,8 @@ export const rebuildCorrespondentJob = defineJob<
     if (!entry) {
       return;
     }
-    const contacts = await listMailContacts(firestore, transaction, entry);
-    if (contacts.length > 0) {
-      const contact = {
-        ...combineContacts(...contacts),
-        ...entry.curation?.overrides,
-      };
+    const contact = await rebuildContact(firestore, transaction, entry);
+    if (contact) {
       transaction.update(entries.doc(entry.id), buildListing(contact));
       return;
     }

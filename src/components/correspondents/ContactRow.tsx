@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { joinLines } from '../../../domain/common/text';
 import type { Contact } from '../../../domain/correspondents/Correspondent';
 import { Avatar, ListRow } from '../ui';
@@ -14,17 +15,23 @@ export function describeContact(contact: Contact): string {
 
 interface ContactRowProps {
   contact: Contact;
+  trailing?: ReactNode;
   active?: boolean;
   onPress(): void;
 }
 
-export function ContactRow({ contact, active, onPress }: ContactRowProps) {
+export function ContactRow({
+  contact,
+  trailing = null,
+  active,
+  onPress,
+}: ContactRowProps) {
   return (
     <ListRow
       title={contact.correspondentName}
       subtitle={describeContact(contact)}
       leading={<Avatar name={contact.correspondentName} />}
-      trailing={null}
+      trailing={trailing}
       active={active}
       onPress={onPress}
     />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getContact } from '../../../domain/correspondents/Correspondent';
 import { ContactRow } from '../../components/correspondents/ContactRow';
 import {
+  Chip,
   EmptyState,
   PagedList,
   Screen,
@@ -12,12 +13,18 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useNameSearch } from '../../hooks/admin/useNameSearch';
+import { useSite } from '../../hooks/organisation/useSite';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDetailPane } from '../../hooks/useDetailPane';
 import { buildCorrespondentSearch } from '../../repositories/correspondentRepository';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { useSearchText } from '../admin/useSearchText';
 import { CorrespondentPane } from './CorrespondentPane';
+
+function SiteChip({ siteId }: { siteId: string }) {
+  const site = useSite(siteId).data;
+  return <Stack>{site && <Chip label={site.code} />}</Stack>;
+}
 
 interface DirectoryPaneProps {
   openId: string | null;
@@ -56,6 +63,7 @@ function DirectoryPane({ openId, onOpen }: DirectoryPaneProps) {
         renderItem={entry => (
           <ContactRow
             contact={getContact(entry)}
+            trailing={siteIds.length > 1 && <SiteChip siteId={entry.siteId} />}
             active={entry.id === openId}
             onPress={() => onOpen(entry.id)}
           />

@@ -26,7 +26,7 @@ import { useLanguage } from '../../i18n/useLanguage';
 import { useLanguageOptions } from '../letters/useLanguageOptions';
 import { FormSiteField } from '../organisation/SitePicker';
 
-const MIN_DATE_FIELD_WIDTH = 170;
+const MIN_DATE_FIELD_WIDTH = 150;
 
 export function RegisterForm({ onStarted }: { onStarted(): void }) {
   const { t } = useTranslation(['reports', 'mail']);

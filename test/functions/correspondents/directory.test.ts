@@ -214,6 +214,18 @@ test('after two merges, mail under the first name joins the last survivor', asyn
   expect(await listMailIds(survivorId)).toHaveLength(4);
 });
 
+test('a merged entry drops its name when the only item with that name becomes restricted', async () => {
+  const initials = await registerFrom('V. L.');
+  const full = await registerFrom('Vera Lindqvist');
+  await mergeEntries(full.entryId, initials.entryId);
+
+  await correctMail(full.mailId, { confidentiality: 'restricted' });
+  await backend.waitForJobs();
+
+  expect(await listContacts()).toMatchObject([{ correspondentName: 'V. L.' }]);
+  expect(await serializeDirectory()).not.toMatch(/lindqvist/i);
+});
+
 test('of two opposite merges at once, one is refused', async () => {
   const first = await registerFrom('T. Reed');
   const second = await registerFrom('Tom Reed');
