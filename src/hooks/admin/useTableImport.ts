@@ -1,24 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
-import {
-  exportTableContract,
-  startImportContract,
-} from '../../../domain/admin/contracts';
+import { startImportContract } from '../../../domain/admin/contracts';
 import type {
   ImportReport,
   TableKind,
 } from '../../../domain/admin/import/ImportReport';
-import { MINUTE_MS } from '../../../domain/common/calendar';
 import { useApi } from '../../context/ApiContext';
 import { useAdapters } from '../../services/AdaptersContext';
 import type { LocalFile } from '../../services/LocalFile';
-import { shareDownload } from '../../usecases/files/shareFile';
 import { uploadFile } from '../../usecases/files/uploadFile';
 import { useCommand } from '../useCommand';
 import { useFileServices } from '../useFileServices';
 import { useJob } from '../useJob';
-
-const EXPORT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** The steps of an import: choose a file, upload it, read the dry run's report, then apply it. */
 export function useTableImport(kind: TableKind) {
@@ -81,20 +74,4 @@ export function useTableImport(kind: TableKind) {
       );
     },
   };
-}
-
-export function useTableExport(kind: TableKind) {
-  const api = useApi();
-  const services = useFileServices();
-  return useMutation({
-    mutationFn: async () =>
-      shareDownload(
-        services,
-        await api.call(
-          exportTableContract,
-          { kind },
-          { timeoutMs: EXPORT_TIMEOUT_MS },
-        ),
-      ),
-  });
 }

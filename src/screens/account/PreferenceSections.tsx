@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { LANGUAGES, THEME_MODES } from '../../../domain/common/Preferences';
+import { THEME_MODES } from '../../../domain/common/Preferences';
 import {
   ChoiceField,
   ErrorNotice,
@@ -8,21 +8,20 @@ import {
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useLanguageOptions } from '../letters/useLanguageOptions';
 
 export function PreferenceSections() {
   const { t } = useTranslation(['shell', 'common']);
   const { preferences, updatePreferences, error } = usePreferences();
   const isOnline = useIsOnline();
+  const languages = useLanguageOptions();
   return (
     <>
       {error && <ErrorNotice error={error} />}
       <Section title={t('account.display')}>
         <ChoiceField
           label={t('account.language')}
-          options={LANGUAGES.map(value => ({
-            value,
-            label: t(`common:languages.${value}`),
-          }))}
+          options={languages}
           value={preferences.language}
           onChange={language => updatePreferences({ language })}
         />

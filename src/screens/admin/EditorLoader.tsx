@@ -1,8 +1,7 @@
 import { Fragment, useState, type ReactNode } from 'react';
-import { DomainError } from '../../../domain/common/DomainError';
-import { ErrorState, Screen, SkeletonList } from '../../components/ui';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LiveResult } from '../../hooks/useLiveSource';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
+import { PendingScreen } from '../PendingScreen';
 
 export interface EditorProps<Document> {
   /** Null when the editor adds a document. */
@@ -23,25 +22,10 @@ export function EditorLoader<Document>({
   source,
   renderEditor,
 }: EditorLoaderProps<Document>) {
-  const navigation = useAppNavigation();
   const [reloadCount, setReloadCount] = useState(0);
-  // Keeps the editor, and its input, when the listener later fails.
-  const [stored, setStored] = useState<Document | null>(null);
-  if (source.data && source.data !== stored) {
-    setStored(source.data);
-  }
-  const error =
-    source.data === null ? new DomainError('common.notFound') : source.error;
-  if (!stored && (error || source.isLoading)) {
-    return (
-      <Screen title={title} onBack={navigation.goBack}>
-        {error ? (
-          <ErrorState error={error} onRetry={source.retry} />
-        ) : (
-          <SkeletonList />
-        )}
-      </Screen>
-    );
+  const stored = useRetainedValue(source.data);
+  if (!stored && (source.isLoading || source.error || source.data === null)) {
+    return <PendingScreen title={title} source={source} />;
   }
   return (
     <Fragment key={reloadCount}>

@@ -1,12 +1,10 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
-
-const SEARCH_DEBOUNCE_MS = 200;
+import { useDebouncedText } from '../../components/ui/useDebouncedText';
 
 /** The state of a SearchField. `searchText` follows it after a pause in typing. */
 export function useSearchText() {
   const [typedText, setTypedText] = useState('');
-  const [searchText] = useDebounce(typedText.trim(), SEARCH_DEBOUNCE_MS);
+  const searchText = useDebouncedText(typedText);
   return {
     searchText,
     fieldProps: { value: typedText, onChangeText: setTypedText },

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { SCAN_BATCHES } from '../../../domain/intake/ScanBatch';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { PendingScreen } from '../PendingScreen';
 import { BatchEditor } from './batch/BatchEditor';
-import { PendingScreen } from './PendingScreen';
 
 export function BatchEditorScreen({ route }: ScreenProps<'BatchEditor'>) {
   const { t } = useTranslation('intake');
@@ -11,6 +11,6 @@ export function BatchEditorScreen({ route }: ScreenProps<'BatchEditor'>) {
   return document.data ? (
     <BatchEditor batch={document.data} />
   ) : (
-    <PendingScreen title={t('batch.title')} document={document} />
+    <PendingScreen title={t('batch.title')} source={document} />
   );
 }

@@ -1,24 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  INTAKE_ENTRIES,
-  type IntakeEntry,
-} from '../../../domain/intake/IntakeEntry';
+import { INTAKE_ENTRIES } from '../../../domain/intake/IntakeEntry';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
+import { PendingScreen } from '../PendingScreen';
 import { ClosedEntryView } from './entry/ClosedEntryView';
 import { EntryWorkspace } from './entry/EntryWorkspace';
-import { PendingScreen } from './PendingScreen';
 
 function LiveEntry({ entryId }: { entryId: string }) {
   const { t } = useTranslation('intake');
   const document = useLiveDocument(INTAKE_ENTRIES, entryId);
   const stored = document.data;
   // Kept, because the clerk's own registration closes the entry before its response arrives.
-  const [openEntry, setOpenEntry] = useState<IntakeEntry | null>(null);
-  if (stored && stored.status !== 'closed' && stored !== openEntry) {
-    setOpenEntry(stored);
-  }
+  const openEntry = useRetainedValue(
+    stored?.status === 'closed' ? null : stored,
+  );
   const closedEntry = stored?.status === 'closed' ? stored : null;
 
   if (openEntry) {
@@ -27,7 +23,7 @@ function LiveEntry({ entryId }: { entryId: string }) {
   return closedEntry ? (
     <ClosedEntryView entry={closedEntry} />
   ) : (
-    <PendingScreen title={t('entry.title')} document={document} />
+    <PendingScreen title={t('entry.title')} source={document} />
   );
 }
 

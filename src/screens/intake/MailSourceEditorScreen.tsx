@@ -6,7 +6,7 @@ import {
 } from '../../../domain/intake/MailSource';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
-import { PendingScreen } from './PendingScreen';
+import { PendingScreen } from '../PendingScreen';
 import { SourceEditor } from './sources/SourceEditor';
 
 export function MailSourceEditorScreen({
@@ -21,7 +21,7 @@ export function MailSourceEditorScreen({
     setSource(document.data);
   }
   return sourceId && !source ? (
-    <PendingScreen title={t('sources.title')} document={document} />
+    <PendingScreen title={t('sources.title')} source={document} />
   ) : (
     <SourceEditor source={source} />
   );

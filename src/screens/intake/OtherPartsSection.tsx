@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FileLocator } from '../../../domain/files/contracts';
@@ -17,12 +16,11 @@ import {
   showToast,
 } from '../../components/ui';
 import { useCallableQuery } from '../../hooks/useCallableQuery';
-import { useFileServices } from '../../hooks/useFileServices';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useShareDownload } from '../../hooks/useShareDownload';
 import { useErrorText } from '../../i18n/useErrorText';
 import { useFormatters } from '../../i18n/useFormatters';
 import { getFileLocator } from '../../usecases/files/RemoteFile';
-import { shareDownload } from '../../usecases/files/shareFile';
 import type { Attachment } from '../../../domain/files/Attachment';
 
 const COLLAPSED_PART_COUNT = 10;
@@ -42,16 +40,7 @@ function SavePartButton({
 }) {
   const { t } = useTranslation('intake');
   const { describeError } = useErrorText();
-  const services = useFileServices();
-  const { mutate, isPending } = useMutation({
-    async mutationFn() {
-      const link = await services.api.call(
-        getMessagePartLinkContract,
-        { ...original, partIndex },
-        { timeoutMs: TRANSFER_TIMEOUT_MS },
-      );
-      await shareDownload(services, link);
-    },
+  const { mutate, isPending } = useShareDownload(getMessagePartLinkContract, {
     onError: error => showToast(describeError(error), 'danger'),
   });
   return (
@@ -59,7 +48,7 @@ function SavePartButton({
       icon="download-outline"
       label={t('parts.save', { fileName })}
       busy={isPending}
-      onPress={() => mutate()}
+      onPress={() => mutate({ ...original, partIndex })}
     />
   );
 }

@@ -1,27 +1,15 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { buildSeparatorGraphic } from '../../../domain/intake/buildSeparatorGraphic';
 import type { PrintDocument } from '../../../domain/letters/PrintDocument';
 import type { Unit } from '../../../domain/organisation/Unit';
 import { PrintPreview } from '../../components/letters/print/PrintPreview';
-import {
-  Button,
-  Columns,
-  ErrorNotice,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../components/ui';
+import { Columns, Screen, Section, Text } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useFileServices } from '../../hooks/useFileServices';
-import {
-  shareTemporaryFile,
-  type ShareMode,
-} from '../../usecases/files/shareFile';
-import { usePdfRenderer } from '../letters/usePdfRenderer';
+import { shareTemporaryFile } from '../../usecases/files/shareFile';
+import { PdfButtons } from '../letters/PdfButtons';
 import { UnitField } from '../organisation/UnitPicker';
 
 function useSeparatorDocument(unit: Unit | null): PrintDocument {
@@ -57,60 +45,39 @@ export function SeparatorSheetScreen({
   const { t } = useTranslation('intake');
   const { user } = useSession();
   const services = useFileServices();
-  const { createPdf, offscreenView } = usePdfRenderer();
   const [unit, setUnit] = useState<Unit | null>(null);
   const document = useSeparatorDocument(unit);
-  const { mutate, isPending, error } = useMutation({
-    mutationFn: async (mode: ShareMode) =>
-      shareTemporaryFile(services, await createPdf(document), mode),
-  });
-
   const footer = (
-    <>
-      <ErrorNotice error={error} />
-      <Row wrap>
-        <Button
-          variant="outline"
-          icon="share-variant-outline"
-          label={t('separator.share')}
-          disabled={isPending}
-          onPress={() => mutate('share')}
-        />
-        <Button
-          grow
-          icon="printer-outline"
-          label={t('separator.print')}
-          busy={isPending}
-          onPress={() => mutate('print')}
-        />
-      </Row>
-    </>
+    <PdfButtons
+      primaryMode="print"
+      getLabel={mode => t(`separator.${mode}`)}
+      onShare={async (mode, createPdf) =>
+        shareTemporaryFile(services, await createPdf(document), mode)
+      }
+    />
   );
 
   return (
-    <>
-      <Screen
-        title={t('separator.title')}
-        onBack={navigation.goBack}
-        footer={footer}
-      >
-        <Columns minColumnWidth={300}>
-          <Section>
-            <Text color="secondary">{t('separator.description')}</Text>
-            <UnitField
-              optional
-              label={t('separator.unit')}
-              hint={t('separator.unitHint')}
-              placeholder={t('separator.anyUnit')}
-              siteIds={user.siteIds}
-              value={unit?.id ?? null}
-              onChange={(_unitId, chosenUnit) => setUnit(chosenUnit)}
-            />
-          </Section>
-          <PrintPreview document={document} />
-        </Columns>
-      </Screen>
-      {offscreenView}
-    </>
+    <Screen
+      title={t('separator.title')}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <Columns minColumnWidth={300}>
+        <Section>
+          <Text color="secondary">{t('separator.description')}</Text>
+          <UnitField
+            optional
+            label={t('separator.unit')}
+            hint={t('separator.unitHint')}
+            placeholder={t('separator.anyUnit')}
+            siteIds={user.siteIds}
+            value={unit?.id ?? null}
+            onChange={(_unitId, chosenUnit) => setUnit(chosenUnit)}
+          />
+        </Section>
+        <PrintPreview document={document} />
+      </Columns>
+    </Screen>
   );
 }

@@ -1,27 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ErrorState, Screen, SkeletonList } from '../../components/ui';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { PendingScreen } from '../PendingScreen';
 import { Composer } from './composer/Composer';
 import { useComposerSetup } from './composer/useComposerSetup';
 
-function ComposerLoader({
-  navigation,
-  route,
-}: ScreenProps<'OutgoingComposer'>) {
+function ComposerLoader({ route }: ScreenProps<'OutgoingComposer'>) {
   const { t } = useTranslation('letters');
-  const { setup, error, retry } = useComposerSetup(route.params ?? {});
+  const { setup, ...source } = useComposerSetup(route.params ?? {});
   if (setup) {
     return <Composer setup={setup} />;
   }
-  return (
-    <Screen
-      title={t('composer.tabs.letter')}
-      scroll={false}
-      onBack={navigation.goBack}
-    >
-      {error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonList />}
-    </Screen>
-  );
+  return <PendingScreen title={t('composer.tabs.letter')} source={source} />;
 }
 
 /** A link can change the parameters of the open screen, so each target has its own form. */

@@ -1,12 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SITES, type Site } from '../../../domain/organisation/Site';
-import {
-  PickerField,
-  PickerList,
-  useFormField,
-  type FormBinding,
-} from '../../components/ui';
+import { PickerField, type FormBinding } from '../../components/ui';
 import { useFirestore } from '../../context/FirebaseContext';
 import { useSite } from '../../hooks/organisation/useSite';
 import { useSoleSite } from '../../hooks/organisation/useSoleChoice';
@@ -20,10 +15,10 @@ import {
 } from '../../repositories/organisation/siteRepository';
 import {
   useFilteredSource,
+  useIdField,
   usePickerFieldProps,
   useSoleSelection,
   type EntityFieldProps,
-  type EntityListProps,
   type FormBoundProps,
 } from './pickerParts';
 
@@ -52,20 +47,6 @@ function useSiteListProps(
   return { source, emptyMessage: t('picker.noSites') };
 }
 
-/** It fills its parent, such as a Sheet with `scroll={false}`. */
-export function SitePickerList({
-  siteIds,
-  includesInactive,
-  isSelectable,
-  ...props
-}: EntityListProps<Site> & SiteScope) {
-  const listProps = useSiteListProps(
-    { siteIds, includesInactive },
-    isSelectable,
-  );
-  return <PickerList {...listProps} {...props} />;
-}
-
 /** With one possible site the field disappears, and a required one chooses that site. */
 export function SiteField({
   siteIds,
@@ -92,13 +73,5 @@ export function FormSiteField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormBinding<Values, Output> & FormBoundProps<SiteFieldProps>) {
-  const { value, onChange, error } = useFormField({ control, name });
-  return (
-    <SiteField
-      value={value || null}
-      onChange={id => onChange(id)}
-      error={error}
-      {...props}
-    />
-  );
+  return <SiteField {...useIdField({ control, name })} {...props} />;
 }

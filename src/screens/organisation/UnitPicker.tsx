@@ -1,12 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { UNITS, type Unit } from '../../../domain/organisation/Unit';
-import {
-  PickerField,
-  PickerList,
-  useFormField,
-  type FormBinding,
-} from '../../components/ui';
+import { PickerField, PickerList, type FormBinding } from '../../components/ui';
 import { useSoleUnit } from '../../hooks/organisation/useSoleChoice';
 import { useUnit } from '../../hooks/organisation/useUnit';
 import { useUnitChoices } from '../../hooks/organisation/useUnitChoices';
@@ -14,6 +9,7 @@ import type { NameCursor } from '../../repositories/organisation/nameSearch';
 import type { UnitScope } from '../../repositories/organisation/unitRepository';
 import {
   useFilteredSource,
+  useIdField,
   usePickerFieldProps,
   useSoleSelection,
   type EntityFieldProps,
@@ -95,13 +91,5 @@ export function FormUnitField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormBinding<Values, Output> & FormBoundProps<UnitFieldProps>) {
-  const { value, onChange, error } = useFormField({ control, name });
-  return (
-    <UnitField
-      value={value || null}
-      onChange={id => onChange(id)}
-      error={error}
-      {...props}
-    />
-  );
+  return <UnitField {...useIdField({ control, name })} {...props} />;
 }

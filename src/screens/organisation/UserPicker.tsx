@@ -1,12 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { USERS, type User } from '../../../domain/organisation/User';
-import {
-  PickerField,
-  PickerList,
-  useFormField,
-  type FormBinding,
-} from '../../components/ui';
+import { PickerField, PickerList, type FormBinding } from '../../components/ui';
 import { useFirestore } from '../../context/FirebaseContext';
 import { useUser } from '../../hooks/organisation/useUser';
 import {
@@ -16,6 +11,7 @@ import {
 } from '../../repositories/organisation/userRepository';
 import {
   useFilteredSource,
+  useIdField,
   usePickerFieldProps,
   type EntityFieldProps,
   type EntityListProps,
@@ -89,13 +85,5 @@ export function FormUserField<Values extends FieldValues, Output>({
   name,
   ...props
 }: FormBinding<Values, Output> & FormBoundProps<UserFieldProps>) {
-  const { value, onChange, error } = useFormField({ control, name });
-  return (
-    <UserField
-      value={value || null}
-      onChange={id => onChange(id)}
-      error={error}
-      {...props}
-    />
-  );
+  return <UserField {...useIdField({ control, name })} {...props} />;
 }

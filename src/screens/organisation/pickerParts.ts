@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent, useId, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ButtonFieldProps, PickerSource } from '../../components/ui';
+import {
+  useFormField,
+  type FormBinding,
+} from '../../components/ui/useFormField';
 import type { SoleChoice } from '../../hooks/organisation/useSoleChoice';
 import type { LiveResult } from '../../hooks/useLiveSource';
 
@@ -25,6 +30,18 @@ export interface EntityFieldProps<Entity> extends Omit<
 }
 
 export type FormBoundProps<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
+
+/** The props that bind an entity field to an id in a form. */
+export function useIdField<Values extends FieldValues, Output>(
+  binding: FormBinding<Values, Output>,
+) {
+  const { value, onChange, error } = useFormField(binding);
+  return {
+    value: value || null,
+    onChange: (id: string | null) => onChange(id),
+    error,
+  };
+}
 
 /** A predicate can't be part of a query key, so a filtered source is cached for its own component only. */
 export function useFilteredSource<Entity, Cursor>(

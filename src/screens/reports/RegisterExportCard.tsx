@@ -1,9 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   getRegisterLinkContract,
   REGISTER_FORMATS,
-  type RegisterFormat,
   type RegisterJob,
 } from '../../../domain/reports/contracts';
 import {
@@ -15,10 +13,8 @@ import {
   Stack,
   Text,
 } from '../../components/ui';
-import { useApi } from '../../context/ApiContext';
-import { useFileServices } from '../../hooks/useFileServices';
+import { useShareDownload } from '../../hooks/useShareDownload';
 import { useFormatters } from '../../i18n/useFormatters';
-import { shareDownload } from '../../usecases/files/shareFile';
 import { JobProgress } from '../admin/JobProgress';
 
 const FORMAT_ICONS = {
@@ -28,15 +24,7 @@ const FORMAT_ICONS = {
 
 function DownloadButtons({ jobId }: { jobId: string }) {
   const { t } = useTranslation('reports');
-  const api = useApi();
-  const services = useFileServices();
-  const downloading = useMutation({
-    mutationFn: async (format: RegisterFormat) =>
-      shareDownload(
-        services,
-        await api.call(getRegisterLinkContract, { jobId, format }),
-      ),
-  });
+  const downloading = useShareDownload(getRegisterLinkContract);
 
   return (
     <>
@@ -52,9 +40,11 @@ function DownloadButtons({ jobId }: { jobId: string }) {
             accessibilityLabel={t('exports.download', {
               fileType: format.toUpperCase(),
             })}
-            busy={downloading.isPending && downloading.variables === format}
+            busy={
+              downloading.isPending && downloading.variables.format === format
+            }
             disabled={downloading.isPending}
-            onPress={() => downloading.mutate(format)}
+            onPress={() => downloading.mutate({ jobId, format })}
           />
         ))}
       </Row>

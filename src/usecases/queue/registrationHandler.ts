@@ -1,10 +1,8 @@
 import { registerMailContract } from '../../../domain/mail/contracts';
 import type { RegistrationInput } from '../../../domain/mail/schemas';
 import { derivePaperLabel } from '../../../domain/offline/paperLabel';
+import { TRANSFER_TIMEOUT_MS } from '../../api/timeouts';
 import type { QueueHandler } from './QueueHandler';
-
-/** The server checks and copies up to ten files of 20 MB. */
-const TIMEOUT_MS = 120_000;
 
 export const registrationHandler: QueueHandler<RegistrationInput> = {
   kind: 'registration',
@@ -19,6 +17,6 @@ export const registrationHandler: QueueHandler<RegistrationInput> = {
         },
         uploads,
       },
-      { timeoutMs: TIMEOUT_MS },
+      { timeoutMs: TRANSFER_TIMEOUT_MS },
     ),
 };

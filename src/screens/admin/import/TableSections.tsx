@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { exportTableContract } from '../../../../domain/admin/contracts';
 import type { TableKind } from '../../../../domain/admin/import/ImportReport';
 import { TABLE_FORMATS } from '../../../../domain/admin/import/parseTable';
+import { MINUTE_MS } from '../../../../domain/common/calendar';
 import {
   Button,
   Chip,
@@ -10,7 +12,9 @@ import {
   Section,
   Text,
 } from '../../../components/ui';
-import { useTableExport } from '../../../hooks/admin/useTableImport';
+import { useShareDownload } from '../../../hooks/useShareDownload';
+
+const EXPORT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export function ColumnsSection({ kind }: { kind: TableKind }) {
   const { t } = useTranslation('admin');
@@ -43,7 +47,9 @@ export function ColumnsSection({ kind }: { kind: TableKind }) {
 
 export function ExportSection({ kind }: { kind: TableKind }) {
   const { t } = useTranslation('admin');
-  const { mutate, isPending, error } = useTableExport(kind);
+  const { mutate, isPending, error } = useShareDownload(exportTableContract, {
+    timeoutMs: EXPORT_TIMEOUT_MS,
+  });
   return (
     <Section title={t('export.title')} description={t('export.description')}>
       <ErrorNotice error={error} />
@@ -52,7 +58,7 @@ export function ExportSection({ kind }: { kind: TableKind }) {
         icon="file-download-outline"
         label={t(`export.${kind}`)}
         busy={isPending}
-        onPress={() => mutate()}
+        onPress={() => mutate({ kind })}
       />
     </Section>
   );

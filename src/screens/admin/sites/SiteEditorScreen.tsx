@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveSiteContract } from '../../../../domain/admin/contracts';
 import { getSiteFields } from '../../../../domain/admin/editableFields';
-import { LANGUAGES } from '../../../../domain/common/Preferences';
 import { SITES, type Site } from '../../../../domain/organisation/Site';
 import {
   Columns,
@@ -13,6 +12,7 @@ import {
 } from '../../../components/ui';
 import type { ScreenProps } from '../../../hooks/useAppNavigation';
 import { useLiveDocument } from '../../../hooks/useLiveDocument';
+import { useLanguageOptions } from '../../letters/useLanguageOptions';
 import { EditorFrame } from '../EditorFrame';
 import { EditorLoader, type EditorProps } from '../EditorLoader';
 import { useEditor } from '../useEditor';
@@ -68,6 +68,7 @@ function SiteEditor({ stored, onReload }: EditorProps<Site>) {
     savedMessage: t('sites.saved'),
   });
   const { control } = form;
+  const languages = useLanguageOptions();
   return (
     <EditorFrame
       title={stored?.name ?? t('sites.new')}
@@ -89,10 +90,7 @@ function SiteEditor({ stored, onReload }: EditorProps<Site>) {
             control={control}
             name="language"
             label={t('fields.language')}
-            options={LANGUAGES.map(value => ({
-              value,
-              label: t(`common:languages.${value}`),
-            }))}
+            options={languages}
           />
         </Columns>
         {stored && (

@@ -1,22 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { composeAcknowledgement } from '../../../../domain/correspondents/Acknowledgement';
 import { recordAcknowledgementSlipContract } from '../../../../domain/correspondents/contracts';
 import { buildLetterDocument } from '../../../components/letters/buildLetterDocument';
-import { Button, ErrorNotice, Row } from '../../../components/ui';
 import { useCommand } from '../../../hooks/useCommand';
 import { useFileServices } from '../../../hooks/useFileServices';
-import {
-  shareTemporaryFile,
-  type ShareMode,
-} from '../../../usecases/files/shareFile';
-import { usePdfRenderer } from '../../letters/usePdfRenderer';
+import { shareTemporaryFile } from '../../../usecases/files/shareFile';
+import { PdfButtons, type SharePdf } from '../../letters/PdfButtons';
 import type { ActionProps } from './ActionProps';
-
-const BUTTONS = [
-  { mode: 'print', icon: 'printer-outline' },
-  { mode: 'share', icon: 'share-variant-outline' },
-] as const;
 
 export function SlipButtons({
   mailId,
@@ -26,48 +16,28 @@ export function SlipButtons({
 }: ActionProps) {
   const { t } = useTranslation('correspondents');
   const services = useFileServices();
-  const { createPdf, offscreenView } = usePdfRenderer();
   const recording = useCommand(recordAcknowledgementSlipContract, {
     onSuccess: onRecorded,
   });
 
-  const issuing = useMutation({
-    async mutationFn(mode: ShareMode) {
-      // Further copies from the same sheet add no event.
-      if (!recording.isSuccess) {
-        await recording.mutateAsync({ mailId });
-      }
-      const { item, letter } = composeAcknowledgement(
-        acknowledgement,
-        language,
-      );
-      const slip = buildLetterDocument({
-        item: { ...item, channel: 'hand' },
-        letter,
-        enclosureNames: [],
-      });
-      await shareTemporaryFile(services, await createPdf(slip), mode);
-    },
-  });
+  const shareSlip: SharePdf = async (mode, createPdf) => {
+    // Further copies from the same sheet add no event.
+    if (!recording.isSuccess) {
+      await recording.mutateAsync({ mailId });
+    }
+    const { item, letter } = composeAcknowledgement(acknowledgement, language);
+    const slip = buildLetterDocument({
+      item: { ...item, channel: 'hand' },
+      letter,
+      enclosureNames: [],
+    });
+    await shareTemporaryFile(services, await createPdf(slip), mode);
+  };
 
   return (
-    <>
-      <ErrorNotice error={issuing.error} />
-      <Row wrap>
-        {BUTTONS.map(({ mode, icon }) => (
-          <Button
-            key={mode}
-            grow
-            variant="outline"
-            icon={icon}
-            label={t(`acknowledgement.${mode}`)}
-            busy={issuing.isPending && issuing.variables === mode}
-            disabled={issuing.isPending}
-            onPress={() => issuing.mutate(mode)}
-          />
-        ))}
-      </Row>
-      {offscreenView}
-    </>
+    <PdfButtons
+      getLabel={mode => t(`acknowledgement.${mode}`)}
+      onShare={shareSlip}
+    />
   );
 }

@@ -12,6 +12,7 @@ import { useSite } from '../../../hooks/organisation/useSite';
 import { useUnit } from '../../../hooks/organisation/useUnit';
 import type { StackParams } from '../../../hooks/useAppNavigation';
 import { useMailRecord } from '../../../hooks/useMailRecord';
+import { useRetainedValue } from '../../../hooks/useRetainedValue';
 import { useLanguage } from '../../../i18n/useLanguage';
 import {
   LetterDraftRepository,
@@ -55,10 +56,7 @@ export function useComposerSetup({
   const userLanguage = useLanguage();
   const mailId = letterId ?? originalId ?? null;
   const mail = useMailRecord(mailId);
-  const [record, setRecord] = useState(mail.record);
-  if (mail.record && mail.record !== record) {
-    setRecord(mail.record);
-  }
+  const record = useRetainedValue(mail.record);
   const unit = useUnit(mailId ? null : user.unitId);
   const site = useSite(record?.item.siteId ?? unit.data?.siteId ?? null);
 

@@ -5,12 +5,12 @@ import {
   submitLetterContract,
   type MailState,
 } from '../../../../domain/mail/contracts';
+import { TRANSFER_TIMEOUT_MS } from '../../../api/timeouts';
 import { showToast } from '../../../components/ui';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
 import { useSubmitWithUploads } from '../../../hooks/useSubmitWithUploads';
 import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
-import { SEND_TIMEOUT_MS } from '../dispatch/useDispatchMove';
 import type { ComposerTarget } from './useComposerSetup';
 
 type SubmitInput = ContractInput<typeof submitLetterContract>;
@@ -38,7 +38,7 @@ export function useSubmitLetter(
   const navigation = useAppNavigation();
   const submitWithUploads = useSubmitWithUploads();
   const command = useCommand(submitLetterContract, {
-    timeoutMs: SEND_TIMEOUT_MS,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
   });
 
   function leaveComposer({

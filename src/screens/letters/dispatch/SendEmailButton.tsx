@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { sendMailContract } from '../../../../domain/mail/contracts';
 import type { MailItem } from '../../../../domain/mail/MailItem';
+import { TRANSFER_TIMEOUT_MS } from '../../../api/timeouts';
 import {
   Button,
   ErrorNotice,
@@ -8,14 +9,13 @@ import {
   useConfirm,
 } from '../../../components/ui';
 import { useCommand } from '../../../hooks/useCommand';
-import { SEND_TIMEOUT_MS } from './useDispatchMove';
 
 export function SendEmailButton({ item }: { item: MailItem }) {
   const { t } = useTranslation(['letters', 'common']);
   const confirm = useConfirm();
   const state = item.dispatch?.state;
   const sending = useCommand(sendMailContract, {
-    timeoutMs: SEND_TIMEOUT_MS,
+    timeoutMs: TRANSFER_TIMEOUT_MS,
     onSuccess: ({ dispatchState }) =>
       dispatchState === 'sent'
         ? showToast(t('result.sent'))
