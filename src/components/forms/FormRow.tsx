@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { FormRequest } from '../../../domain/forms/FormRequest';
 import { useFormatters } from '../../i18n/useFormatters';
 import { ReferenceLine } from '../mail/ReferenceLine';
-import { Row, RowCard, Stack, Text } from '../ui';
+import { Row, RowCard, Text } from '../ui';
 import { KIND_ICONS, STATUS_TONES } from './formAppearance';
 import { FormStatusChip } from './FormStatusChip';
 import { useFormText } from './useFormText';
@@ -37,13 +37,11 @@ export function FormRow({ form, note, active, onPress }: FormRowProps) {
           {summary}
         </Text>
       ) : null}
-      <Row>
-        <Stack fill>
-          <Text variant="caption" color="muted">
-            {note ?? describeHolder(form) ?? formatDate(form.updatedAt)}
-          </Text>
-        </Stack>
+      <Row wrap justify="space-between">
         <FormStatusChip status={form.status} />
+        <Text variant="caption" color="muted">
+          {note ?? describeHolder(form) ?? formatDate(form.updatedAt)}
+        </Text>
       </Row>
     </RowCard>
   );
