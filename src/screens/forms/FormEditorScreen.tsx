@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { ErrorState, Screen, SkeletonList } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useDraftSource } from '../../hooks/forms/useDraftSource';
 import { useFormRequest } from '../../hooks/forms/useFormRequest';
 import { useFormTemplate } from '../../hooks/forms/useFormTemplate';
 import { useOwnSite } from '../../hooks/forms/useOwnSite';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { PendingScreen } from '../PendingScreen';
 import { DraftEditor } from './editor/DraftEditor';
 import { FormDetailPane } from './FormDetailPane';
 
@@ -41,12 +41,6 @@ export function FormEditorScreen({
   }
   const failure = [sourceState, template, site].find(({ error }) => error);
   return (
-    <Screen title={t('editor.title')} onBack={navigation.goBack}>
-      {failure ? (
-        <ErrorState error={failure.error} onRetry={failure.retry} />
-      ) : (
-        <SkeletonList rowCount={3} />
-      )}
-    </Screen>
+    <PendingScreen title={t('editor.title')} source={failure ?? sourceState} />
   );
 }

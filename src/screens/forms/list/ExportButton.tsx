@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '../../../../domain/common/calendar';
-import { exportPeriodSchema } from '../../../../domain/forms/contracts';
+import {
+  exportFormsContract,
+  exportPeriodSchema,
+} from '../../../../domain/forms/contracts';
 import { getStartOfYear } from '../../../../domain/forms/leave';
 import {
   Button,
@@ -12,18 +15,20 @@ import {
   IconButton,
   Sheet,
 } from '../../../components/ui';
-import { useExportForms } from '../../../hooks/forms/useExportForms';
+import { useShareDownload } from '../../../hooks/useShareDownload';
+import { useLanguage } from '../../../i18n/useLanguage';
 
 function ExportSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation('forms');
+  const language = useLanguage();
   const today = toCalendarDate(new Date());
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(exportPeriodSchema),
     defaultValues: { startDate: getStartOfYear(today), endDate: today },
   });
-  const { mutate, isPending, error } = useExportForms();
+  const { mutate, isPending, error } = useShareDownload(exportFormsContract);
   const exportPeriod = handleSubmit(period =>
-    mutate(period, { onSuccess: onClose }),
+    mutate({ period, language }, { onSuccess: onClose }),
   );
   return (
     <Sheet
