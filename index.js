@@ -9,13 +9,13 @@ import { MissingSettingsScreen } from './src/screens/setup/MissingSettingsScreen
 import { createNativeAdapters } from './src/services/native/createNativeAdapters';
 
 function createRootElement() {
-  const { options, missingNames } = readFirebaseSettings();
+  const { options, functionsRegion, missingNames } = readFirebaseSettings();
   if (missingNames.length > 0) {
     return <MissingSettingsScreen settingNames={missingNames} />;
   }
   const adapters = createNativeAdapters();
   const persistence = createKeychainPersistence(adapters.secureStore);
-  const firebase = createFirebaseClients(options, persistence);
+  const firebase = createFirebaseClients(options, persistence, functionsRegion);
   return <App adapters={adapters} firebase={firebase} />;
 }
 

@@ -45,7 +45,9 @@ const SUITES: Record<string, Suite> = {
   },
   faults: {
     needsBrowser: false,
-    run: async args => [await runVitest(['--project=faults', ...args])],
+    run: async args => [
+      await runVitest(['--project=faults', '--maxWorkers=3', ...args]),
+    ],
   },
 };
 

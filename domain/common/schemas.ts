@@ -36,9 +36,23 @@ export const emailSchema = z
       .regex(/@.+\./, 'common.invalidEmail'),
   );
 
+/** Half of a character, as a field that cuts an emoji leaves it. Firestore refuses it as invalid UTF-8. */
+const LONE_SURROGATE_PATTERN = /[\ud800-\udfff]/gu;
+const CONTROL_CHARACTER_PATTERN = /(?![\t\n\r])\p{Cc}/gu;
+
+function replaceUnprintableCharacters(text: string): string {
+  return text
+    .replace(LONE_SURROGATE_PATTERN, '\ufffd')
+    .replace(CONTROL_CHARACTER_PATTERN, ' ');
+}
+
 /** Multi-line text, trimmed. */
 export function createTextSchema(maxLength: number) {
-  return z.string('common.required').trim().max(maxLength, 'common.tooLong');
+  return z
+    .string('common.required')
+    .overwrite(replaceUnprintableCharacters)
+    .trim()
+    .max(maxLength, 'common.tooLong');
 }
 
 /** Single-line text: each run of white space becomes one space. */

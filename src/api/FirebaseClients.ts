@@ -17,12 +17,13 @@ export interface FirebaseClients {
 export function createFirebaseClients(
   options: FirebaseOptions,
   persistence: Persistence,
+  functionsRegion?: string,
 ): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, functionsRegion),
   };
 }
 

@@ -25,7 +25,9 @@ interface FileServerOptions {
   getNow?(): number;
   /** Defaults to a random key. */
   secretAccessKey?: string;
-  createBucket?(directory: string): DirectoryBucket;
+  /** Defaults to a temporary directory. */
+  directory?: string;
+  bucket?: DirectoryBucket;
 }
 
 const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
@@ -36,15 +38,14 @@ const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
   sendXml(response.status(status), { Error: { Code: code, Message: message } });
 };
 
-/** Serves one bucket over the S3 protocol, path style, from a temporary directory. */
+/** Serves one bucket over the S3 protocol, path style. */
 export async function startFileServer({
   port,
   getNow = Date.now,
   secretAccessKey = randomBytes(20).toString('hex'),
-  createBucket = directory => new DirectoryBucket(directory, getNow),
+  directory = createCacheDirectory('files'),
+  bucket = new DirectoryBucket(directory, getNow),
 }: FileServerOptions = {}): Promise<FileServer> {
-  const directory = createCacheDirectory('files');
-  const bucket = createBucket(directory);
   const credentials = {
     accessKeyId: 'chancery',
     secretAccessKey,

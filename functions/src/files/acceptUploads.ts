@@ -8,8 +8,8 @@ import type { StoredFile } from '../../../domain/files/StoredFile';
 import type { CallContext } from '../runtime/Services';
 import { checkDocument } from './checkDocument';
 import { limitTransfers } from './limitTransfers';
+import { markUnconfirmed } from './markUnconfirmed';
 import { readStagedUpload } from './readStagedUpload';
-import { UNCONFIRMED_PREFIX } from './storageKeys';
 import { buildStoredFile } from './storedFiles';
 
 async function storeUpload(
@@ -33,11 +33,7 @@ async function storeUpload(
   ].join('/');
   const file = buildStoredFile(idSeed, source, await checkDocument(source));
   await Promise.all([
-    objectStore.putObject(
-      UNCONFIRMED_PREFIX + file.id,
-      Buffer.from(file.storageKey),
-      'text/plain',
-    ),
+    markUnconfirmed(context, [file]),
     objectStore.putObject(file.storageKey, content, file.mime),
   ]);
   return file;

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { ATTACHMENTS } from '../../../domain/files/Attachment';
 import { DocumentReader } from '../runtime/DocumentReader';
 import type { WorkContext } from '../runtime/Services';
-import { deleteObjects } from './removeAttachmentFiles';
+import { deleteObjects, removeAttachmentFiles } from './removeAttachmentFiles';
 import {
   DOWNLOADS_PREFIX,
   getOriginalKey,
@@ -43,15 +43,15 @@ async function deleteUncommittedOriginals(
   const attachments = await Promise.all(
     fileIds.map(fileId => reader.find(ATTACHMENTS, fileId)),
   );
-  await deleteObjects(
+  await removeAttachmentFiles(
     context,
     fileIds
       .filter((_, index) => attachments[index] === null)
-      .map(getOriginalKey),
+      .map(fileId => ({ storageKey: getOriginalKey(fileId) })),
   );
 }
 
-/** Deletes expired staged files and downloads, and originals whose command never committed. */
+/** Deletes expired staged files and downloads, and marked originals that have no attachment. */
 export async function sweepFiles(context: WorkContext): Promise<void> {
   for (const { prefix, retentionDays } of TEMPORARY_PREFIXES) {
     for await (const keys of listExpiredKeys(context, prefix, retentionDays)) {

@@ -8,6 +8,7 @@ import {
   type MailItem,
 } from '../../../domain/mail/MailItem';
 import { authorizeMove } from '../../../domain/mail/permissions';
+import { markUnconfirmed } from '../files/markUnconfirmed';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
 import { planReturnToTray } from '../intake/tray/planReturnToTray';
 import { getDocumentRef } from '../runtime/collections';
@@ -69,6 +70,7 @@ export const deleteMail = defineCallable(
       ]);
       // A tray entry shares its stored files with the item.
       orphanedFiles = stageReturnToTray ? [] : attachments;
+      await markUnconfirmed(context, orphanedFiles);
       return {
         stage(batch: WriteBatch) {
           stageMailDeletion(context, batch, item);

@@ -22,9 +22,10 @@ function stageMailChange(
 ): void {
   const itemRef = getDocumentRef(firestore, MAIL_ITEMS, after.id);
   if (before) {
+    // Firestore refuses an empty update, which a repeated indexing would be without `version`.
     batch.update(
       itemRef,
-      pickChangedFields(before, after),
+      { ...pickChangedFields(before, after), version: after.version },
       reader.getPrecondition(MAIL_ITEMS, after.id),
     );
   } else {

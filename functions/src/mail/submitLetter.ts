@@ -20,6 +20,7 @@ import { UNITS } from '../../../domain/organisation/Unit';
 import { MAIL_ROLES } from '../../../domain/organisation/User';
 import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { acceptUploads } from '../files/acceptUploads';
+import { markUnconfirmed } from '../files/markUnconfirmed';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runCommand, type CommandPlan } from '../runtime/runCommand';
@@ -136,6 +137,7 @@ async function planRevision(
     { ...context, ...pair },
     buildSubmission(command, documents),
   );
+  await markUnconfirmed(context, removed);
   return {
     stage(batch: WriteBatch) {
       stageMailChanges(context, batch, [

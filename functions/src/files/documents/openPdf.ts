@@ -1,3 +1,5 @@
+import { runInNewContext } from 'node:vm';
+import type { PDFiumPage } from '@hyzyla/pdfium';
 import { DomainError } from '../../../../domain/common/DomainError';
 import {
   BYTES_PER_MEGABYTE,
@@ -18,6 +20,8 @@ const MAX_IDLE_INSTANCE_COUNT = 2;
 const OPENING_HEAP_BYTES = 128 * BYTES_PER_MEGABYTE;
 /** The same once a page is loaded. It holds a decoded image of MAX_IMAGE_MEGAPIXELS. */
 const RENDERING_HEAP_BYTES = 768 * BYTES_PER_MEGABYTE;
+const PAGE_TIMEOUT_MS = 60_000;
+
 const idleInstances: PdfiumInstance[] = [];
 
 async function loadDocument(
@@ -37,13 +41,29 @@ async function loadDocument(
   }
 }
 
+function renderBitmap(page: PDFiumPage, maxEdgePixels: number) {
+  const { originalWidth: width, originalHeight: height } =
+    page.getOriginalSize();
+  if (width === 0 || height === 0) {
+    throw new Error(`PDFium could not load pageIndex=${page.number}`);
+  }
+  return page.render({
+    ...scaleToEdge({ width, height }, maxEdgePixels),
+    render: 'bitmap',
+    renderFormFields: true,
+  });
+}
+
 /**
  * An open document has a WebAssembly instance to itself. An instance's memory
  * never shrinks, and a trap on one file must not corrupt the next, so it is
  * reused only after a small file of which no page was loaded. Any other is left
  * to the garbage collector, because a call into a trapped instance can trap again.
  */
-export async function openPdf(file: NamedContent): Promise<PagedDocument> {
+export async function openPdf(
+  file: NamedContent,
+  pageTimeoutMs = PAGE_TIMEOUT_MS,
+): Promise<PagedDocument> {
   for (const size of listPdfImageSizes(file.content)) {
     assertPixelCount(file, size, MAX_IMAGE_MEGAPIXELS);
   }
@@ -54,36 +74,33 @@ export async function openPdf(file: NamedContent): Promise<PagedDocument> {
   const document = await loadDocument(instance, file);
   let isReusable = file.content.length <= MAX_BYTES_FOR_REUSE;
 
-  function loadPage(pageIndex: number) {
+  function readPage<Result>(
+    pageIndex: number,
+    read: (page: PDFiumPage) => Result | Promise<Result>,
+  ): Promise<Result> {
     isReusable = false;
     heapLimit.maxBytes = file.content.length + RENDERING_HEAP_BYTES;
     heapLimit.wasExceeded = false;
-    return document.getPage(pageIndex);
+    return reportAsDamaged(file, async () => {
+      // PDFium works synchronously, and only `vm` can interrupt synchronous code.
+      const result: Result = await runInNewContext(
+        'run()',
+        { run: () => read(document.getPage(pageIndex)) },
+        { timeout: pageTimeoutMs },
+      );
+      if (heapLimit.wasExceeded) {
+        throw new Error(`Heap limit exceeded at pageIndex=${pageIndex}`);
+      }
+      return result;
+    });
   }
 
   return {
     pageCount: document.getPageCount(),
     pixelSize: null,
     renderPage: (pageIndex, maxEdgePixels) =>
-      reportAsDamaged(file, async () => {
-        const page = loadPage(pageIndex);
-        const { originalWidth: width, originalHeight: height } =
-          page.getOriginalSize();
-        if (width === 0 || height === 0) {
-          throw new Error(`PDFium could not load pageIndex=${pageIndex}`);
-        }
-        const bitmap = await page.render({
-          ...scaleToEdge({ width, height }, maxEdgePixels),
-          render: 'bitmap',
-          renderFormFields: true,
-        });
-        if (heapLimit.wasExceeded) {
-          throw new Error(`Heap limit exceeded at pageIndex=${pageIndex}`);
-        }
-        return bitmap;
-      }),
-    readPageText: pageIndex =>
-      reportAsDamaged(file, async () => loadPage(pageIndex).getText()),
+      readPage(pageIndex, page => renderBitmap(page, maxEdgePixels)),
+    readPageText: pageIndex => readPage(pageIndex, page => page.getText()),
     close() {
       if (isReusable && idleInstances.length < MAX_IDLE_INSTANCE_COUNT) {
         document.destroy();
