@@ -10,6 +10,10 @@ import { createBrowserFirebase } from './createBrowserFirebase';
 
 const PRELOAD_DELAY_MS = 3_000;
 
+// React Native has these globals, but Safari doesn't.
+window.requestIdleCallback ??= callback => window.setTimeout(callback);
+window.cancelIdleCallback ??= handle => window.clearTimeout(handle);
+
 createBrowserFirebase().then(firebase => {
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {

@@ -10,8 +10,6 @@ import { MAIL_STATUSES, type MailStatus } from '../mail/MailItem';
 import type { MailSummary } from '../mail/MailSummary';
 import { pageCursorSchema, type ResultPage } from '../search/contracts';
 
-export const DASHBOARD_ROLES = ['manager', 'admin'] as const;
-
 const figureSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('status'), status: z.enum(MAIL_STATUSES) }),
   z.object({ kind: z.literal('overdue') }),

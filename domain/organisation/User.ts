@@ -13,6 +13,8 @@ export type Role = (typeof ROLES)[number];
 
 /** The roles that can read any mail at all. */
 export const MAIL_ROLES = ['admin', 'clerk', 'manager', 'processor'] as const;
+export const DASHBOARD_ROLES = ['manager', 'admin'] as const;
+export const REGISTER_ROLES = ['clerk', 'admin'] as const;
 
 export interface Deputy {
   userId: string;

@@ -13,7 +13,6 @@ import type { DownloadLink } from '../files/contracts';
 import type { StoredFile } from '../files/StoredFile';
 import { DIRECTIONS } from '../mail/MailItem';
 
-export const REGISTER_ROLES = ['clerk', 'admin'] as const;
 export const REGISTER_FORMATS = ['pdf', 'csv'] as const;
 export const REGISTER_JOB_KIND = 'exportRegister';
 export const MAX_REGISTER_LINE_COUNT = 100_000;

@@ -17,8 +17,6 @@ export interface Route<Props> {
 /** A screen of the rail or tab bar. destinations.ts gives it its icon and position. */
 export interface DestinationRoute<Props> extends Route<Props> {
   isAvailable(user: User): boolean;
-  /** Runs from start-up, so its module must import no screen. */
-  useBadgeCount?(): number | undefined;
 }
 
 export interface AreaRoutes {

@@ -1,31 +1,45 @@
 import { useEffect } from 'react';
+import { useSession } from '../context/SessionContext';
+import { useTrayCount } from '../hooks/intake/useTrayCount';
 import type { DestinationName } from '../hooks/useAppNavigation';
+import { useApprovalCount } from '../hooks/useApprovalCount';
+import { useDispatchCount } from '../hooks/useDispatchCount';
+import { useInboxCount } from '../hooks/useInboxCount';
 import { useSetBadgeCount } from '../store/badgeCountState';
-import { DESTINATION_ROUTES } from './routeTable';
+import { listDestinations } from './destinations';
+
+type CountHook = () => number | undefined;
+
+const COUNT_HOOKS: Partial<Record<DestinationName, CountHook>> = {
+  Inbox: useInboxCount,
+  Intake: useTrayCount,
+  Dispatch: useDispatchCount,
+  Approvals: useApprovalCount,
+};
 
 interface BadgeCountProps {
   name: DestinationName;
-  useBadgeCount(): number | undefined;
+  useCount: CountHook;
 }
 
-function BadgeCount({ name, useBadgeCount }: BadgeCountProps) {
-  const count = useBadgeCount() ?? 0;
+function BadgeCount({ name, useCount }: BadgeCountProps) {
+  const count = useCount();
   const setBadgeCount = useSetBadgeCount();
   useEffect(() => {
-    setBadgeCount(name, count);
-    return () => setBadgeCount(name, 0);
+    if (count) {
+      setBadgeCount(name, count);
+      return () => setBadgeCount(name, 0);
+    }
   }, [name, count, setBadgeCount]);
   return null;
 }
 
 /** Runs each destination's count hook once, however many places show its badge. */
-export function BadgeCounts({ names }: { names: DestinationName[] }) {
-  return names.map(name => {
-    const useBadgeCount = DESTINATION_ROUTES[name]?.useBadgeCount;
+export function BadgeCounts() {
+  return listDestinations(useSession().user).map(name => {
+    const useCount = COUNT_HOOKS[name];
     return (
-      useBadgeCount && (
-        <BadgeCount key={name} name={name} useBadgeCount={useBadgeCount} />
-      )
+      useCount && <BadgeCount key={name} name={name} useCount={useCount} />
     );
   });
 }

@@ -6,7 +6,6 @@ import type { PropsWithChildren } from 'react';
 import { ConsumedInsets } from '../components/ui';
 import { useSession } from '../context/SessionContext';
 import { useLayout } from '../theme/useLayout';
-import { BadgeCounts } from './BadgeCounts';
 import { createLazyScreens } from './createLazyScreen';
 import { listDestinations } from './destinations';
 import { MoreScreen } from './MoreScreen';
@@ -38,25 +37,22 @@ export function HomeNavigator() {
   const { isWide } = useLayout();
   const names = listDestinations(useSession().user);
   return (
-    <>
-      <BadgeCounts names={names} />
-      <Tabs.Navigator
-        backBehavior="history"
-        tabBar={renderNavigationBar}
-        screenLayout={renderFrame}
-        screenOptions={{
-          headerShown: false,
-          tabBarPosition: isWide ? 'left' : 'bottom',
-        }}
-      >
-        {names.map(name => {
-          const screen = DESTINATION_SCREENS.get(name);
-          return (
-            screen && <Tabs.Screen key={name} name={name} component={screen} />
-          );
-        })}
-        <Tabs.Screen name="More" component={MoreScreen} />
-      </Tabs.Navigator>
-    </>
+    <Tabs.Navigator
+      backBehavior="history"
+      tabBar={renderNavigationBar}
+      screenLayout={renderFrame}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isWide ? 'left' : 'bottom',
+      }}
+    >
+      {names.map(name => {
+        const screen = DESTINATION_SCREENS.get(name);
+        return (
+          screen && <Tabs.Screen key={name} name={name} component={screen} />
+        );
+      })}
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -4,10 +4,10 @@ import { useMemo } from 'react';
 import { usePreferencesSync } from '../hooks/usePreferences';
 import { SyncStatusFrame } from '../screens/offline/SyncStatusFrame';
 import { useTheme } from '../theme/ThemeProvider';
+import { BackgroundQueries } from './BackgroundQueries';
 import { createLazyScreens } from './createLazyScreen';
 import { HomeNavigator } from './HomeNavigator';
 import { LINKING } from './linking';
-import { OfflinePrefetch } from './OfflinePrefetch';
 import { STACK_ROUTES } from './routeTable';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
@@ -37,7 +37,7 @@ export function RootNavigator({
   const theme = useNavigationTheme();
   return (
     <ScreenErrorBoundary>
-      <OfflinePrefetch />
+      <BackgroundQueries />
       <NavigationContainer
         theme={theme}
         linking={LINKING}

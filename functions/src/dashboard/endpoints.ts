@@ -3,7 +3,6 @@ import { isDeepStrictEqual } from 'node:util';
 import { getDateInTimeZone } from '../../../domain/common/calendar';
 import { buildDashboard } from '../../../domain/dashboard/buildDashboard';
 import {
-  DASHBOARD_ROLES,
   getDashboardContract,
   listFigureMailContract,
 } from '../../../domain/dashboard/contracts';
@@ -12,6 +11,7 @@ import {
   UNIT_STATISTICS,
   type UnitStatistics,
 } from '../../../domain/dashboard/UnitStatistics';
+import { DASHBOARD_ROLES } from '../../../domain/organisation/User';
 import { getCollection } from '../runtime/collections';
 import {
   defineCallable,

@@ -1,6 +1,5 @@
 import type { CalendarDate } from '../../../domain/common/calendar';
 import { hasAnyRole } from '../../../domain/organisation/User';
-import { useApprovalCount } from '../../hooks/useApprovalCount';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type ApprovalsDestinationParams = {
@@ -20,7 +19,6 @@ export const approvalsRoutes: AreaRoutes = {
         Object.values(user.deputyFor).some(
           period => period.endsAt > Date.now(),
         ),
-      useBadgeCount: useApprovalCount,
       load: () =>
         import('../../screens/approvals/ApprovalsScreen').then(
           module => module.ApprovalsScreen,

@@ -1,5 +1,4 @@
 import { hasRole } from '../../../domain/organisation/User';
-import { useTrayCount } from '../../hooks/intake/useTrayCount';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type IntakeDestinationParams = {
@@ -20,7 +19,6 @@ export const intakeRoutes: AreaRoutes = {
     Intake: {
       path: 'intake',
       isAvailable: user => hasRole(user, 'clerk'),
-      useBadgeCount: useTrayCount,
       load: () =>
         import('../../screens/intake/IntakeScreen').then(
           module => module.IntakeScreen,

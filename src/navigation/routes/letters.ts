@@ -1,5 +1,4 @@
 import { hasRole } from '../../../domain/organisation/User';
-import { useDispatchCount } from '../../hooks/useDispatchCount';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type LettersDestinationParams = {
@@ -17,7 +16,6 @@ export const lettersRoutes: AreaRoutes = {
     Dispatch: {
       path: 'dispatch',
       isAvailable: user => hasRole(user, 'clerk'),
-      useBadgeCount: useDispatchCount,
       load: async () =>
         (await import('../../screens/letters/DispatchScreen')).DispatchScreen,
     },

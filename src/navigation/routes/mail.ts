@@ -1,5 +1,4 @@
 import { hasAnyRole, MAIL_ROLES } from '../../../domain/organisation/User';
-import { useInboxCount } from '../../hooks/useInboxCount';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type MailDestinationParams = {
@@ -17,7 +16,6 @@ export const mailRoutes: AreaRoutes = {
     Inbox: {
       path: 'inbox',
       isAvailable: user => hasAnyRole(user, MAIL_ROLES),
-      useBadgeCount: useInboxCount,
       load: () =>
         import('../../screens/mail/InboxScreen').then(
           module => module.InboxScreen,

@@ -1,5 +1,4 @@
-import { hasAnyRole } from '../../../domain/organisation/User';
-import { REGISTER_ROLES } from '../../../domain/reports/contracts';
+import { hasAnyRole, REGISTER_ROLES } from '../../../domain/organisation/User';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type ReportsDestinationParams = {

@@ -1,8 +1,9 @@
+import type { Figure } from '../../../domain/dashboard/contracts';
 import {
   DASHBOARD_ROLES,
-  type Figure,
-} from '../../../domain/dashboard/contracts';
-import { hasAnyRole, MAIL_ROLES } from '../../../domain/organisation/User';
+  hasAnyRole,
+  MAIL_ROLES,
+} from '../../../domain/organisation/User';
 import type { AreaRoutes } from '../AreaRoutes';
 
 export type SearchDestinationParams = {

@@ -53,5 +53,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// React Native's preset lacks these globals.
+global.requestIdleCallback = callback => setTimeout(callback);
+global.cancelIdleCallback = handle => clearTimeout(handle);
+
 // The device is offline: no test may reach a server.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));

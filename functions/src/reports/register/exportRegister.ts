@@ -8,10 +8,10 @@ import {
   MAX_REGISTER_LINE_COUNT,
   REGISTER_JOB_KIND,
   REGISTER_JOBS,
-  REGISTER_ROLES,
   type RegisterRequest,
   type RegisterScope,
 } from '../../../../domain/reports/contracts';
+import { REGISTER_ROLES } from '../../../../domain/organisation/User';
 import { createDownloadLink } from '../../files/storedFiles';
 import { assertAtSite } from '../../intake/assertAtSite';
 import { buildJob } from '../../jobs/buildJob';

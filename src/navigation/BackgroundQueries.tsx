@@ -1,0 +1,21 @@
+import { createLazyComponent } from '../components/createLazyComponent';
+import { useHasBeenIdle } from '../hooks/useHasBeenIdle';
+
+const BadgeCounts = createLazyComponent(() =>
+  import('./BadgeCounts').then(module => module.BadgeCounts),
+);
+const OfflinePrefetch = createLazyComponent(() =>
+  import('./OfflinePrefetch').then(module => module.OfflinePrefetch),
+);
+
+/** The queries that no screen waits for. They start after the first screen has rendered. */
+export function BackgroundQueries() {
+  return (
+    useHasBeenIdle() && (
+      <>
+        <BadgeCounts />
+        <OfflinePrefetch />
+      </>
+    )
+  );
+}
