@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { BrandMark } from '../components/ui';
@@ -13,15 +14,13 @@ import {
 } from './destinations';
 import { NavigationItem } from './NavigationItem';
 
-/** A rail with every destination in a wide window; otherwise at most five bottom tabs. */
-export function NavigationBar({
-  state,
-  navigation,
-  insets,
-}: BottomTabBarProps) {
+interface TabListProps extends Pick<BottomTabBarProps, 'navigation'> {
+  focusedName: string | undefined;
+}
+
+function TabList({ focusedName, navigation }: TabListProps) {
   const { t } = useTranslation('shell');
   const styles = useStyles();
-  const { sizes } = useTheme();
   const { isWide } = useLayout();
   const { user } = useSession();
 
@@ -32,10 +31,9 @@ export function NavigationBar({
   if (overflowNames.length > 0) {
     tabNames.push('More');
   }
-  const focusedName = state.routes[state.index]?.name;
   const selectedName = tabNames.find(name => name === focusedName) ?? 'More';
 
-  const tabList = (
+  return (
     <View
       role="tablist"
       aria-label={t('navigation')}
@@ -53,7 +51,26 @@ export function NavigationBar({
       ))}
     </View>
   );
+}
 
+// The navigator renders its bar on every layout and state change.
+const MemoizedTabList = memo(TabList);
+
+/** A rail with every destination in a wide window; otherwise at most five bottom tabs. */
+export function NavigationBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const styles = useStyles();
+  const { sizes } = useTheme();
+  const { isWide } = useLayout();
+  const tabList = (
+    <MemoizedTabList
+      focusedName={state.routes[state.index]?.name}
+      navigation={navigation}
+    />
+  );
   const padding = { paddingLeft: insets.left, paddingBottom: insets.bottom };
   return isWide ? (
     <View style={[styles.rail, padding, { paddingTop: insets.top }]}>
