@@ -7,7 +7,7 @@ import {
   getRow,
   getSheet,
   getVisibleText,
-} from '../support/mailSteps';
+} from '../../dev/driver/mailSteps';
 import { clickAndDownload } from '../support/readDownloads';
 
 test('one tap on a suggestion fills the sender', async ({

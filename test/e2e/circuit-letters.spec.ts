@@ -10,7 +10,7 @@ import { UNITS } from '../../domain/organisation/Unit';
 import { computeSha256 } from '../../functions/src/files/storedFiles';
 import { createPdf } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
-import { confirmMove, getButton, getSheet } from '../support/mailSteps';
+import { confirmMove, getButton, getSheet } from '../../dev/driver/mailSteps';
 import { pickFiles } from '../support/pickFiles';
 
 const FRENCH_SENTENCE =

@@ -16,7 +16,7 @@ import {
   getRow,
   getSheet,
   getVisibleText,
-} from '../support/mailSteps';
+} from '../../dev/driver/mailSteps';
 import { submitReplyForApproval } from '../support/submitReplyForApproval';
 
 const CONFLICT_MESSAGE = 'This item was changed by someone else';

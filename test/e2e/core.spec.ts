@@ -15,7 +15,7 @@ import {
   getRow,
   getSheet,
   getVisibleText,
-} from '../support/mailSteps';
+} from '../../dev/driver/mailSteps';
 import { submitReplyForApproval } from '../support/submitReplyForApproval';
 
 const SCAN_SIZE = { width: 420, height: 594 };

@@ -11,7 +11,7 @@ import {
   getRow,
   getSheet,
   getVisibleText,
-} from '../support/mailSteps';
+} from '../../dev/driver/mailSteps';
 
 interface MoveOptions {
   recipientName?: string;

@@ -22,7 +22,7 @@ import {
   getRow,
   getSheet,
   getVisibleText,
-} from '../support/mailSteps';
+} from '../../dev/driver/mailSteps';
 
 const test = baseTest.extend<{ forms: ReturnType<typeof createFormsClient> }>({
   forms: ({ backend }, provide) => provide(createFormsClient(backend)),

@@ -3,7 +3,7 @@ import { createMailClient } from '../../dev/backend/createMailClient';
 import { LEASE_LETTER, scanLetter } from '../../dev/sample/scanLetter';
 import { deleteMailContract } from '../../domain/mail/contracts';
 import { expect, test } from '../support/e2e';
-import { getButton, getRow } from '../support/mailSteps';
+import { getButton, getRow } from '../../dev/driver/mailSteps';
 import { clickAndDownload, readPdfPages } from '../support/readDownloads';
 
 test('a clerk exports the register as PDF and CSV', async ({

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { isRestricted } from '../../domain/mail/MailItem';
-import { getButton, getRow } from '../support/mailSteps';
+import { getButton, getRow } from '../../dev/driver/mailSteps';
 import { findMailPath } from './mail';
 import type { Scene, SceneContext } from './runner/Scene';
 

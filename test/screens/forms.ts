@@ -1,7 +1,7 @@
 import { FORM_REQUESTS, type FormStatus } from '../../domain/forms/FormRequest';
 import { FORM_TEMPLATES, type FormKind } from '../../domain/forms/FormTemplate';
 import type { SampleUserKey } from '../../dev/sample/organisationData';
-import { getButton, getVisibleText } from '../support/mailSteps';
+import { getButton, getVisibleText } from '../../dev/driver/mailSteps';
 import type { Scene, SceneData } from './runner/Scene';
 
 function createFormPath(

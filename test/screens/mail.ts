@@ -4,7 +4,7 @@ import {
   MAIL_ITEMS,
   type MailItem,
 } from '../../domain/mail/MailItem';
-import { getButton, getSheet, getVisibleText } from '../support/mailSteps';
+import { getButton, getSheet, getVisibleText } from '../../dev/driver/mailSteps';
 import type { Scene, SceneData } from './runner/Scene';
 
 const REFERENCE_PATTERN = /-\d{4}-\d{6}/;

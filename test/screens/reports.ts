@@ -1,4 +1,4 @@
-import { getButton } from '../support/mailSteps';
+import { getButton } from '../../dev/driver/mailSteps';
 import type { Scene } from './runner/Scene';
 
 const REGISTER = { user: 'clerk', path: '/register-book' } as const;

@@ -1,5 +1,4 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect } from './e2e';
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -34,7 +33,7 @@ export async function fillRegistration(
   await page.getByRole('button', { name: 'Target unit' }).click();
   const sheet = getSheet(page, 'Target unit');
   await sheet.getByRole('button', { name: unitName }).click();
-  await expect(sheet).toBeHidden();
+  await sheet.waitFor({ state: 'hidden' });
 }
 
 /** Assigns the open item, or the selected rows. */
@@ -46,7 +45,7 @@ export async function assignTo(
   const sheet = getSheet(page, 'Assign');
   await sheet.getByRole('button', { name: assigneeName }).click();
   await getButton(sheet, 'Assign').click();
-  await expect(sheet).toBeHidden();
+  await sheet.waitFor({ state: 'hidden' });
 }
 
 /** Makes a move that needs no input, such as Approve or Close. */
@@ -54,7 +53,7 @@ export async function confirmMove(page: Page, label: string): Promise<void> {
   await getButton(page, label).click();
   const sheet = getSheet(page, label);
   await getButton(sheet, label).click();
-  await expect(sheet).toBeHidden();
+  await sheet.waitFor({ state: 'hidden' });
 }
 
 export async function chooseMenuAction(
