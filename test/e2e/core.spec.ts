@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { createMailClient } from '../../dev/backend/createMailClient';
 import {
   addCalendarDays,
   getDateInTimeZone,
 } from '../../domain/common/calendar';
 import { MAIL_ITEMS } from '../../domain/mail/MailItem';
+import { createImage } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
 import {
   assignTo,
@@ -16,21 +16,14 @@ import {
   getSheet,
   getVisibleText,
 } from '../../dev/driver/mailSteps';
+import { pickFiles } from '../support/pickFiles';
 import { submitReplyForApproval } from '../support/submitReplyForApproval';
 
 const SCAN_SIZE = { width: 420, height: 594 };
 
 async function attachScan(page: Page): Promise<void> {
-  const buffer = await sharp({
-    create: { ...SCAN_SIZE, channels: 3, background: 'ivory' },
-  })
-    .png()
-    .toBuffer();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'File').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'scan.png', mimeType: 'image/png', buffer });
+  const scan = createImage(SCAN_SIZE.width, SCAN_SIZE.height, 'ivory');
+  await pickFiles(page, { 'scan.png': await scan.png().toBuffer() });
   await expect(getButton(page, 'Open scan.png')).toBeVisible();
 }
 

@@ -20,6 +20,7 @@ import { LOOPBACK_HOST } from '../../dev/servers/startHttpServer';
 import { ATTACHMENTS } from '../../domain/files/Attachment';
 import { MAIL_ITEMS } from '../../domain/mail/MailItem';
 import { expect, test } from '../support/e2e';
+import { pickFiles } from '../support/pickFiles';
 
 const FILLER_LINES = Array(3).fill(
   'This page continues the letter that began on the page before.',
@@ -214,15 +215,11 @@ test('a clerk scans behind a printed separator, edits the pages, sets a letter a
     for (const name of ['Back', 'More actions', /^Import a scanner batch/]) {
       await getButton(page, name).click();
     }
-    const chooser = page.waitForEvent('filechooser');
-    await getButton(page, 'Choose a file').click();
-    await (
-      await chooser
-    ).setFiles({
-      name: 'post.pdf',
-      mimeType: 'application/pdf',
-      buffer: Buffer.from(await scan.save()),
-    });
+    await pickFiles(
+      page,
+      { 'post.pdf': Buffer.from(await scan.save()) },
+      'Choose a file',
+    );
     await getButton(page, /Contract dispute.*3 pages/).click();
     await expect(page.getByText('Proposed: Legal')).toBeVisible();
   });

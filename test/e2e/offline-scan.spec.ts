@@ -4,7 +4,9 @@ import type { Backend } from '../../dev/backend/startBackend';
 import type { AppDriver } from '../../dev/driver/AppDriver';
 import { ATTACHMENTS } from '../../domain/files/Attachment';
 import type { User } from '../../domain/organisation/User';
+import { createPdf } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
+import { pickFiles } from '../support/pickFiles';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).last();
@@ -60,16 +62,11 @@ test('Acceptance 12: with the camera denied, Scan shows the settings message and
   await expect(page.getByText('Camera access is turned off')).toBeVisible();
   await expect(getButton(page, 'Open settings')).toBeVisible();
 
-  const document = await PDFDocument.create();
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose a file instead').click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: 'letter.pdf',
-    mimeType: 'application/pdf',
-    buffer: Buffer.from(await document.save()),
-  });
+  await pickFiles(
+    page,
+    { 'letter.pdf': await createPdf() },
+    'Choose a file instead',
+  );
   await expect(page.getByText('letter.pdf').first()).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { LEASE_LETTER, scanLetter } from '../../dev/sample/scanLetter';
+import { pickFiles } from './pickFiles';
 
 /** Picks a tilted photo of `LEASE_LETTER`, without its body, through the button named `buttonName`. */
 export async function attachLetterPhoto(
@@ -11,13 +12,5 @@ export async function attachLetterPhoto(
     .rotate(4, { background: '#8a7560' })
     .jpeg()
     .toBuffer();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    page.getByRole('button', { name: buttonName }).click(),
-  ]);
-  await fileChooser.setFiles({
-    name: 'Lease letter.jpg',
-    mimeType: 'image/jpeg',
-    buffer,
-  });
+  await pickFiles(page, { 'Lease letter.jpg': buffer }, buttonName);
 }

@@ -45,7 +45,3 @@ export async function setUpIntake() {
     receiveMessage,
   };
 }
-
-export async function downloadFile({ url }: { url: string }): Promise<Buffer> {
-  return Buffer.from(await (await fetch(url)).arrayBuffer());
-}

@@ -15,7 +15,8 @@ import {
 } from '../../../domain/intake/IntakeEntry';
 import { buildProposedRegistration } from '../../../domain/intake/Proposal';
 import { deleteMailContract } from '../../../domain/mail/contracts';
-import { downloadFile, setUpIntake } from './setUpIntake';
+import { fetchDownload } from '../../support/readDownloads';
+import { setUpIntake } from './setUpIntake';
 
 const { backend, intake, mail, receiveMessage, server, units, users } =
   await setUpIntake();
@@ -112,7 +113,7 @@ describe('registering', () => {
       locateOriginal(entry, mailId),
     );
 
-    expect(await downloadFile(link)).toEqual(message);
+    expect(await fetchDownload(link)).toEqual(message);
   });
 
   test('lets the item’s readers list and save the other parts', async () => {
@@ -137,7 +138,7 @@ describe('registering', () => {
     });
 
     expect(parts).toMatchObject([{ fileName: 'list.csv' }]);
-    expect(String(await downloadFile(link))).toBe('a,b');
+    expect(String(await fetchDownload(link))).toBe('a,b');
   });
 
   test('succeeds for one of many racing requests', async () => {
@@ -231,7 +232,7 @@ test('deleting an item sets its entry aside, with its files', async () => {
     setAside: { cancelledReference: reference },
   });
   expect(
-    await downloadFile(
+    await fetchDownload(
       await backend.call(
         users.clerk,
         getFileLinkContract,
