@@ -1,4 +1,7 @@
 import type { Page } from '@playwright/test';
+import { buildSite, buildUser } from '../../dev/backend/builders';
+import { SITES } from '../../domain/organisation/Site';
+import { USERS } from '../../domain/organisation/User';
 import { chooseCsvFile } from '../support/chooseCsvFile';
 import type { Scene, SceneContext, SceneData } from './runner/Scene';
 
@@ -20,7 +23,51 @@ function pressButton(page: Page, { translate }: SceneContext, key: string) {
   return page.getByRole('button', { name: translate(key) }).click();
 }
 
+/** An admin with no unit, who is shown the set-up guide. */
+async function addNewAdmin({ backend }: SceneData, siteIds: string[] = []) {
+  const admin = buildUser(null, {
+    role: 'admin',
+    displayName: 'Ada Okafor',
+    siteIds,
+  });
+  await backend.putDocuments(USERS, [admin]);
+  return admin;
+}
+
+/** The site is new, so that no other scene's user has access to it. */
+async function addNewAdminWithSite(data: SceneData, code: string) {
+  const site = buildSite({ name: 'Head office', code });
+  await data.backend.putDocuments(SITES, [site]);
+  return addNewAdmin(data, [site.id]);
+}
+
 export const scenes: Scene[] = [
+  {
+    name: 'set-up-site',
+    user: addNewAdmin,
+    state: 'empty',
+    path: '/admin',
+    prepare: (page, { translate }) =>
+      page.getByText(translate('admin:setUp.site.heading')).waitFor(),
+  },
+  {
+    name: 'set-up-unit',
+    user: data => addNewAdminWithSite(data, 'NE1'),
+    state: 'empty',
+    path: '/admin',
+    prepare: (page, { translate }) =>
+      page.getByText(translate('admin:setUp.unit.heading')).waitFor(),
+  },
+  {
+    name: 'set-up-colleagues',
+    user: data => addNewAdminWithSite(data, 'NE2'),
+    state: 'empty',
+    path: '/admin',
+    async prepare(page, context) {
+      await pressButton(page, context, 'common:actions.continue');
+      await page.getByText('Ada Okafor').waitFor();
+    },
+  },
   {
     name: 'home',
     user: 'admin',

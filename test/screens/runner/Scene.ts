@@ -4,6 +4,7 @@ import type { Device } from '../../../dev/driver/AppDriver';
 import type { SampleOrganisation } from '../../../dev/sample/organisation';
 import type { SampleUserKey } from '../../../dev/sample/organisationData';
 import type { Language } from '../../../domain/common/Preferences';
+import type { User } from '../../../domain/organisation/User';
 
 export type Service = 'functions' | 'firestore' | 'files';
 
@@ -26,8 +27,8 @@ export interface SceneContext extends SceneData {
 export interface Scene {
   /** In kebab case, and unique in its area. */
   name: string;
-  /** Null is signed out. */
-  user: SampleUserKey | null;
+  /** Null is signed out. A function adds a user that only this scene needs. */
+  user: SampleUserKey | null | ((data: SceneData) => Promise<User>);
   /** `empty` runs on the organisation alone. `loading` is captured without waiting for progress indicators to end. */
   state?: 'empty' | 'loading' | 'error';
   /** The URL path to open. Defaults to `/`. */

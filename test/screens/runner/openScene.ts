@@ -75,7 +75,11 @@ export async function openScene(
   options: OpenOptions = {},
 ): Promise<Page> {
   const { language = 'en' } = options;
-  const page = await app.openAs(scene.user && data.users[scene.user], {
+  const user =
+    typeof scene.user === 'function'
+      ? await scene.user(data)
+      : scene.user && data.users[scene.user];
+  const page = await app.openAs(user, {
     contextOptions: { reducedMotion: 'reduce' },
     ...options,
     language,
