@@ -5,12 +5,8 @@ import {
   type ApprovalScope,
 } from '../approvals/Approval';
 import { isPresent, removeDuplicates } from '../common/arrays';
-import {
-  hasAnyRole,
-  hasRole,
-  MAIL_ROLES,
-  type User,
-} from '../organisation/User';
+import { listManagedUnitIds } from '../mail/access';
+import { hasAnyRole, MAIL_ROLES, type User } from '../organisation/User';
 import type { FormRequest, SubmittedForm } from './FormRequest';
 
 export function getFormScope({ siteId }: SubmittedForm): ApprovalScope {
@@ -19,9 +15,10 @@ export function getFormScope({ siteId }: SubmittedForm): ApprovalScope {
 
 /** The units whose approved forms `user` fulfils. An employee has none, and sees only their own forms. */
 export function listFulfillingUnitIds(user: User): string[] {
-  const managedUnitIds = hasRole(user, 'manager') ? user.managedUnitIds : [];
   return hasAnyRole(user, MAIL_ROLES)
-    ? removeDuplicates([user.unitId, ...managedUnitIds].filter(isPresent))
+    ? removeDuplicates(
+        [user.unitId, ...listManagedUnitIds(user)].filter(isPresent),
+      )
     : [];
 }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import type { Collection } from '../../domain/common/collection';
 import { useFirestore } from '../context/FirebaseContext';
+import { getDocumentKey } from '../repositories/cacheKeys';
 import { watchDocument } from '../repositories/firestore';
 import type { LiveSource } from '../repositories/watchWithCache';
 import {
@@ -22,7 +23,7 @@ export function useLiveDocument<Document>(
     (): LiveSource<Document | null> | null =>
       id
         ? {
-            key: `${stableCollection.name}/${id}`,
+            key: getDocumentKey(stableCollection, id),
             subscribe: observer =>
               watchDocument(firestore, stableCollection, id, observer),
             selectCached: isCached ? document => document : undefined,

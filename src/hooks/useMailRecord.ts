@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useEffect, useMemo } from 'react';
 import { DomainError } from '../../domain/common/DomainError';
 import { readMailContract, type MailRecord } from '../../domain/mail/contracts';
 import { isRestricted, MAIL_ITEMS } from '../../domain/mail/MailItem';
@@ -11,14 +11,13 @@ import { compareEvents } from '../../domain/mail/RoutingEvent';
 import {
   buildMailAttachmentsQuery,
   buildMailEventsQuery,
+  MAX_EVENT_COUNT,
+  MAX_FILE_COUNT,
 } from '../repositories/mailRepository';
 import { useCallableQuery } from './useCallableQuery';
+import { useEvictMail } from './useEvictMail';
 import { useLiveDocument } from './useLiveDocument';
 import { useLiveQuery } from './useLiveQuery';
-
-const MAX_EVENT_COUNT = 1_000;
-/** Above the limit for documents, because each printed letter adds a PDF. */
-const MAX_FILE_COUNT = 100;
 
 export interface MailRecordResult {
   /** Undefined while loading and after an error. */
@@ -98,19 +97,11 @@ export function useMailRecord(mailId: string | null): MailRecordResult {
   const summary = useLiveDocument(MAIL_SUMMARIES, mailId);
   const envelope =
     summary.data && isRestricted(summary.data) ? summary.data : null;
-  // Also subscribed for restricted mail: the refusal erases a copy cached while the item was normal.
-  const normal = useNormalRecord(mailId);
+  const normal = useNormalRecord(envelope ? null : mailId);
   const restricted = useRestrictedRecord(envelope);
-
-  const confidentiality = summary.data?.confidentiality;
-  const previousConfidentiality = useRef(confidentiality);
-  const resubscribe = useEffectEvent(normal.retry);
-  useEffect(() => {
-    if (previousConfidentiality.current !== undefined) {
-      resubscribe();
-    }
-    previousConfidentiality.current = confidentiality;
-  }, [confidentiality]);
+  const isRefused =
+    normal.error !== null && normal.error.kind !== 'unavailable';
+  useEvictMail(mailId && (envelope || isRefused) ? [mailId] : []);
 
   if (envelope) {
     return {

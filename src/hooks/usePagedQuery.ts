@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { COUNT_QUERY_KEY } from '../api/createQueryClient';
 import { useFirestore } from '../context/FirebaseContext';
+import { getListKey } from '../repositories/cacheKeys';
 import type { ListQuery } from '../repositories/ListQuery';
 import { watchRows } from '../repositories/listRows';
 import {
@@ -42,7 +43,7 @@ export function usePagedQuery<Row>(
   const source = useMemo(
     (): LiveSource<LoadedRows<Row>> | null =>
       stableQuery && {
-        key: JSON.stringify([stableQuery, pageSize]),
+        key: getListKey(stableQuery, pageSize),
         subscribe: observer => {
           const list = watchRows(firestore, stableQuery, pageSize, {
             ...observer,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import {
   DEFAULT_PREFERENCES,
   PREFERENCES,
@@ -9,8 +9,8 @@ import { useFirestore } from '../context/FirebaseContext';
 import { useSession } from '../context/SessionContext';
 import { i18n, resolveLanguage } from '../i18n/i18n';
 import {
+  createPreferencesWriter,
   writeDevicePreferences,
-  writeUserPreferences,
 } from '../repositories/preferencesRepository';
 import { useAdapters } from '../services/AdaptersContext';
 import { usePreferencesState } from '../store/preferencesState';
@@ -28,42 +28,50 @@ function useApplyPreferences() {
   );
 }
 
-function useSavePreferences() {
+function usePreferencesWriter() {
   const firestore = useFirestore();
-  const { user } = useSession();
-  return useMutation({
-    onMutate: useApplyPreferences(),
-    mutationFn: (preferences: Preferences) =>
-      writeUserPreferences(firestore, user.id, preferences),
-  });
+  const { keyValueStore } = useAdapters();
+  const userId = useSession().user.id;
+  return useMemo(
+    () => createPreferencesWriter(firestore, keyValueStore, userId),
+    [firestore, keyValueStore, userId],
+  );
 }
 
 export function usePreferences() {
   const [preferences] = usePreferencesState();
-  const { mutate: savePreferences, error } = useSavePreferences();
-  return {
-    preferences,
-    error,
-    updatePreferences: (changes: Partial<Preferences>) =>
-      savePreferences({ ...preferences, ...changes }),
-  };
+  const applyPreferences = useApplyPreferences();
+  const { mutate: updatePreferences, error } = useMutation({
+    mutationFn: usePreferencesWriter().saveChanges,
+    onMutate: changes => applyPreferences({ ...preferences, ...changes }),
+  });
+  return { preferences, error, updatePreferences };
 }
 
 /** Follows the server's copy. A first sign-in stores the device's language, which e-mail notices then use. */
 export function usePreferencesSync(): void {
   const { user } = useSession();
   const applyPreferences = useApplyPreferences();
-  const { mutate: savePreferences } = useSavePreferences();
+  const writer = usePreferencesWriter();
   const { data: serverPreferences } = useLiveDocument(PREFERENCES, user.id);
+
+  useEffect(() => {
+    writer.sendUnsentChanges().catch(logSaveFailure);
+  }, [writer]);
 
   useEffect(() => {
     if (serverPreferences) {
       applyPreferences(serverPreferences);
     } else if (serverPreferences === null) {
-      savePreferences({
-        ...DEFAULT_PREFERENCES,
-        language: resolveLanguage(i18n.language),
-      });
+      const language = resolveLanguage(i18n.language);
+      writer
+        .saveChanges({ ...DEFAULT_PREFERENCES, language })
+        .catch(logSaveFailure);
     }
-  }, [serverPreferences, applyPreferences, savePreferences]);
+  }, [serverPreferences, applyPreferences, writer]);
+}
+
+/** The next start tries again. */
+function logSaveFailure(error: unknown): void {
+  console.warn('The preferences could not be saved.', error);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSession } from '../context/SessionContext';
 import { createPageImageCache } from '../repositories/pageImageCache';
 import type { LocalFile } from '../services/LocalFile';
@@ -27,13 +27,6 @@ export function useViewableRemoteFiles(
     () => createPageImageCache(services.fileSystem, userId),
     [services, userId],
   );
-
-  // An item can become restricted after its pages were cached.
-  useEffect(() => {
-    if (isRestricted) {
-      cache.removeFiles(stableFiles.map(file => file.id));
-    }
-  }, [cache, stableFiles, isRestricted]);
 
   return useMemo(
     () =>

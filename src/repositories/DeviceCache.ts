@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { v5 as uuidV5 } from 'uuid';
+import { sumBy } from '../../domain/common/arrays';
 import type { Adapters } from '../services/Adapters';
 import { getCacheUri, TEMPORARY_DIRECTORY_URI } from '../services/fileUris';
 import type { KeyValueStore } from '../services/KeyValueStore';
@@ -86,7 +87,7 @@ export class DeviceCache {
       ...(storedIndex ?? []).filter(entry => entry.storageKey !== storageKey),
       { storageKey, length },
     ];
-    let totalLength = index.reduce((total, entry) => total + entry.length, 0);
+    let totalLength = sumBy(index, entry => entry.length);
     const evictedKeys: string[] = [];
     for (const entry of index) {
       if (totalLength <= MAX_CACHE_LENGTH) {

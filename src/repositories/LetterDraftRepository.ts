@@ -7,6 +7,8 @@ import type { LocalFile } from '../services/LocalFile';
 import { readRecord, writeRecord } from './storedRecords';
 
 export interface LetterDraft {
+  /** A uuid that lasts until the draft is submitted or discarded. */
+  id: string;
   form: LetterForm;
   files: LocalFile[];
   /** Stored attachments that a revision drops. */

@@ -6,6 +6,7 @@ import {
   type Firestore,
   type Query,
 } from 'firebase/firestore';
+import { sumBy } from '../../domain/common/arrays';
 import { toDomainError } from '../api/toDomainError';
 import type { ListQuery } from './ListQuery';
 import type { Observer, Unsubscribe } from './Observer';
@@ -60,10 +61,7 @@ export async function countRows<Row>(
 ): Promise<number> {
   const queries = buildQueries(firestore, listQuery, { avoidsOverlap: true });
   const snapshots = await runQueries(queries, maxCount, getCountFromServer);
-  const total = snapshots.reduce(
-    (count, snapshot) => count + snapshot.data().count,
-    0,
-  );
+  const total = sumBy(snapshots, snapshot => snapshot.data().count);
   return Math.min(total, maxCount);
 }
 

@@ -16,6 +16,10 @@ import {
 import type { User } from '../../domain/organisation/User';
 import type { Filter, ListQuery } from './ListQuery';
 
+export const MAX_EVENT_COUNT = 1_000;
+/** Above the limit for documents, because each printed letter adds a PDF. */
+export const MAX_FILE_COUNT = 100;
+
 export const INBOX_TABS = ['ToProcess', 'AssignedByMe', 'Closed'] as const;
 export type InboxTab = (typeof INBOX_TABS)[number];
 

@@ -6,7 +6,9 @@ import { USER_FILES_DIRECTORY_URI } from './DeviceCache';
 export const MAX_PAGE_CACHE_BYTES = 150 * BYTES_PER_MEGABYTE;
 const FORMAT_VERSION = 1;
 
-export interface PageImageId {
+interface PageImageId {
+  /** The item or form that holds the file. */
+  parentId: string;
   fileId: string;
   size: PageImageSize;
   pageIndex: number;
@@ -15,8 +17,8 @@ export interface PageImageId {
 /** One user's page images, for offline reading. A disk failure is a cache miss. */
 export function createPageImageCache(fileSystem: FileSystem, userId: string) {
   const directoryUri = `${USER_FILES_DIRECTORY_URI}/${userId}/pages-v${FORMAT_VERSION}`;
-  const getImageUri = ({ fileId, size, pageIndex }: PageImageId) =>
-    `${directoryUri}/${fileId}-${size}-${pageIndex}.jpg`;
+  const getImageUri = ({ parentId, fileId, size, pageIndex }: PageImageId) =>
+    `${directoryUri}/${parentId}-${fileId}-${size}-${pageIndex}.jpg`;
 
   async function evictOldest(): Promise<void> {
     const entries = await fileSystem.list(directoryUri);
@@ -40,17 +42,17 @@ export function createPageImageCache(fileSystem: FileSystem, userId: string) {
     await evictOldest();
   }
 
-  async function removeImages(fileIds: string[]): Promise<void> {
+  async function removeImages(parentIds: string[]): Promise<void> {
     for (const { name, uri } of await fileSystem.list(directoryUri)) {
-      if (fileIds.some(fileId => name.startsWith(fileId))) {
+      if (parentIds.some(parentId => name.startsWith(`${parentId}-`))) {
         await fileSystem.remove(uri);
       }
     }
   }
 
   return {
-    removeFiles: (fileIds: string[]): Promise<void> =>
-      removeImages(fileIds).catch(() => undefined),
+    removePages: (parentIds: string[]): Promise<void> =>
+      removeImages(parentIds).catch(() => undefined),
     readBase64: (id: PageImageId): Promise<string | null> =>
       fileSystem.readBase64(getImageUri(id)).catch(() => null),
     writeBytes: (id: PageImageId, bytes: Uint8Array): Promise<void> =>

@@ -1,4 +1,6 @@
+import isEqual from 'fast-deep-equal';
 import { setDoc, type Firestore } from 'firebase/firestore';
+import pLimit from 'p-limit';
 import { PREFERENCES, type Preferences } from '../../domain/common/Preferences';
 import type { KeyValueStore } from '../services/KeyValueStore';
 import { getDocumentRef } from './firestore';
@@ -6,6 +8,8 @@ import { readRecord, writeRecord } from './storedRecords';
 
 /** The preferences last used on this device. They apply at start-up and on the sign-in screen. */
 const DEVICE_PREFERENCES_KEY = 'preferences';
+
+const runExclusively = pLimit(1);
 
 export function readDevicePreferences(store: KeyValueStore) {
   return readRecord<Preferences>(store, DEVICE_PREFERENCES_KEY).catch(
@@ -23,11 +27,41 @@ export function writeDevicePreferences(
   );
 }
 
-/** Offline, the promise stays pending until the connection returns. */
-export function writeUserPreferences(
+/** Writes one user's preferences. A change stays on the device until the server has it, because a restart drops Firestore's pending writes. */
+export function createPreferencesWriter(
   firestore: Firestore,
+  store: KeyValueStore,
   userId: string,
-  preferences: Preferences,
-): Promise<void> {
-  return setDoc(getDocumentRef(firestore, PREFERENCES, userId), preferences);
+) {
+  const unsentKey = `unsentPreferences/${userId}`;
+  const readUnsentChanges = () =>
+    readRecord<Partial<Preferences>>(store, unsentKey);
+
+  /** Offline, the promise stays pending until the connection returns. */
+  async function sendUnsentChanges(): Promise<void> {
+    const changes = await runExclusively(readUnsentChanges);
+    if (!changes) {
+      return;
+    }
+    await setDoc(getDocumentRef(firestore, PREFERENCES, userId), changes, {
+      merge: true,
+    });
+    await runExclusively(async () => {
+      if (isEqual(await readUnsentChanges(), changes)) {
+        await store.removeItem(unsentKey);
+      }
+    });
+  }
+
+  async function saveChanges(changes: Partial<Preferences>): Promise<void> {
+    await runExclusively(async () =>
+      writeRecord(store, unsentKey, {
+        ...(await readUnsentChanges()),
+        ...changes,
+      }),
+    );
+    await sendUnsentChanges();
+  }
+
+  return { saveChanges, sendUnsentChanges };
 }

@@ -8,6 +8,7 @@ import { ATTACHMENTS } from '../../domain/files/Attachment';
 import { saveLetterTemplateContract } from '../../domain/letters/contracts';
 import { UNITS } from '../../domain/organisation/Unit';
 import { computeSha256 } from '../../functions/src/files/storedFiles';
+import { readDeviceStorage } from '../support/deviceStorage';
 import { createPdf } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
 import { confirmMove, getButton, getSheet } from '../../dev/driver/mailSteps';
@@ -27,9 +28,6 @@ const THREE_PAGE_BODY = [
 
 const getField = (page: Page, name: string) =>
   page.getByRole('textbox', { name });
-
-const readLocalStorage = (page: Page) =>
-  page.evaluate(() => JSON.stringify(localStorage));
 
 async function submitLetter(page: Page): Promise<string> {
   await getButton(page, 'Submit for approval').click();
@@ -149,7 +147,7 @@ test('a draft made from a template survives a restart with its file', async ({
   await pickFiles(page, { 'plan.pdf': await createPdf() });
   await getButton(page, 'Open plan.pdf').waitFor();
   await getButton(page, 'Back').click();
-  await expect.poll(() => readLocalStorage(page)).toContain('plan.pdf');
+  await expect.poll(() => readDeviceStorage(page)).toContain('plan.pdf');
 
   await page.goto(composerUrl);
   await getField(page, 'Recipient').fill('Ms Benali');
@@ -194,4 +192,40 @@ test('a clerk dispatches a restricted letter from its reference and address alon
   await expect(page.getByText('Disciplinary')).toHaveCount(0);
   await getButton(page, 'Confirm dispatch').click();
   await expect(page.getByText(`${reference} was dispatched`)).toBeVisible();
+});
+
+test('sending a reply again after a lost response sends one e-mail', async ({
+  app,
+  backend,
+  users,
+  units,
+}) => {
+  const address = 'interim@post.example';
+  const { mailId } = await createMailClient(backend).registerMail(
+    users.clerk,
+    units.finance.id,
+    { channel: 'email', correspondentEmail: address },
+  );
+  const page = await app.openAs(users.manager, {
+    path: `/compose?originalId=${mailId}`,
+  });
+  await getField(page, 'Body').fill('We are looking into it.');
+  await page.getByRole('switch', { name: 'Interim reply' }).click();
+  await expect.poll(() => readDeviceStorage(page)).toMatch(/isInterim\W+true/);
+  await page.route(
+    '**/submitLetter',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await getButton(page, 'Send').click();
+  await page.getByText('The server could not be reached').waitFor();
+
+  await page.reload();
+  await getButton(page, 'Send').click();
+
+  await page.getByText('The e-mail was sent').waitFor();
+  expect(backend.smtp.listMessagesTo(address)).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import {
   addCalendarDays,
   getDateInTimeZone,
 } from '../../domain/common/calendar';
+import { readDeviceStorage } from '../support/deviceStorage';
 import { expect, test } from '../support/e2e';
 import {
   assignTo,
@@ -26,10 +27,6 @@ async function typeNote(page: Page, note: string) {
   const sheet = getSheet(page, 'Annotate');
   await sheet.getByLabel('Comment').fill(note);
   return sheet;
-}
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify({ ...localStorage }));
 }
 
 test('Acceptance 10: the second of two annotators sees the conflict and the reloaded timeline', async ({

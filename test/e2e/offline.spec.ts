@@ -1,22 +1,23 @@
 import type { Page } from '@playwright/test';
-import sharp from 'sharp';
 import { createMailClient } from '../../dev/backend/createMailClient';
 import type { Backend } from '../../dev/backend/startBackend';
 import type { AppDriver } from '../../dev/driver/AppDriver';
 import { goOffline, goOnline } from '../../dev/driver/goOffline';
+import { PREFERENCES } from '../../domain/common/Preferences';
 import { ATTACHMENTS } from '../../domain/files/Attachment';
 import { MAIL_ITEMS } from '../../domain/mail/MailItem';
 import { UNITS } from '../../domain/organisation/Unit';
 import type { User } from '../../domain/organisation/User';
+import { listDeviceFiles, readDeviceStorage } from '../support/deviceStorage';
+import { createImage } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
+import { pickFiles } from '../support/pickFiles';
 import { signOut } from '../support/signOut';
 
 test.use({ expectedConsoleError: /Could not reach Cloud Firestore backend/ });
 
 function createScan(background: string): Promise<Buffer> {
-  return sharp({ create: { width: 210, height: 297, channels: 3, background } })
-    .png()
-    .toBuffer();
+  return createImage(210, 297, background).png().toBuffer();
 }
 
 function getVisibleText(page: Page, text: string | RegExp) {
@@ -27,10 +28,6 @@ async function findItem(backend: Backend, subject: string) {
   return (await backend.listDocuments(MAIL_ITEMS)).find(
     item => item.subject === subject,
   );
-}
-
-function readDeviceStorage(page: Page): Promise<string> {
-  return page.evaluate(() => JSON.stringify(localStorage));
 }
 
 /** Opens the inbox, and cuts the network once the units are cached. */
@@ -54,16 +51,11 @@ async function queueLetter(
 ) {
   await page.getByRole('button', { name: 'Register mail' }).click();
   if (scans.length > 0) {
-    const fileChooser = page.waitForEvent('filechooser');
-    await page.getByRole('button', { name: 'File', exact: true }).click();
-    await (
-      await fileChooser
-    ).setFiles(
-      scans.map((buffer, index) => ({
-        name: `page-${index + 1}.png`,
-        mimeType: 'image/png',
-        buffer,
-      })),
+    await pickFiles(
+      page,
+      Object.fromEntries(
+        scans.map((scan, index) => [`page-${index + 1}.png`, scan]),
+      ),
     );
     await page.getByText(`page-${scans.length}.png`).first().waitFor();
   }
@@ -168,6 +160,36 @@ test('an opened restricted item is not stored on the device', async ({
   expect(storage).not.toContain(subject);
 });
 
+test('a cached item that became restricted is erased with its pages', async ({
+  app,
+  backend,
+  units,
+  users,
+}) => {
+  const mail = createMailClient(backend);
+  const { mailId } = await mail.registerMail(
+    users.clerk,
+    units.finance.id,
+    { subject: 'Medical report' },
+    [{ fileName: 'diagnosis.png', content: await createScan('white') }],
+  );
+  const page = await app.openAs(users.manager, { path: `/mail/${mailId}` });
+  // The page image and its thumbnail.
+  await expect.poll(() => listDeviceFiles(page)).toHaveLength(2);
+  await page.goto('about:blank');
+  await mail.moveMail(users.manager, mailId, {
+    action: 'correct',
+    details: { ...(await mail.getItem(mailId)), confidentiality: 'restricted' },
+  });
+
+  await page.goto(`/mail/${mailId}`);
+
+  await expect.poll(() => listDeviceFiles(page)).toEqual([]);
+  await expect
+    .poll(() => readDeviceStorage(page))
+    .not.toMatch(/Medical report|diagnosis/);
+});
+
 test('the next user sees nothing of the last, whose queue waits for them', async ({
   app,
   backend,
@@ -217,4 +239,29 @@ test('a refused registration is edited and then registered', async ({
   expect(await findItem(backend, subject)).toMatchObject({
     ownerUnitId: units.finance.id,
   });
+});
+
+test('a theme chosen offline reaches the server after a restart', async ({
+  app,
+  backend,
+  users,
+}) => {
+  const findPreferences = () =>
+    backend.findDocument(PREFERENCES, users.processor.id);
+  const page = await app.openAs(users.processor, { path: '/account' });
+  const darkOption = page.getByRole('radio', { name: 'Dark' });
+  await expect.poll(findPreferences).toMatchObject({ themeMode: 'system' });
+  await darkOption.waitFor();
+  await page.context().setOffline(true);
+  await darkOption.click();
+  await expect
+    .poll(() => readDeviceStorage(page))
+    .toMatch(/unsentPreferences[^}]*dark/);
+
+  await page.goto('about:blank');
+  await goOnline(page);
+  await page.goto('/account');
+
+  await expect.poll(findPreferences).toMatchObject({ themeMode: 'dark' });
+  await expect(darkOption).toBeChecked();
 });

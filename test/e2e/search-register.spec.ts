@@ -1,7 +1,11 @@
 import { unzipSync } from 'fflate';
 import { createMailClient } from '../../dev/backend/createMailClient';
 import { LEASE_LETTER, scanLetter } from '../../dev/sample/scanLetter';
+import { getDateInTimeZone } from '../../domain/common/calendar';
+import { JOBS } from '../../domain/common/Job';
 import { deleteMailContract } from '../../domain/mail/contracts';
+import { exportRegisterContract } from '../../domain/reports/contracts';
+import { getPeriods } from '../../domain/reports/periods';
 import { expect, test } from '../support/e2e';
 import { getButton, getRow } from '../../dev/driver/mailSteps';
 import { clickAndDownload, readPdfPages } from '../support/readDownloads';
@@ -85,4 +89,37 @@ test('a word inside a scanned image is found', async ({
   await expect(getRow(page, 'Letter from the landlord')).toContainText(
     'winter',
   );
+});
+
+test('Resume finishes an export that failed', async ({
+  app,
+  backend,
+  sites,
+  units,
+  users,
+}) => {
+  await createMailClient(backend).registerMail(users.clerk, units.finance.id);
+  const { thisYear } = getPeriods(
+    getDateInTimeZone(Date.now(), sites.hq.timeZone),
+  );
+  const { jobId } = await backend.call(users.clerk, exportRegisterContract, {
+    request: {
+      siteId: sites.hq.id,
+      direction: 'in',
+      language: 'en',
+      ...thisYear,
+    },
+  });
+  await backend.waitForJobs();
+  await backend.updateDocument(JOBS, jobId, {
+    status: 'failed',
+    error: { code: 'common.unavailable', params: {} },
+    cursor: null,
+    result: null,
+  });
+  const page = await app.openAs(users.clerk, { path: '/register-book' });
+
+  await getButton(page, 'Resume').click();
+
+  await expect(getButton(page, 'Download PDF')).toBeVisible();
 });

@@ -1,14 +1,12 @@
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
-import { AppState } from 'react-native';
-import { useDebouncedCallback } from 'use-debounce';
 import type { FormInput } from '../../../domain/forms/FormInput';
 import { showToast } from '../../components/ui';
 import { useErrorText } from '../../i18n/useErrorText';
+import { useDebouncedSave } from '../useDebouncedSave';
 import type { DraftSource } from './useDraftSource';
 
 const DEBOUNCE_MS = 1_000;
-const MAX_WAIT_MS = 5_000;
 
 /** Calls `writeDraft` after each pause in typing, when the app leaves the foreground, and when the editor closes. */
 export function useDraftAutosave(
@@ -34,16 +32,14 @@ export function useDraftAutosave(
       return false;
     }
   }
-  const scheduleSave = useDebouncedCallback(saveDraft, DEBOUNCE_MS, {
-    maxWait: MAX_WAIT_MS,
-  });
+  const scheduleSave = useDebouncedSave(saveDraft, DEBOUNCE_MS);
 
   useEffect(() => {
     if (origin === 'copy') {
       scheduleSave();
     }
     let lastJson = JSON.stringify(form.getValues());
-    const unsubscribeFromForm = form.subscribe({
+    return form.subscribe({
       formState: { values: true },
       callback({ values }) {
         const json = JSON.stringify(values);
@@ -53,15 +49,6 @@ export function useDraftAutosave(
         }
       },
     });
-    const appStateSubscription = AppState.addEventListener(
-      'change',
-      scheduleSave.flush,
-    );
-    return () => {
-      unsubscribeFromForm();
-      appStateSubscription.remove();
-      scheduleSave.flush();
-    };
   }, [form, origin, scheduleSave]);
 
   return { status, saveDraft, cancelSave: scheduleSave.cancel };

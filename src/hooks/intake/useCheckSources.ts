@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { sumBy } from '../../../domain/common/arrays';
 import {
   checkMailSourcesContract,
   type SourceCheck,
@@ -17,7 +18,7 @@ export function useCheckSources() {
 
   function reportChecks(checks: SourceCheck[]): void {
     const failed = checks.find(({ error }) => error !== null);
-    const count = checks.reduce((sum, check) => sum + check.newMessageCount, 0);
+    const count = sumBy(checks, check => check.newMessageCount);
     if (failed?.error) {
       const cause = describeDetails(failed.error);
       showToast(

@@ -5,8 +5,8 @@ import {
   startAfter,
   type Firestore,
 } from 'firebase/firestore';
-import { MAX_PREFIX_LENGTH, splitWords } from '../../../domain/common/text';
 import type { Searchable } from '../../../domain/organisation/Searchable';
+import { buildWordTokens } from '../../../domain/search/tokens';
 import { toDomainError } from '../../api/toDomainError';
 import type { Filter, ListQuery } from '../ListQuery';
 import { buildQueries } from '../paging/firestoreQueries';
@@ -29,23 +29,17 @@ export interface NamePage<Item, Cursor = NameCursor> {
   nextCursor: Cursor | null;
 }
 
-export function listSearchTokens(searchText: string): string[] {
-  return splitWords(searchText).map(word =>
-    [...word].slice(0, MAX_PREFIX_LENGTH).join(''),
-  );
-}
-
 /** The longest word, which narrows the query most. An address's domain is left out: colleagues share it. */
 export function getQueryToken(searchText: string): string {
   const [localPart] = searchText.split('@');
-  return listSearchTokens(localPart || searchText).reduce(
+  return buildWordTokens(localPart || searchText).reduce(
     (longest, token) => (token.length > longest.length ? token : longest),
     '',
   );
 }
 
 export function matchesSearch(row: Searchable, searchText: string): boolean {
-  return listSearchTokens(searchText).every(token =>
+  return buildWordTokens(searchText).every(token =>
     row.nameTokens.includes(token),
   );
 }

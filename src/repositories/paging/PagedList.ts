@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/common/arrays';
 import type { DomainError } from '../../../domain/common/DomainError';
 import type { Observer } from '../Observer';
 import { mergeEntries } from './ordering';
@@ -75,10 +76,7 @@ export class PagedList<Row> {
     if (this.requestedRowCount === pageSize) {
       return this.getFirstPageLimit();
     }
-    const listenerCount = this.chains.reduce(
-      (count, chain) => count + chain.segmentCount,
-      0,
-    );
+    const listenerCount = sumBy(this.chains, chain => chain.segmentCount);
     return listenerCount < LISTENER_SOFT_LIMIT
       ? pageSize
       : pageSize + Math.ceil(this.requestedRowCount * SEGMENT_GROWTH_RATIO);

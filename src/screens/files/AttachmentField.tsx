@@ -26,6 +26,7 @@ import { useErrorText } from '../../i18n/useErrorText';
 import { useAdapters } from '../../services/AdaptersContext';
 import type { LocalFile } from '../../services/LocalFile';
 import { findDeviceImage } from '../../usecases/files/createLocalPageSource';
+import { removeTemporaryFiles } from '../../usecases/files/removeTemporaryFiles';
 import { ScanModal } from '../scan/ScanModal';
 import { ViewerModal } from './ViewerModal';
 
@@ -61,7 +62,7 @@ export function AttachmentField({
 }: AttachmentFieldProps) {
   const { t } = useTranslation('files');
   const { describeDetails } = useErrorText();
-  const { filePicker, photoLibrary } = useAdapters();
+  const { filePicker, fileSystem, photoLibrary } = useAdapters();
   const viewableFiles = useViewableLocalFiles(files);
   const [refusals, setRefusals] = useState<ErrorDetails[]>([]);
   const [isScanning, setIsScanning] = useState(false);
@@ -74,14 +75,19 @@ export function AttachmentField({
     const selection = selectAttachments(candidates, remainingCount);
     setIsScanning(false);
     setRefusals(selection.refusals);
+    removeTemporaryFiles(
+      fileSystem,
+      candidates.filter(file => !selection.accepted.includes(file)),
+    );
     if (selection.accepted.length > 0) {
       onChange([...files, ...selection.accepted]);
     }
   }
 
-  function removeFile(uri: string): void {
+  function removeFile(file: LocalFile): void {
     setRefusals([]);
-    onChange(files.filter(file => file.uri !== uri));
+    onChange(files.filter(({ uri }) => uri !== file.uri));
+    removeTemporaryFiles(fileSystem, [file]);
   }
 
   const picking = useMutation({
@@ -107,7 +113,7 @@ export function AttachmentField({
             key={file.id}
             file={file}
             onOpen={() => setOpenId(file.id)}
-            onRemove={() => removeFile(file.uri)}
+            onRemove={() => removeFile(file)}
           />
         ))}
         <Row wrap gap="sm">

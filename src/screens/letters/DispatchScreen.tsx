@@ -15,10 +15,10 @@ import {
 } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDetailPane } from '../../hooks/useDetailPane';
 import { useNow } from '../../hooks/useNow';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildDispatchQuery } from '../../repositories/letterRepository';
-import { useLayout } from '../../theme/useLayout';
 import { MailDetailPane } from '../mail/MailDetailPane';
 import { RestrictedDispatchSheet } from './dispatch/RestrictedDispatchSheet';
 
@@ -26,10 +26,11 @@ import { RestrictedDispatchSheet } from './dispatch/RestrictedDispatchSheet';
 export function DispatchScreen() {
   const { t } = useTranslation(['letters', 'mail']);
   const navigation = useAppNavigation();
-  const { isWide } = useLayout();
   const now = useNow();
   const list = usePagedQuery(buildDispatchQuery(useSession().user));
-  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const pane = useDetailPane<string>(mailId =>
+    navigation.navigate('MailDetail', { mailId }),
+  );
   const [restrictedLetter, setRestrictedLetter] = useState<MailSummary | null>(
     null,
   );
@@ -37,14 +38,12 @@ export function DispatchScreen() {
   function openLetter(summary: MailSummary): void {
     if (isRestricted(summary)) {
       setRestrictedLetter(summary);
-    } else if (isWide) {
-      setSelectedId(summary.id);
     } else {
-      navigation.navigate('MailDetail', { mailId: summary.id });
+      pane.openItem(summary.id);
     }
   }
 
-  const activeId = restrictedLetter?.id ?? (isWide ? selectedId : null);
+  const activeId = restrictedLetter?.id ?? pane.selectedItem;
   const renderRow = (summary: MailSummary) => (
     <MailRow
       mail={summary}
@@ -63,6 +62,7 @@ export function DispatchScreen() {
 
   return (
     <SplitView
+      keepSecondary={pane.coversList}
       primary={
         <Screen title={t('dispatch.title')} scroll={false}>
           <PagedList
@@ -85,8 +85,11 @@ export function DispatchScreen() {
         </Screen>
       }
       secondary={
-        selectedId ? (
-          <MailDetailPane key={selectedId} mailId={selectedId} />
+        pane.selectedItem ? (
+          <MailDetailPane
+            mailId={pane.selectedItem}
+            onBack={pane.coversList ? pane.closePane : undefined}
+          />
         ) : (
           <EmptyState
             icon="printer-outline"

@@ -12,7 +12,7 @@ export function createRemotePageSource(
   cache: PageImageCache | null,
   file: RemoteFile,
 ): PageSource {
-  const { id: fileId, fileName, pageCount, previewError } = file;
+  const { id: fileId, parentId, fileName, pageCount, previewError } = file;
   return {
     id: fileId,
     fileName,
@@ -23,7 +23,12 @@ export function createRemotePageSource(
       const imagesByIndex: PageImages['imagesByIndex'] = {};
       const missingIndexes: number[] = [];
       for (const pageIndex of pageIndexes.filter(index => index < pageCount)) {
-        const base64 = await cache?.readBase64({ fileId, size, pageIndex });
+        const base64 = await cache?.readBase64({
+          parentId,
+          fileId,
+          size,
+          pageIndex,
+        });
         if (base64) {
           imagesByIndex[pageIndex] = toJpegDataUrl(base64);
         } else {
@@ -39,7 +44,7 @@ export function createRemotePageSource(
         );
         for (const { pageIndex, bytes } of images) {
           imagesByIndex[pageIndex] = toJpegDataUrl(fromByteArray(bytes));
-          await cache?.writeBytes({ fileId, size, pageIndex }, bytes);
+          await cache?.writeBytes({ parentId, fileId, size, pageIndex }, bytes);
         }
       }
       return { pageCount, imagesByIndex };

@@ -1,3 +1,4 @@
+import { sumBy } from '../../../domain/common/arrays';
 import { MAX_ATTACHMENT_BYTES } from '../../../domain/files/StagedUpload';
 import type { ScanPage } from '../../repositories/ScanRepository';
 import type { LocalImage } from '../../services/ImageResizer';
@@ -42,7 +43,7 @@ export async function joinPages(
   const document = await PDFDocument.create();
   let availableBytes =
     MAX_ATTACHMENT_BYTES - pages.length * PAGE_OVERHEAD_BYTES;
-  let pendingBytes = pages.reduce((sum, page) => sum + page.image.sizeBytes, 0);
+  let pendingBytes = sumBy(pages, page => page.image.sizeBytes);
 
   for (const [index, { image, rotation }] of pages.entries()) {
     const maxBytes = (availableBytes * image.sizeBytes) / pendingBytes;

@@ -45,16 +45,16 @@ test('a page that was loaded once opens offline', async () => {
   });
 });
 
-test('the cached pages of a file can be removed', async () => {
+test('the cached pages of an item can be removed', async () => {
   const { cache, storedFiles } = await loadPageOnce();
-  await cache.removeFiles([file.id]);
+  await cache.removePages([file.parentId]);
   expect(storedFiles.size).toBe(0);
 });
 
 test('the cache stays within its size limit', async () => {
   const { cache, storedFiles } = await loadPageOnce();
   await cache.writeBytes(
-    { fileId: 'file-2', size: 'page', pageIndex: 0 },
+    { parentId: 'mail-1', fileId: 'file-2', size: 'page', pageIndex: 0 },
     new Uint8Array(MAX_PAGE_CACHE_BYTES),
   );
   expect(storedFiles.size).toBe(1);

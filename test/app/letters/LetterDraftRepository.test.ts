@@ -13,6 +13,7 @@ import {
 const uri = createTemporaryUri('plan.pdf');
 const bytes = Uint8Array.of(1, 2, 3);
 const draft: LetterDraft = {
+  id: 'draft-1',
   form: { ...createEmptyLetterForm('unit-1', 'en'), body: 'Dear Ms Benali,' },
   files: [
     {

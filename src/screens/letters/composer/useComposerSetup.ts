@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
 import {
   createEmptyLetterForm,
   createReplyForm,
@@ -33,6 +34,7 @@ export interface ComposerSetup {
 }
 
 function createBlankDraft(
+  id: string,
   target: ComposerTarget,
   unitId: string | null,
   language: Language,
@@ -43,7 +45,7 @@ function createBlankDraft(
     target.kind === 'new'
       ? createEmptyLetterForm(unitId ?? '', language)
       : createForm(target.record.item, language);
-  return { form, files: [], removedAttachmentIds: [] };
+  return { id, form, files: [], removedAttachmentIds: [] };
 }
 
 /** Loads the target item and the stored draft. Once `setup` is set it stays set, so a later failure loses no input. */
@@ -83,6 +85,7 @@ export function useComposerSetup({
   if (isLoaded && !blankDraft) {
     setBlankDraft(
       createBlankDraft(
+        stored.data?.id ?? createUuid(),
         target,
         user.unitId,
         site.data?.language ?? userLanguage,

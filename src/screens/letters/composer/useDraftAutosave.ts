@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { AppState } from 'react-native';
-import { isPresent } from '../../../../domain/common/arrays';
+import { useEffect, useRef, useState } from 'react';
 import { isRestricted } from '../../../../domain/mail/MailItem';
+import { useDebouncedSave } from '../../../hooks/useDebouncedSave';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
 import { useAdapters } from '../../../services/AdaptersContext';
+import { removeTemporaryFiles } from '../../../usecases/files/removeTemporaryFiles';
 import type { ComposerSetup } from './useComposerSetup';
 
 const DEBOUNCE_MS = 400;
@@ -36,7 +36,7 @@ export function useDraftAutosave(
     status === 'restricted' || status === 'failed',
   );
 
-  const saveDraft = useEffectEvent(() => {
+  const scheduleSave = useDebouncedSave(() => {
     if (!isClosedRef.current) {
       const write = isChanged
         ? repository.writeDraft(draft)
@@ -46,30 +46,18 @@ export function useDraftAutosave(
         () => setHasFailed(true),
       );
     }
-  });
+  }, DEBOUNCE_MS);
 
   useEffect(() => {
-    const timeout = setTimeout(() => saveDraft(), DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
-  }, [draftJson]);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', () => saveDraft());
-    return () => {
-      subscription.remove();
-      saveDraft();
-    };
-  }, []);
+    scheduleSave();
+  }, [draftJson, scheduleSave]);
 
   /** Removes the draft with its files, and lets the screen close. A failed removal must not hide a successful submission. */
   async function closeDraft(): Promise<void> {
     isClosedRef.current = true;
-    const fileUris = draft.files
-      .flatMap(({ uri, previewUri }) => [uri, previewUri])
-      .filter(isPresent);
     await Promise.allSettled([
       repository.removeDraft(),
-      ...fileUris.map(uri => fileSystem.remove(uri)),
+      removeTemporaryFiles(fileSystem, draft.files),
     ]);
     allowLeaving();
   }

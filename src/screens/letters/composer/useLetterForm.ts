@@ -55,6 +55,7 @@ export function useLetterForm({
   const item = target.kind === 'new' ? null : target.record.item;
   const { ownerUnitId, confidentiality } = item ?? watch();
   const draft: LetterDraft = {
+    id: initialDraft.id,
     form: { ...watch(), ownerUnitId, confidentiality },
     files,
     removedAttachmentIds,

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { v5 as uuidV5 } from 'uuid';
 import type { ContractInput } from '../../../../domain/common/contract';
 import {
   submitLetterContract,
@@ -7,8 +8,8 @@ import {
 } from '../../../../domain/mail/contracts';
 import { TRANSFER_TIMEOUT_MS } from '../../../api/timeouts';
 import { showToast } from '../../../components/ui';
+import { useApi } from '../../../context/ApiContext';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useCommand } from '../../../hooks/useCommand';
 import { useSubmitWithUploads } from '../../../hooks/useSubmitWithUploads';
 import type { LetterDraft } from '../../../repositories/LetterDraftRepository';
 import type { ComposerTarget } from './useComposerSetup';
@@ -29,6 +30,21 @@ function toCommandTarget(
     : { kind: 'revision', mailId, version, removedAttachmentIds };
 }
 
+/**
+ * Repeating a submission whose response was lost must not send a second letter, so the id
+ * survives a restart and ignores the original's version, which the first submission raised.
+ */
+function deriveCommandId(
+  { id, form, files, removedAttachmentIds }: LetterDraft,
+  mode: SubmitMode,
+): string {
+  const fileUris = files.map(file => file.uri);
+  return uuidV5(
+    JSON.stringify([form, fileUris, removedAttachmentIds, mode]),
+    id,
+  );
+}
+
 /** Uploads the files, submits the letter and leaves the composer. */
 export function useSubmitLetter(
   target: ComposerTarget,
@@ -37,9 +53,7 @@ export function useSubmitLetter(
   const { t } = useTranslation('letters');
   const navigation = useAppNavigation();
   const submitWithUploads = useSubmitWithUploads();
-  const command = useCommand(submitLetterContract, {
-    timeoutMs: TRANSFER_TIMEOUT_MS,
-  });
+  const api = useApi();
 
   function leaveComposer({
     mailId,
@@ -64,12 +78,17 @@ export function useSubmitLetter(
   const { mutate, variables, isPending, isSuccess, error } = useMutation({
     mutationFn: ({ draft, mode }: { draft: LetterDraft; mode: SubmitMode }) =>
       submitWithUploads(draft.files, uploads =>
-        command.mutateAsync({
-          target: toCommandTarget(target, draft),
-          content: draft.form,
-          uploads,
-          mode,
-        }),
+        api.call(
+          submitLetterContract,
+          {
+            commandId: deriveCommandId(draft, mode),
+            target: toCommandTarget(target, draft),
+            content: draft.form,
+            uploads,
+            mode,
+          },
+          { timeoutMs: TRANSFER_TIMEOUT_MS },
+        ),
       ),
     onSuccess: closeDraft,
   });
