@@ -6,7 +6,7 @@ export type MailDestinationParams = {
 };
 
 export type MailStackParams = {
-  MailDetail: { mailId: string };
+  MailDetail: { mailId: string; followsRegistration?: boolean };
   CorrectMail: { mailId: string };
   RegisterMail: { queueEntryId?: string } | undefined;
 };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 
@@ -7,11 +8,10 @@ export function SignInScreen() {
     email: '',
     isCodeSent: false,
   });
+  const showEmailStep = () => setProgress({ email, isCodeSent: false });
+  useAndroidBack(isCodeSent, showEmailStep);
   return isCodeSent ? (
-    <CodeStep
-      email={email}
-      onBack={() => setProgress({ email, isCodeSent: false })}
-    />
+    <CodeStep email={email} onBack={showEmailStep} />
   ) : (
     <EmailStep
       initialEmail={email}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   EmptyState,
@@ -17,6 +18,7 @@ import { useMailActions } from './detail/useMailActions';
 
 interface MailDetailPaneProps {
   mailId: string;
+  headerActions?: ReactNode;
   /** Adds a back button. */
   onBack?: () => void;
   /** Called after the user deletes the item. */
@@ -53,7 +55,12 @@ function MissingRecord({
   );
 }
 
-function MailDetail({ mailId, onBack, onDeleted }: MailDetailPaneProps) {
+function MailDetail({
+  mailId,
+  headerActions,
+  onBack,
+  onDeleted,
+}: MailDetailPaneProps) {
   const { t } = useTranslation(['mail', 'common']);
   const { formatDateTime } = useFormatters();
   const result = useMailRecord(mailId);
@@ -74,6 +81,7 @@ function MailDetail({ mailId, onBack, onDeleted }: MailDetailPaneProps) {
           `${t(`direction.${item.direction}`)} · ${t(`channel.${item.channel}`)}`
         }
         onBack={onBack}
+        actions={headerActions}
         footer={actionBar}
       >
         {record && cachedAt !== null && (

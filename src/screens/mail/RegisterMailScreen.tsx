@@ -47,7 +47,10 @@ export function RegisterMailScreen({
       navigation.replace('QueuedMail', { entryId: outcome.entryId });
     } else if (outcome.receipt.canRead) {
       showToast(t('register.done', { reference: outcome.receipt.reference }));
-      navigation.replace('MailDetail', { mailId: outcome.receipt.mailId });
+      navigation.replace('MailDetail', {
+        mailId: outcome.receipt.mailId,
+        followsRegistration: true,
+      });
     }
   };
   const submitForm = form.handleSubmit(registration =>
