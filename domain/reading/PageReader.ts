@@ -14,8 +14,12 @@ export interface PlacedBox extends Bounds {
 export const MAX_LINE_COUNT = 1000;
 /** Below this a line is noise, handwriting or a script that the model can't read. */
 const MIN_LINE_CONFIDENCE = 0.7;
-/** Wide enough for about five letters. */
-const PREFIX_ASPECT_RATIO = 2.5;
+/** Wide enough for about three letters. */
+const PREFIX_ASPECT_RATIO = 2;
+/** The share of the page's width in which a line at the left margin starts. */
+const MARGIN_SHARE = 1 / 3;
+/** A narrower box is a punched hole, a bullet or a speck. */
+const MIN_WORD_ASPECT_RATIO = 1.3;
 
 /** Detects and recognises the lines of one image on demand, and does no step twice. */
 export class PageReader {
@@ -47,6 +51,18 @@ export class PageReader {
     const tilt = estimateTilt(this.boxes);
     return arrangeInRows(
       this.boxes.map(box => ({ ...getBounds(box, tilt), box })),
+    );
+  }
+
+  /** The first word or line of each row that starts at the left margin, from the top. */
+  listMarginBoxes(): Box[] {
+    const maxLeft = MARGIN_SHARE * this.image.width;
+    return this.getRows().flatMap(row =>
+      row
+        .map(({ box }) => box)
+        .filter(({ width, height }) => width >= height * MIN_WORD_ASPECT_RATIO)
+        .filter(({ centerX, width }) => centerX - width / 2 < maxLeft)
+        .slice(0, 1),
     );
   }
 

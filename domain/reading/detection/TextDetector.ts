@@ -49,25 +49,20 @@ export class TextDetector {
     );
   }
 
-  /** The share of the page's height that has been searched. */
-  getProgress(): number {
-    return (this.nextRow * this.scale) / this.image.height;
+  /** True if part of the image above `y` has not been searched. */
+  hasBandAbove(y: number): boolean {
+    return this.nextRow * this.scale < Math.min(y, this.image.height);
   }
 
   hasNextBand(): boolean {
-    return this.getProgress() < 1;
-  }
-
-  /** True if the last band was cut at its maximum height, with more marks right under it. */
-  isInsideBlock(): boolean {
-    return this.findNextStripSpan() !== null;
+    return this.hasBandAbove(this.image.height);
   }
 
   /** Returns the boxes of the lines that end in the next band, in image pixels. */
   async detectNextBand(): Promise<Box[]> {
     const band = this.takeNextBand();
     const regions = band ? await this.findRegions(band) : [];
-    if (!this.isInsideBlock()) {
+    if (this.findNextStripSpan() === null) {
       regions.push(...this.regionFinder.closeRegions());
     }
     const boxes = fitBoxes(regions, this.mapBoxes);

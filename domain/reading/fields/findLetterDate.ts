@@ -2,7 +2,7 @@ import type { TextLine } from '../layout';
 import { findMaxBy } from '../statistics';
 import { findDates, type DateMatch } from './findDates';
 import { MAX_LABEL_GAP } from './findLabelledValues';
-import { hasSubjectLabel } from './findSubject';
+import { hasSubjectLabel, hasTitleLabel } from './subjectLabels';
 import { findLineToLeft } from './neighbors';
 
 const DATE_LABEL_PATTERN = /(?:^|\d )(?:letter |issue )?(?:date|sent)\W*$/i;
@@ -35,7 +35,7 @@ function scoreDate(leadingText: string, trailingText: string): number {
   if (DATE_LABEL_PATTERN.test(leadingText)) {
     return SCORES.dateline;
   }
-  if (OTHER_EVENT_PATTERN.test(leadingText) || hasSubjectLabel(leadingText)) {
+  if (OTHER_EVENT_PATTERN.test(leadingText) || (hasSubjectLabel(leadingText) || hasTitleLabel(leadingText))) {
     return SCORES.unrelated;
   }
   if (DATELINE_PATTERN.test(leadingText) && !/\w/.test(trailingText)) {

@@ -7,21 +7,8 @@ import {
   type LabelledValue,
 } from './findLabelledValues';
 import { findLineToLeft, isNextLine } from './neighbors';
+import { RANKED_LABEL_PATTERNS, UPPER_LABEL_PATTERN } from './subjectLabels';
 import { LABEL_PATTERN, SALUTATION_PATTERN } from './vocabulary';
-
-/** Allows the letters that recognition most often confuses in this word. */
-const SUBJECT = 's[uv][b8r] ?[jil]?[eb]ct';
-const TITLED_WORK =
-  'project|study|program(?:me)?|report|document|proposal|event|contract';
-
-/** In order of preference. */
-const SUBJECT_LABEL_PATTERNS = [
-  `^\\W*(?:(?:[a-z]+ )?${SUBJECT}(?: matter)?|subj|objet|sujet|concerne|regarding|(?:in )?re)\\.? ?(?:[:;]|$)`,
-  `^\\W*(?:${SUBJECT}(?! to\\b)|objet(?! d[eu']\\b)|re(?!-))(?=[\\s._-])`,
-  `^\\W*(?:\\d\\. ?)?(?:(?:${TITLED_WORK}) ?(?:title|na[mn]e)|(?:title|name) of (?:the )?(?:${TITLED_WORK}))(?![a-z])`,
-  `^\\W*(?:(?:title|topic|titre|intitul[ée]) ?(?::|$)|title (?!of|deed|[ivx\\d]+\\b))`,
-].map(source => new RegExp(source, 'i'));
-const UPPER_LABEL_PATTERN = new RegExp(`^(?:${TITLED_WORK})(?: (?!:)|$)`, 'i');
 
 const MAX_SUBJECT_LINE_COUNT = 3;
 /** In line heights. */
@@ -29,15 +16,6 @@ const MAX_MISALIGNMENT = 1.5;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const UNFINISHED_PATTERN =
   /(?:[,&-]|\s(?:of|for|and|the|to|on|in|de|du|des|et|pour|la|le|les|au|sur|à))$/i;
-
-/** A cheap filter on the first letters of a line. A label that it misses is still found, only later. */
-export function mayStartSubjectLabel(prefix: string): boolean {
-  return /^\W*(?:su[bj]|obj|re\b|rega|conce|contr|proj|stud|tit)/i.test(prefix);
-}
-
-export function hasSubjectLabel(text: string): boolean {
-  return SUBJECT_LABEL_PATTERNS.some(pattern => pattern.test(text));
-}
 
 /** True if the first word of `next` would not have fitted at the end of `line`. */
 function isWrapped(lines: TextLine[], line: TextLine, next: TextLine): boolean {
@@ -120,7 +98,7 @@ function isInsideSentence({ labelLine }: LabelledValue): boolean {
 
 /** The text after Subject, Re or Objet, else after a label such as Title. */
 export function findLabelledSubject(lines: TextLine[]): string | null {
-  const field = SUBJECT_LABEL_PATTERNS.flatMap(pattern =>
+  const field = RANKED_LABEL_PATTERNS.flatMap(pattern =>
     findLabelledValues(lines, pattern),
   ).find(candidate => !isInsideSentence(candidate));
   return field

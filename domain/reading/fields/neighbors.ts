@@ -4,13 +4,13 @@ import { findMaxBy } from '../statistics';
 // Distances are in line heights, so they hold at any resolution.
 
 /** A value typed into a printed form often sits above or below its label's baseline. */
-const MAX_ROW_OFFSET = 0.7;
-const MAX_LINE_PITCH = 1.6;
+export const MAX_ROW_OFFSET = 0.7;
+export const MAX_LINE_PITCH = 1.6;
 const MAX_DISTANCE_BELOW = 2.5;
 const MAX_INDENT = 6;
 const MAX_OVERLAP = 2;
 
-function getRowOffset(from: Bounds, to: Bounds): number {
+export function getRowOffset(from: Bounds, to: Bounds): number {
   return (to.centerY - from.centerY) / ((from.height + to.height) / 2);
 }
 
