@@ -1,6 +1,14 @@
 import { findLabelledSubject } from './fields/findSubject';
-import { MAX_LINE_PITCH, MAX_ROW_OFFSET, getRowOffset } from './fields/neighbors';
-import { hasSubjectLabel, hasTitleLabel, mayStartLabel } from './fields/subjectLabels';
+import {
+  MAX_LINE_PITCH,
+  MAX_ROW_OFFSET,
+  getRowOffset,
+} from './fields/neighbors';
+import {
+  hasSubjectLabel,
+  hasTitleLabel,
+  mayStartLabel,
+} from './fields/subjectLabels';
 import type { Box } from './image/Box';
 import type { PageReader } from './PageReader';
 
@@ -15,7 +23,6 @@ const PASSES: Pass[] = [
   { heightShare: 0.5, isMarginOnly: true },
   { heightShare: 0.25, isMarginOnly: false },
   { heightShare: 0.75, isMarginOnly: true },
-  { heightShare: 0.5, isMarginOnly: false },
 ];
 /** In line heights. */
 const MAX_VALUE_DEPTH = 3.5;
@@ -30,17 +37,25 @@ function listValueBoxes(page: PageReader, labelBox: Box): Box[] {
   const listBoxesBetween = (minOffset: number, maxOffset: number) =>
     boxes.filter(other => {
       const offset = getRowOffset(label, other);
-      return offset > minOffset && offset <= maxOffset && other.right > label.left;
+      return (
+        offset > minOffset && offset <= maxOffset && other.right > label.left
+      );
     });
   return [
-    ...listBoxesBetween(-MAX_ROW_OFFSET, MAX_ROW_OFFSET).sort((a, b) => a.left - b.left),
+    ...listBoxesBetween(-MAX_ROW_OFFSET, MAX_ROW_OFFSET).sort(
+      (a, b) => a.left - b.left,
+    ),
     ...listBoxesBetween(MAX_ROW_OFFSET, MAX_LINE_PITCH),
     ...listBoxesBetween(-MAX_LINE_PITCH, -MAX_ROW_OFFSET),
     ...listBoxesBetween(MAX_LINE_PITCH, MAX_VALUE_DEPTH),
   ].map(({ box }) => box);
 }
 
-async function readValue(page: PageReader, labelBox: Box, onSubject: (subject: string) => void): Promise<void> {
+async function readValue(
+  page: PageReader,
+  labelBox: Box,
+  onSubject: (subject: string) => void,
+): Promise<void> {
   for (const box of listValueBoxes(page, labelBox)) {
     await page.recognize(box);
     const subject = findLabelledSubject(page.getLines());
@@ -56,10 +71,16 @@ async function readValue(page: PageReader, labelBox: Box, onSubject: (subject: s
 }
 
 /** Detects no further down the page than it needs to. */
-async function findNextBox(page: PageReader, pass: Pass, probedBoxes: Set<Box>): Promise<Box | null> {
+async function findNextBox(
+  page: PageReader,
+  pass: Pass,
+  probedBoxes: Set<Box>,
+): Promise<Box | null> {
   const bottom = pass.heightShare * page.image.height;
   const boxes = pass.isMarginOnly ? page.listMarginBoxes() : page.boxes;
-  const nextBox = boxes.find(box => box.centerY < bottom && !probedBoxes.has(box));
+  const nextBox = boxes.find(
+    box => box.centerY < bottom && !probedBoxes.has(box),
+  );
   if (nextBox || !page.detector.hasBandAbove(bottom)) {
     return nextBox ?? null;
   }
@@ -78,7 +99,10 @@ async function readPossibleLabel(page: PageReader, box: Box): Promise<string> {
  * box until a label, then the boxes around it. After a label such as Title the
  * scan goes on, because a subject label further down takes precedence.
  */
-export async function scanForSubject(page: PageReader, onSubject: (subject: string) => void): Promise<void> {
+export async function scanForSubject(
+  page: PageReader,
+  onSubject: (subject: string) => void,
+): Promise<void> {
   const probedBoxes = new Set<Box>();
   for (const pass of PASSES) {
     let box = await findNextBox(page, pass, probedBoxes);

@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import { goOffline, goOnline } from '../../dev/driver/goOffline';
+import { drawLetterPdf } from '../../dev/sample/drawLetterPdf';
 import { LEASE_LETTER, scanLetter } from '../../dev/sample/scanLetter';
 import { ATTACHMENTS } from '../../domain/files/Attachment';
 import { attachLetterPhoto } from '../support/attachLetterPhoto';
 import { expect, test } from '../support/e2e';
+import { pickFiles } from '../support/pickFiles';
 
 const READING_TIMEOUT = { timeout: 120_000 };
 
@@ -31,7 +34,7 @@ async function showLetterToCamera(page: Page): Promise<void> {
   );
 }
 
-test('Read text suggests a tilted letter’s details, keeps typing and saves the text', async ({
+test('Read text suggests a tilted letter’s details offline, keeps typing and saves the text', async ({
   app,
   backend,
   users,
@@ -40,6 +43,7 @@ test('Read text suggests a tilted letter’s details, keeps typing and saves the
   const page = await app.openAs(users.clerk, { path: '/register-mail' });
   const nameInput = page.getByRole('textbox', { name: 'Correspondent name' });
   await nameInput.fill('Imogen Hartley');
+  await goOffline(page);
   await attachLetterPhoto(page, 'Photo library');
 
   await page.getByRole('button', { name: 'Read text' }).click();
@@ -61,6 +65,7 @@ test('Read text suggests a tilted letter’s details, keeps typing and saves the
   await expect(page.getByText('Your entry is kept.')).toBeVisible();
   await expect(nameInput).toHaveValue('Imogen Hartley');
 
+  await goOnline(page);
   await page.getByRole('button', { name: 'Target unit' }).click();
   await page.getByRole('button', { name: units.finance.name }).first().click();
   await page.getByRole('button', { name: 'Save', exact: true }).click();
@@ -94,6 +99,28 @@ test('Read text works on camera pages joined into a PDF, after being stopped onc
   await stopped;
   await expect(page.getByRole('progressbar')).toBeHidden();
 
+  await page.getByRole('button', { name: 'Read text' }).click();
+  await expect(
+    page.getByRole('button', {
+      name: `Suggested subject: ${LEASE_LETTER.subject}`,
+    }),
+  ).toBeVisible(READING_TIMEOUT);
+});
+
+test('Read text on a picked PDF asks for a connection, and works once there is one', async ({
+  app,
+  users,
+}) => {
+  const page = await app.openAs(users.clerk, { path: '/register-mail' });
+  await pickFiles(page, {
+    'Lease.pdf': Buffer.from(await drawLetterPdf(LEASE_LETTER)),
+  });
+
+  await goOffline(page);
+  await page.getByRole('button', { name: 'Read text' }).click();
+  await expect(page.getByText('can only be read online')).toBeVisible();
+
+  await goOnline(page);
   await page.getByRole('button', { name: 'Read text' }).click();
   await expect(
     page.getByRole('button', {

@@ -4,6 +4,7 @@ import { sampleBox } from '../image/sampleBox';
 import type { OcrEngine } from '../OcrEngine';
 import { findInkSpan, type Span } from './findInkSpan';
 import { fitBoxes } from './fitBoxes';
+import { mergeOverlappingBoxes } from './mergeOverlappingBoxes';
 import { RegionFinder, type Region } from './RegionFinder';
 
 /** In pixels of the detector's probability map. */
@@ -65,7 +66,7 @@ export class TextDetector {
     if (this.findNextStripSpan() === null) {
       regions.push(...this.regionFinder.closeRegions());
     }
-    const boxes = fitBoxes(regions, this.mapBoxes);
+    const boxes = mergeOverlappingBoxes(fitBoxes(regions, this.mapBoxes));
     this.mapBoxes.push(...boxes);
     return boxes.map(box => scaleBox(box, this.scale));
   }

@@ -35,7 +35,11 @@ function scoreDate(leadingText: string, trailingText: string): number {
   if (DATE_LABEL_PATTERN.test(leadingText)) {
     return SCORES.dateline;
   }
-  if (OTHER_EVENT_PATTERN.test(leadingText) || (hasSubjectLabel(leadingText) || hasTitleLabel(leadingText))) {
+  if (
+    OTHER_EVENT_PATTERN.test(leadingText) ||
+    hasSubjectLabel(leadingText) ||
+    hasTitleLabel(leadingText)
+  ) {
     return SCORES.unrelated;
   }
   if (DATELINE_PATTERN.test(leadingText) && !/\w/.test(trailingText)) {

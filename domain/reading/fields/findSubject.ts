@@ -1,3 +1,4 @@
+import { splitWords } from '../../common/text';
 import { MAX_SUBJECT_LENGTH } from '../../mail/schemas';
 import type { TextLine } from '../layout';
 import {
@@ -6,13 +7,14 @@ import {
   MAX_LABEL_GAP,
   type LabelledValue,
 } from './findLabelledValues';
-import { findLineToLeft, isNextLine } from './neighbors';
+import { findLineBelow, findLineToLeft, isNextLine } from './neighbors';
 import { RANKED_LABEL_PATTERNS, UPPER_LABEL_PATTERN } from './subjectLabels';
 import { LABEL_PATTERN, SALUTATION_PATTERN } from './vocabulary';
 
 const MAX_SUBJECT_LINE_COUNT = 3;
 /** In line heights. */
 const MAX_MISALIGNMENT = 1.5;
+const MAX_EXACT_MISALIGNMENT = 0.5;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const UNFINISHED_PATTERN =
   /(?:[,&-]|\s(?:of|for|and|the|to|on|in|de|du|des|et|pour|la|le|les|au|sur|à))$/i;
@@ -34,14 +36,33 @@ function isAligned(line: TextLine, other: TextLine): boolean {
   return Math.abs(other.left - line.left) <= line.height * MAX_MISALIGNMENT;
 }
 
+/** A blank line ends a subject, unless its text is clearly unfinished. */
+function isDoubleSpaced(
+  lines: TextLine[],
+  line: TextLine,
+  next: TextLine,
+): boolean {
+  return (
+    UNFINISHED_PATTERN.test(line.text) &&
+    !line.text.endsWith(',') &&
+    findLineBelow(lines, line) === next
+  );
+}
+
+/** Forms list related labels, often without a colon, such as "Project title" over "Project leader". */
+function hasSameFirstWord(line: TextLine, other: TextLine): boolean {
+  return splitWords(line.text)[0] === splitWords(other.text)[0];
+}
+
 function isContinuation(
   lines: TextLine[],
   { labelLine, value }: LabelledValue,
   next: TextLine,
 ): boolean {
   if (
-    !isNextLine(value, next) ||
+    !(isNextLine(value, next) || isDoubleSpaced(lines, value, next)) ||
     LABEL_PATTERN.test(next.text) ||
+    hasSameFirstWord(labelLine, next) ||
     SALUTATION_PATTERN.test(next.text)
   ) {
     return false;
@@ -77,8 +98,31 @@ function listTextsAbove(
     .map(({ text }) => text);
 }
 
+/** A form's value may start on the line above its label, which then belongs to no other field. */
+function listOverflowTexts(
+  lines: TextLine[],
+  { labelLine, value }: LabelledValue,
+): string[] {
+  return lines
+    .filter(
+      above =>
+        value.left > labelLine.right &&
+        isNextLine(above, value) &&
+        Math.abs(above.left - value.left) <=
+          value.height * MAX_EXACT_MISALIGNMENT &&
+        !LABEL_PATTERN.test(above.text) &&
+        !findLineToLeft(lines, above, MAX_LABEL_GAP) &&
+        !lines.some(other => isNextLine(other, above)),
+    )
+    .map(({ text }) => text);
+}
+
 function joinContinuations(lines: TextLine[], field: LabelledValue): string {
-  const texts = [...listTextsAbove(lines, field), field.value.text];
+  const texts = [
+    ...listOverflowTexts(lines, field),
+    ...listTextsAbove(lines, field),
+    field.value.text,
+  ];
   let current = field;
   while (texts.length < MAX_SUBJECT_LINE_COUNT) {
     const next = lines.find(line => isContinuation(lines, current, line));

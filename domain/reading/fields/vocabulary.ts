@@ -1,5 +1,5 @@
 const FIELD_NAMES =
-  'date|from|to|cc|fax|phone|t[ée]l|attn|pages?|r[ée]f|r[ée]f[ée]rences?|subject|objet';
+  'date|from|to|cc|fax|phone|t[ée]l|attn|pages?|r[ée]f|r[ée]f[ée]rences?|subject|objet|re';
 
 const OWNER = '(?:y?our|[nv]os|[nv]otre)';
 

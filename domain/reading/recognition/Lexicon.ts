@@ -11,11 +11,14 @@ export interface Spelling {
 export interface Lexicon {
   englishRanks: Map<string, number>;
   frenchRanks: Map<string, number>;
+  /** First names and common surnames. */
+  names: Set<string>;
   /** The French words that share a key, such as "cote", "côte" and "côté". */
   frenchSpellings: Map<string, Spelling[]>;
 }
 
 const WORDS_PER_SLICE = 10_000;
+const SURNAME_COUNT = 10_000;
 /** The packaged lists leave out words of one letter. */
 const ENGLISH_LETTER_WORDS = ['a', 'i', 's'];
 const FRENCH_LETTER_WORDS = ['a', 'à', 'l', 'd', 'n', 's', 'j', 'c', 'y'];
@@ -51,13 +54,14 @@ async function indexWords(
 export async function buildLexicon(
   englishLists: string[][],
   frenchLists: string[][],
+  names: string[],
 ): Promise<Lexicon> {
   const frenchSpellings = new Map<string, Spelling[]>();
   const englishRanks = await indexWords(englishLists);
   const frenchRanks = await indexWords(frenchLists, (key, spelling) =>
     frenchSpellings.set(key, (frenchSpellings.get(key) ?? []).concat(spelling)),
   );
-  return { englishRanks, frenchRanks, frenchSpellings };
+  return { englishRanks, frenchRanks, frenchSpellings, names: new Set(names) };
 }
 
 export async function loadLexicon(): Promise<Lexicon> {
@@ -69,5 +73,8 @@ export async function loadLexicon(): Promise<Lexicon> {
   return buildLexicon(
     [ENGLISH_LETTER_WORDS, english['wikipedia-en'], english['commonWords-en']],
     [FRENCH_LETTER_WORDS, french['wikipedia-fr'], french['commonWords-fr']],
+    english['firstnames-en'].concat(
+      english['lastnames-en'].slice(0, SURNAME_COUNT),
+    ),
   );
 }

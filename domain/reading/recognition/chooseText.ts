@@ -10,10 +10,12 @@ interface Hypothesis {
   cost: number;
 }
 
-const BEAM_WIDTH = 16;
-const BEAM_COST_RANGE = 8;
+const BEAM_WIDTH = 48;
+const BEAM_COST_RANGE = 6;
 const LEXICON_WEIGHT = 0.3;
-const PENDING_LETTER_COST = 0.5;
+/** Offsets the lexicon cost of a longer text, which would otherwise favour dropping characters. */
+const CHARACTER_BONUS = 0.5;
+const PENDING_LETTER_COST = 0.6;
 /** The model was trained mostly on text without spaces, and underrates them by about this factor. */
 const SPACE_ODDS_FACTOR = 40;
 const MIN_SPACE_PROBABILITY = 0.00002;
@@ -24,7 +26,8 @@ function appendCandidate(
   { character, probability }: Candidate,
   lexicon: Lexicon,
 ): Hypothesis[] {
-  const characterCost = -Math.log(probability);
+  const characterCost =
+    -Math.log(probability) - character.length * CHARACTER_BONUS;
   const isInWord = character === '' || WORD_CHARACTER_PATTERN.test(character);
   return beam.map(({ prefix, word, cost }) =>
     isInWord
@@ -48,14 +51,17 @@ function advanceBeam(
   candidates: Candidate[],
   lexicon: Lexicon,
 ): Hypothesis[] {
-  const hypotheses = candidates
-    .flatMap(candidate => appendCandidate(beam, candidate, lexicon))
+  const extensions = candidates.flatMap(candidate =>
+    appendCandidate(beam, candidate, lexicon),
+  );
+  const maxCost = Math.min(...extensions.map(estimateCost)) + BEAM_COST_RANGE;
+  const hypotheses = extensions
+    .filter(hypothesis => estimateCost(hypothesis) <= maxCost)
     .sort((a, b) => estimateCost(a) - estimateCost(b));
-  const maxCost = Math.min(...hypotheses.map(estimateCost)) + BEAM_COST_RANGE;
   // Hypotheses that share their last word have the same future, so only the best is kept.
   const bestByWord = new Map<string, Hypothesis>();
   for (const hypothesis of hypotheses) {
-    if (estimateCost(hypothesis) > maxCost || bestByWord.size === BEAM_WIDTH) {
+    if (bestByWord.size === BEAM_WIDTH) {
       break;
     }
     if (!bestByWord.has(hypothesis.word)) {
@@ -76,7 +82,7 @@ function listSpaceCandidates(spaceProbability: number): Candidate[] {
 
 /**
  * Beam search for the text that best fits both the model and the lexicon. It
- * only chooses among the model's candidates, so a clearly printed name or code
+ * only chooses among each glyph's candidates, so a clearly printed name or code
  * is never replaced by a dictionary word.
  */
 export function chooseText(glyphs: Glyph[], lexicon: Lexicon): string {

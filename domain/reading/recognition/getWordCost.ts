@@ -4,6 +4,7 @@ const RANK_OFFSET = 10;
 const UNKNOWN_WORD_COST = 7;
 const UNKNOWN_LETTER_COST = 2;
 const SINGLE_LETTER_COST = 7;
+const NAME_COST = 10;
 const NUMBER_COST = 3;
 const DIGIT_COST = 1;
 /** For each change between letters and digits, or from lower case to capitals, inside a word. */
@@ -24,7 +25,8 @@ function getSpellingCost(word: string, lexicon: Lexicon): number {
     word.length === 1
       ? SINGLE_LETTER_COST
       : UNKNOWN_WORD_COST + word.length * UNKNOWN_LETTER_COST;
-  return Math.min(Math.log(rank + RANK_OFFSET), unknownCost);
+  const nameCost = lexicon.names.has(key) ? NAME_COST : Infinity;
+  return Math.min(Math.log(rank + RANK_OFFSET), nameCost, unknownCost);
 }
 
 /** How unlikely a run of letters and digits is, as an approximate negative log probability. */

@@ -3,9 +3,10 @@ import type { GrayImage } from '../image/GrayImage';
 import { sampleBox } from '../image/sampleBox';
 import type { OcrEngine } from '../OcrEngine';
 import { sumBy } from '../statistics';
+import { addSimilarLetters } from './addSimilarLetters';
 import { chooseText } from './chooseText';
 import { decodeFrames } from './decodeFrames';
-import { findGlyphs } from './findGlyphs';
+import { findGlyphs, type Glyph } from './findGlyphs';
 import { restoreAccents } from './restoreAccents';
 import { tidyText } from './tidyText';
 
@@ -22,6 +23,13 @@ const MIN_FRAME_COUNT = 2;
 const MAX_FRAME_COUNT = 400;
 const MIN_COUNTED_PROBABILITY = 0.3;
 
+function getConfidence(glyphs: Glyph[]): number {
+  const counted = glyphs.filter(
+    ({ best }) => best.probability >= MIN_COUNTED_PROBABILITY,
+  );
+  return sumBy(counted, ({ best }) => best.probability) / (counted.length || 1);
+}
+
 async function recognizeBox(
   engine: OcrEngine,
   image: GrayImage,
@@ -36,15 +44,11 @@ async function recognizeBox(
     sampleBox(image, box, frameCount * FRAME_WIDTH, INPUT_HEIGHT),
   );
   const glyphs = findGlyphs(decodeFrames(output, engine.alphabet));
-  const counted = glyphs.filter(
-    ({ best }) => best.probability >= MIN_COUNTED_PROBABILITY,
+  const confidence = getConfidence(glyphs);
+  const text = tidyText(
+    chooseText(addSimilarLetters(glyphs, confidence), engine.lexicon),
   );
-  const text = tidyText(chooseText(glyphs, engine.lexicon));
-  return {
-    text: restoreAccents(text, engine.lexicon),
-    confidence:
-      sumBy(counted, ({ best }) => best.probability) / (counted.length || 1),
-  };
+  return { text: restoreAccents(text, engine.lexicon), confidence };
 }
 
 /** Grows with the amount of text and with the confidence in it. Compares readings of one box. */

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addSimilarLetters } from '../../../domain/reading/recognition/addSimilarLetters';
 import { chooseText } from '../../../domain/reading/recognition/chooseText';
 import type { Frame } from '../../../domain/reading/recognition/decodeFrames';
 import { findGlyphs } from '../../../domain/reading/recognition/findGlyphs';
@@ -9,10 +10,13 @@ import { tidyText } from '../../../domain/reading/recognition/tidyText';
 const lexicon = await buildLexicon(
   [['the', 'full', 'report', 'reference']],
   [['de', 'contrôle', 'reçu', 'référence', 'demandé', 'demande']],
+  ['lee'],
 );
 
 /** A string stands for certain characters, and an object for one uncertain frame. */
-function decodeLine(...parts: (string | Record<string, number>)[]): string {
+type LinePart = string | Record<string, number>;
+
+function buildGlyphs(...parts: LinePart[]) {
   const frames = parts
     .flatMap(part =>
       typeof part === 'string'
@@ -23,7 +27,17 @@ function decodeLine(...parts: (string | Record<string, number>)[]): string {
       new Map(Object.entries(frame)),
       new Map([['', 1]]),
     ]);
-  return tidyText(chooseText(findGlyphs(frames), lexicon));
+  return findGlyphs(frames);
+}
+
+function decodeLine(...parts: LinePart[]): string {
+  return tidyText(chooseText(buildGlyphs(...parts), lexicon));
+}
+
+function decodeWithConfidence(text: string, lineConfidence: number): string {
+  return tidyText(
+    chooseText(addSimilarLetters(buildGlyphs(text), lineConfidence), lexicon),
+  );
 }
 
 test('consecutive frames of one character are one glyph', () => {
@@ -48,6 +62,18 @@ test('an uncertain character is resolved towards a known word', () => {
 
 test('a clearly printed unknown word is kept', () => {
   expect(decodeLine('Ful', { k: 0.998, l: 0.002 })).toBe('Fulk');
+});
+
+test('an uncertain character is resolved towards a known name', () => {
+  expect(decodeLine('Le', { c: 0.6, e: 0.4 })).toBe('Lee');
+});
+
+test('a similar letter corrects a word in a low-confidence line', () => {
+  expect(decodeWithConfidence('rcport', 0.9)).toBe('report');
+});
+
+test('a similar letter changes nothing in a high-confidence line', () => {
+  expect(decodeWithConfidence('rcport', 0.995)).toBe('rcport');
 });
 
 test.each([

@@ -63,6 +63,10 @@ describe('subject', () => {
   test.each([
     'Subject: ',
     'SUBJECT ',
+    'SUBJECI: ',
+    'Sobject: ',
+    '2. Subject: ',
+    'Pages: 3 Re: ',
     'Re: ',
     'RE:',
     'Re. ',
@@ -114,6 +118,42 @@ describe('subject', () => {
       buildLine('Legal office', 120, 62),
     ];
     expect(suggestFields(lines).subject).toBe('Road works');
+  });
+
+  test('continues after a blank line when it is unfinished', () => {
+    const lines = [
+      buildLine('Subject:', 0, 50),
+      buildLine('Road works and', 120, 50),
+      buildLine('Diversions', 120, 72),
+    ];
+    expect(suggestFields(lines).subject).toBe('Road works and Diversions');
+  });
+
+  test('starts on an unlabelled line above its label', () => {
+    const lines = [
+      buildLine('Road works', 120, 38),
+      buildLine('Subject:', 0, 50),
+      buildLine('Second phase', 120, 50),
+    ];
+    expect(suggestFields(lines).subject).toBe('Road works Second phase');
+  });
+
+  test('leaves out the last line of the field above', () => {
+    const lines = [
+      buildLine('To:', 0, 26),
+      buildLine('Ann Lee', 120, 26),
+      buildLine('Legal office', 120, 38),
+      buildLine('Subject:', 0, 50),
+      buildLine('Road works', 120, 50),
+    ];
+    expect(suggestFields(lines).subject).toBe('Road works');
+  });
+
+  test('stops at a related label that has no colon', () => {
+    expect(
+      suggestFromRows('Project title Road works,', 'Project leader Ann Lee')
+        .subject,
+    ).toBe('Road works,');
   });
 
   test('falls back to the title, not the letterhead', () => {
