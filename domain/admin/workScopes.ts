@@ -10,7 +10,7 @@ import type { OrganisationChanges } from './OrganisationDraft';
 export const REORGANISE_JOB_KIND = 'reorganise';
 
 /** The mail items whose `field` is, or contains, one of `ids`. */
-export interface MailScope {
+interface MailScope {
   type: 'mail';
   field: 'siteId' | 'ownerUnitId' | 'unitPath' | 'assigneeId';
   ids: string[];
@@ -18,13 +18,13 @@ export interface MailScope {
 }
 
 /** The approvals that wait for one of `approverKeys`, or all of them when it is null. */
-export interface ApprovalsScope {
+interface ApprovalsScope {
   type: 'approvals';
   approverKeys: string[] | null;
 }
 
 /** The forms whose `field` is one of `ids`. */
-export interface FormsScope {
+interface FormsScope {
   type: 'forms';
   field: 'unitId' | 'fulfillingUnitId';
   ids: string[];

@@ -14,7 +14,7 @@ export const ADMINS_KEY = 'admins';
 
 export type DecisionOutcome = 'approved' | 'rejected';
 
-export interface Decision {
+interface Decision {
   outcome: DecisionOutcome;
   userId: string;
   userName: string;

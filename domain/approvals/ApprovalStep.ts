@@ -9,9 +9,9 @@ export const APPROVAL_STEP_KINDS = [
   'unitManager',
   'admin',
 ] as const;
-export type ApprovalStepKind = (typeof APPROVAL_STEP_KINDS)[number];
+type ApprovalStepKind = (typeof APPROVAL_STEP_KINDS)[number];
 
-export const approvalStepSchema = z
+const approvalStepSchema = z
   .object({
     kind: z.enum(APPROVAL_STEP_KINDS),
     /** The unit of a `unitManager` step. */

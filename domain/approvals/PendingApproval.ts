@@ -6,7 +6,7 @@ import {
   type Approver,
 } from './Approval';
 
-export interface ApprovalSubject extends ApprovalScope {
+interface ApprovalSubject extends ApprovalScope {
   /** The id of the mail item or form. */
   id: string;
   subjectType: 'letter' | 'signOff' | 'form';

@@ -35,7 +35,7 @@ function toApprover(user: User): Approver {
   return { approverKey: user.id, approverName: user.displayName };
 }
 
-export function isEligibleApprover(
+function isEligibleApprover(
   user: User,
   requesterId: string,
   query: ApproverQuery,

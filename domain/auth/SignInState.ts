@@ -2,10 +2,10 @@ import { MINUTE_MS } from '../common/calendar';
 import { DomainError } from '../common/DomainError';
 import { CODE_LIFETIME_MINUTES } from './contracts';
 
-export const MAX_FAILURE_COUNT = 5;
-export const LOCKOUT_MS = 15 * MINUTE_MS;
-export const MAX_REQUEST_COUNT = 5;
-export const REQUEST_WINDOW_MS = 15 * MINUTE_MS;
+const MAX_FAILURE_COUNT = 5;
+const LOCKOUT_MS = 15 * MINUTE_MS;
+const MAX_REQUEST_COUNT = 5;
+const REQUEST_WINDOW_MS = 15 * MINUTE_MS;
 
 /** The sign-in attempts of one address. It is kept for unknown addresses too, so they behave like known ones. */
 export interface SignInState {

@@ -4,7 +4,7 @@ import { defineContract } from './contract';
 import type { ErrorDetails } from './DomainError';
 import { idSchema } from './schemas';
 
-export type JobStatus = 'queued' | 'running' | 'done' | 'failed';
+type JobStatus = 'queued' | 'running' | 'done' | 'failed';
 
 /** Long-running server work, executed in resumable steps. Its creator can read it. */
 export interface Job<Input = unknown, Cursor = unknown, Result = unknown> {

@@ -24,7 +24,7 @@ export type Contact = Pick<MailDetails, ContactField>;
 type ContactName = Pick<Contact, 'correspondentName' | 'correspondentOrg'>;
 
 /** What a clerk decided about an entry. */
-export interface Curation {
+interface Curation {
   /** The automatic entries whose mail belongs to this one. */
   aliasIds: string[];
   /** The values that a clerk typed. They win over those of any mail. */

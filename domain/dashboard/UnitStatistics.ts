@@ -10,7 +10,7 @@ import { defineCollection } from '../common/collection';
 import { isOpen, type Confidentiality, type MailItem } from '../mail/MailItem';
 
 export const CLOSING_WINDOW_DAY_COUNT = 30;
-export const CHART_WEEK_COUNT = 12;
+const CHART_WEEK_COUNT = 12;
 
 /** What a counter counts. All but `status` are counted by date. */
 export type Metric =
@@ -42,7 +42,7 @@ export function parseCounterKey(key: string): {
   return { metric: metric as Metric, value };
 }
 
-export function getWeekStart(date: CalendarDate): CalendarDate {
+function getWeekStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfISOWeek(toLocalDate(date)));
 }
 

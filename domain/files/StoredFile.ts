@@ -1,4 +1,4 @@
-export const DOCUMENT_MIMES = [
+const DOCUMENT_MIMES = [
   'application/pdf',
   'image/jpeg',
   'image/png',
@@ -17,7 +17,7 @@ export const PREVIEW_ERROR_CODES = [
   'files.damaged',
   'files.noPreview',
 ] as const;
-export type PreviewErrorCode = (typeof PREVIEW_ERROR_CODES)[number];
+type PreviewErrorCode = (typeof PREVIEW_ERROR_CODES)[number];
 
 /** A checked, immutable file in the object store. */
 export interface StoredFile {

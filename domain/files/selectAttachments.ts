@@ -7,7 +7,7 @@ import { assertFileSize } from './assertFileSize';
 import { MAX_ATTACHMENT_COUNT } from './StagedUpload';
 import { isDocumentMime, type StoredFile } from './StoredFile';
 
-export type FileSummary = Pick<StoredFile, 'fileName' | 'mime' | 'sizeBytes'>;
+type FileSummary = Pick<StoredFile, 'fileName' | 'mime' | 'sizeBytes'>;
 
 function assertAttachable(file: FileSummary, remainingCount: number): void {
   const { fileName } = file;

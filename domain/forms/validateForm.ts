@@ -43,7 +43,7 @@ const REQUIRED_CODES: Record<FieldType, ErrorCode> = {
   attachment: 'forms.fileRequired',
 };
 
-export interface ValidationContext {
+interface ValidationContext {
   /** Decides how an ambiguous number is read. */
   language: Language;
   site: WorkCalendar & { currency: string };

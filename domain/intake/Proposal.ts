@@ -9,7 +9,7 @@ const OUTGOING_REFERENCE_PATTERN = new RegExp(
   'gi',
 );
 
-export type RouteReason =
+type RouteReason =
   | { kind: 'separator' }
   | { kind: 'rule'; ruleName: string }
   | { kind: 'answer'; reference: string }

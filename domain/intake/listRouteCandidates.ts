@@ -4,7 +4,7 @@ import type { IntakeEntry } from './IntakeEntry';
 import type { ProposedRoute } from './Proposal';
 import { listMatchingRules, type RoutingRule } from './RoutingRule';
 
-export type RouteCandidate = Omit<ProposedRoute, 'unitName'>;
+type RouteCandidate = Omit<ProposedRoute, 'unitName'>;
 
 type RoutedMail = Pick<MailItem, 'ownerUnitId' | 'priority' | 'reference'>;
 

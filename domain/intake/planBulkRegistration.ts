@@ -2,7 +2,7 @@ import { registrationSchema, type Registration } from '../mail/schemas';
 import type { IntakeEntry } from './IntakeEntry';
 import { buildProposedRegistration, type Proposal } from './Proposal';
 
-export type ReviewReason =
+type ReviewReason =
   | 'gone'
   | 'problem'
   | 'duplicate'

@@ -13,7 +13,7 @@ export interface Directory {
   listActiveAdmins(): Promise<User[]>;
 }
 
-export interface UnitManager {
+interface UnitManager {
   unitId: string;
   manager: User;
 }

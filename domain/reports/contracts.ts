@@ -49,10 +49,7 @@ export interface RegisterScope extends RegisterRequest {
   requestedAt: number;
 }
 
-export type GeneratedFile = Pick<
-  StoredFile,
-  'fileName' | 'mime' | 'storageKey'
->;
+type GeneratedFile = Pick<StoredFile, 'fileName' | 'mime' | 'storageKey'>;
 
 export interface RegisterResult {
   files: Record<RegisterFormat, GeneratedFile>;

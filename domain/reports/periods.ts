@@ -8,7 +8,7 @@ export const PERIOD_NAMES = [
   'lastYear',
 ] as const;
 
-export interface Period {
+interface Period {
   fromDate: CalendarDate;
   toDate: CalendarDate;
 }

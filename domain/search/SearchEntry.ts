@@ -32,7 +32,7 @@ export interface SearchEntry extends SearchEntryState {
 }
 
 /** The part of an entry that a move can change. */
-export interface SearchEntryState extends Pick<
+interface SearchEntryState extends Pick<
   MailItem,
   'siteId' | 'direction' | 'status'
 > {

@@ -1,6 +1,6 @@
 import { splitWords } from '../common/text';
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -8,7 +8,7 @@ import { useIsOnline } from './useIsOnline';
 import { useStableValue } from './useStableValue';
 
 /** Shown as "99+". */
-export const COUNT_CAP = 100;
+const COUNT_CAP = 100;
 const RECOUNT_INTERVAL_MS = 60_000;
 
 /**

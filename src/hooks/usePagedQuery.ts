@@ -20,7 +20,7 @@ import { useStableValue } from './useStableValue';
 
 const NO_ROWS: LoadedRows<never> = { rows: [], hasMore: false };
 
-export interface PagedResult<Row>
+interface PagedResult<Row>
   extends LoadedRows<Row>, Omit<LiveResult<unknown>, 'data'> {
   isLoadingMore: boolean;
   loadMore(): void;

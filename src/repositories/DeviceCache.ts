@@ -8,7 +8,7 @@ import { listKeys, readRecord, writeRecord } from './storedRecords';
 
 /** In JSON characters. The cache shares Android's 6 MB of AsyncStorage with the queue. */
 export const MAX_CACHE_LENGTH = 1_500_000;
-export const MAX_CACHED_VALUE_LENGTH = 400_000;
+const MAX_CACHED_VALUE_LENGTH = 400_000;
 
 /** Sign-out removes every key with this prefix. */
 export const CACHE_KEY_PREFIX = 'cache/';

@@ -3,7 +3,7 @@ import type { Collection } from '../../domain/common/collection';
 type Field<Row> = keyof Row & string;
 type FieldPath<Row> = Field<Row> | `${Field<Row>}.${string}`;
 
-export type FilterValue = string | number | boolean | null;
+type FilterValue = string | number | boolean | null;
 
 /** Matches any of its values. The planner splits a list that exceeds Firestore's limits. */
 export type DisjunctiveFilter<Row> = readonly [

@@ -3,7 +3,7 @@ import type { LocalFile } from './LocalFile';
 /** `attachment` offers PDF, JPEG, PNG, HEIC and TIFF files. */
 export type FileCategory = 'attachment' | 'csv' | 'any';
 
-export interface PickFilesOptions {
+interface PickFilesOptions {
   category: FileCategory;
   allowMultiple: boolean;
 }

@@ -2,7 +2,7 @@ import type { RefObject } from 'react';
 import type { View } from 'react-native';
 import type { LocalFile } from './LocalFile';
 
-export interface CaptureOptions {
+interface CaptureOptions {
   format: 'png' | 'jpg';
   /** JPEG quality, from 0 to 1. */
   quality: number;

@@ -23,7 +23,7 @@ export interface QueueState {
   sendingId: string | null;
 }
 
-export type SaveOutcome =
+type SaveOutcome =
   | { status: 'sent'; receipt: RegistrationReceipt | null }
   | { status: 'failed'; error: DomainError }
   | { status: 'queued' };

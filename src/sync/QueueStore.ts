@@ -18,7 +18,7 @@ import type {
 } from './QueueEntry';
 import { QueueFiles } from './QueueFiles';
 
-export const MAX_QUEUE_LENGTH = 1_000;
+const MAX_QUEUE_LENGTH = 1_000;
 
 /**
  * One user's queue on the device. Each change is one atomic record write, made after new

@@ -2,7 +2,7 @@ import type { NetworkMonitor } from '../services/NetworkMonitor';
 import { getRetryDelayMs } from './retryPolicy';
 
 /** Resolves to false if the loop should back off. It must not reject. */
-export type Attempt = (signal: AbortSignal) => Promise<boolean>;
+type Attempt = (signal: AbortSignal) => Promise<boolean>;
 
 /** Runs one attempt at a time while the device is online. Going offline aborts the attempt. */
 export class RetryLoop {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildSite, buildUser } from '../../dev/backend/builders';
-import { SITES } from '../../domain/organisation/Site';
+import { SITES, type Site } from '../../domain/organisation/Site';
 import { USERS } from '../../domain/organisation/User';
 import { chooseCsvFile } from '../support/chooseCsvFile';
 import type { Scene, SceneContext, SceneData } from './runner/Scene';
@@ -24,11 +24,12 @@ function pressButton(page: Page, { translate }: SceneContext, key: string) {
 }
 
 /** An admin with no unit, who is shown the set-up guide. */
-async function addNewAdmin({ backend }: SceneData, siteIds: string[] = []) {
+async function addNewAdmin({ backend }: SceneData, site?: Site) {
   const admin = buildUser(null, {
     role: 'admin',
     displayName: 'Ada Okafor',
-    siteIds,
+    email: `ada@${site?.code.toLowerCase() ?? 'office'}.example`,
+    siteIds: site ? [site.id] : [],
   });
   await backend.putDocuments(USERS, [admin]);
   return admin;
@@ -38,7 +39,7 @@ async function addNewAdmin({ backend }: SceneData, siteIds: string[] = []) {
 async function addNewAdminWithSite(data: SceneData, code: string) {
   const site = buildSite({ name: 'Head office', code });
   await data.backend.putDocuments(SITES, [site]);
-  return addNewAdmin(data, [site.id]);
+  return addNewAdmin(data, site);
 }
 
 export const scenes: Scene[] = [

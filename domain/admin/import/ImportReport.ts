@@ -18,7 +18,7 @@ export const REPORT_GROUPS = [
 export type ReportGroup = (typeof REPORT_GROUPS)[number];
 
 /** For each group. A job holds two copies of a report, within Firestore's 1 MiB a document. */
-export const MAX_REPORTED_ROW_COUNT = 200;
+const MAX_REPORTED_ROW_COUNT = 200;
 const MAX_REPORTED_TEXT_LENGTH = 60;
 /** In JSON characters. */
 const MAX_REPORTED_CHANGE_LENGTH = 150;
@@ -30,7 +30,7 @@ export interface RowProblem extends ErrorDetails {
 }
 
 /** A change to a long value names only its field. */
-export type ReportedChange = FieldChange | Pick<FieldChange, 'field'>;
+type ReportedChange = FieldChange | Pick<FieldChange, 'field'>;
 
 export interface ReportedRow {
   rowNumber: number;

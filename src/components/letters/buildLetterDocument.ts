@@ -18,7 +18,7 @@ const SIGNATURE_LINE_COUNT = 3;
 
 type AddressFields = Omit<DispatchLabel, 'version'>;
 
-export interface LetterView {
+interface LetterView {
   item: AddressFields &
     Pick<
       MailItem,

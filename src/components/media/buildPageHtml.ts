@@ -1,4 +1,4 @@
-export interface PageImage {
+interface PageImage {
   /** A base64 `data:` URL. */
   url: string;
   width: number;

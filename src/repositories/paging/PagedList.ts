@@ -16,7 +16,7 @@ export interface LoadedRows<Row> {
   hasMore: boolean;
 }
 
-export interface PagedListOptions<Row> {
+interface PagedListOptions<Row> {
   sources: RowSource<Row>[];
   compare: Comparator<Row>;
   pageSize: number;

@@ -10,7 +10,7 @@ interface Segment<Row> {
 }
 
 /** The last row before a query's unread rows, and the segment that holds it. */
-export interface Frontier<Row> {
+interface Frontier<Row> {
   entry: RowEntry<Row>;
   segment: Segment<Row>;
 }

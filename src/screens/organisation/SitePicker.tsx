@@ -22,7 +22,7 @@ import {
   type FormBoundProps,
 } from './pickerParts';
 
-export type SiteFieldProps = EntityFieldProps<Site> & SiteScope;
+type SiteFieldProps = EntityFieldProps<Site> & SiteScope;
 
 function useSiteListProps(
   scope: SiteScope,

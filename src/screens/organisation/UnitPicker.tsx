@@ -17,7 +17,7 @@ import {
   type FormBoundProps,
 } from './pickerParts';
 
-export interface UnitFieldProps extends EntityFieldProps<Unit>, UnitScope {
+interface UnitFieldProps extends EntityFieldProps<Unit>, UnitScope {
   /** Keeps the field visible with one possible unit, where "none" is a real alternative. */
   alwaysVisible?: boolean;
 }

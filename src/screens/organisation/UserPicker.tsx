@@ -18,7 +18,7 @@ import {
   type FormBoundProps,
 } from './pickerParts';
 
-export type UserFieldProps = EntityFieldProps<User> & UserScope;
+type UserFieldProps = EntityFieldProps<User> & UserScope;
 
 /** Returns a function that gives a user's roles and unit on one line. */
 export function useDescribeUser() {

@@ -10,7 +10,7 @@ import { ScanScreen } from './ScanScreen';
 import { useCameraPermission } from './useCameraPermission';
 import { useScanPages } from './useScanPages';
 
-export interface ScanModalProps {
+interface ScanModalProps {
   /** How many more files the item accepts. More pages than this are always joined into a PDF. */
   maxFileCount: number;
   /** Receives temporary files: the scan, or files picked instead of it. Unmount the modal then. */

@@ -14,7 +14,7 @@ import {
 import { useSession } from '../../context/SessionContext';
 import { UnitField } from '../organisation/UnitPicker';
 
-export type SearchFilters = Omit<SearchCriteria, 'text' | 'includesArchived'>;
+type SearchFilters = Omit<SearchCriteria, 'text' | 'includesArchived'>;
 
 export const NO_SEARCH_FILTERS: SearchFilters = {
   fromDate: null,

@@ -17,7 +17,7 @@ export const PRINTABLE_HEIGHT_DOTS =
 const { colors } = lightTheme;
 
 /** `reflowed` is a preview too narrow for the page's proportions. */
-export type PrintMode = 'capture' | 'preview' | 'reflowed';
+type PrintMode = 'capture' | 'preview' | 'reflowed';
 
 export function createPrintScale(pointsPerDot: number, mode: PrintMode) {
   const toPoints = (dots: number) => dots * pointsPerDot;
@@ -68,7 +68,7 @@ export function createPrintScale(pointsPerDot: number, mode: PrintMode) {
   return { toPoints, mode, styles };
 }
 
-export type PrintScale = ReturnType<typeof createPrintScale>;
+type PrintScale = ReturnType<typeof createPrintScale>;
 
 /** One dot is one physical pixel, because Android captures a view at its laid-out size. */
 export const PrintScaleContext = createContext<PrintScale>(

@@ -9,7 +9,7 @@ import type { ComposerSetup } from './useComposerSetup';
 
 const DEBOUNCE_MS = 400;
 
-export type DraftStatus = 'unchanged' | 'saved' | 'restricted' | 'failed';
+type DraftStatus = 'unchanged' | 'saved' | 'restricted' | 'failed';
 
 /** Stores `draft` as it changes. If it can't be stored, leaving the screen asks first. */
 export function useDraftAutosave(
