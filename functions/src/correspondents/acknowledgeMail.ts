@@ -22,6 +22,7 @@ import { retryOnContention } from '../runtime/contention';
 import { defineCallable } from '../runtime/Endpoint';
 import { runCommand } from '../runtime/runCommand';
 import { createWorkContext, type CallContext } from '../runtime/Services';
+import { getAcknowledgementMessageId } from './acknowledgementBounces';
 import {
   ACKNOWLEDGEMENT_EMAILS,
   buildAcknowledgement,
@@ -72,6 +73,7 @@ async function buildEmail(
       address: item.correspondentEmail,
     },
     fromName: composed.letter.letterhead.organisationName,
+    messageId: getAcknowledgementMessageId(context, item.id),
     references: getReplyThread(item).references,
     isAutomatic: true,
   };

@@ -3,6 +3,10 @@ import { describe, expect, test } from 'vitest';
 import type { LetterOptions } from '../../../dev/backend/createMailClient';
 import { buildMessage } from '../../../dev/intake/buildMessage';
 import { buildScanPdf } from '../../../dev/intake/buildScans';
+import {
+  readAcknowledgementContract,
+  sendAcknowledgementContract,
+} from '../../../domain/correspondents/contracts';
 import { planBulkRegistration } from '../../../domain/intake/planBulkRegistration';
 import { readMailContract } from '../../../domain/mail/contracts';
 import { buildDeliveryReport } from './rawMessages';
@@ -219,6 +223,38 @@ describe('a bounce', () => {
       { mailId },
     );
     expect(attachments).toMatchObject([{ purpose: 'originalMessage' }]);
+  });
+
+  test('of an acknowledgement is shown on its item', async () => {
+    const { mailId } = await mail.registerMail(users.clerk, units.finance.id, {
+      correspondentEmail: 'mistyped@post.example',
+    });
+    await backend.call(users.clerk, sendAcknowledgementContract, {
+      mailId,
+      language: 'en',
+    });
+
+    await receiveMessage(
+      buildDeliveryReport([
+        `From: Chancery <${backend.services.settings.MAIL_FROM}>`,
+        'Auto-Submitted: auto-generated',
+        `Message-ID: ${backend.smtp.messages.at(-1)?.messageId}`,
+      ]),
+    );
+
+    const { events } = await backend.call(users.clerk, readMailContract, {
+      mailId,
+    });
+    const { delivery } = await backend.call(
+      users.clerk,
+      readAcknowledgementContract,
+      { mailId },
+    );
+    expect(events.at(-1)?.action).toBe('bounce');
+    expect(delivery).toEqual({
+      state: 'failed',
+      providerMessage: '550 5.1.1 No such user',
+    });
   });
 
   test('of a sign-in code shows neither its text nor its original', async () => {

@@ -11,6 +11,10 @@ import {
   type MailItem,
 } from '../../../../domain/mail/MailItem';
 import { updateDispatch } from '../../../../domain/mail/moves/dispatchMoves';
+import {
+  findAcknowledgedItem,
+  stageAcknowledgementBounce,
+} from '../../correspondents/acknowledgementBounces';
 import { stageNewAttachments } from '../../mail/mailAttachments';
 import { stageMailChanges } from '../../mail/stageMailChanges';
 import type { WorkContext } from '../../runtime/Services';
@@ -51,16 +55,15 @@ function linkEntry(entry: IntakeEntry, letter: MailItem): StoredIntakeEntry {
     : entry;
 }
 
-/** Shows a failure on the letter that it concerns. Returns null if no letter has the returned Message-ID. */
+/** Shows a failure on the outgoing or acknowledged letter that it concerns. Returns null if none has the returned Message-ID. */
 export async function planDeliveryReport(
   context: WorkContext,
   entry: IntakeEntry,
   report: DeliveryReport,
 ): Promise<ReportPlan | null> {
-  const match = await findLetterByMessageIds(
-    context,
-    report.returnedMessageIds,
-  );
+  const match =
+    (await findLetterByMessageIds(context, report.returnedMessageIds)) ??
+    (await findAcknowledgedItem(context, report.returnedMessageIds));
   if (!match) {
     return null;
   }
@@ -69,7 +72,9 @@ export async function planDeliveryReport(
   return {
     entry: linkedEntry,
     stageLetter(batch) {
-      if (report.hasFailed) {
+      if (report.hasFailed && letter.direction === 'in') {
+        stageAcknowledgementBounce(context, batch, letter, report.diagnostic);
+      } else if (report.hasFailed) {
         stageMailChanges(context, batch, [
           buildBounceChange(letter, report, entry.receivedAt, context.now),
         ]);

@@ -217,7 +217,7 @@ export async function prepareArrival(
       : null,
   };
   if (report && returnsOwnNotice(report, settings.ownAddress)) {
-    return createProblemArrival(entry, 'intake.messageWithheld');
+    return { ...createProblemArrival(entry, 'intake.messageWithheld'), report };
   }
   if (settings.kind === 'scanner' && !report) {
     return prepareScannerArrival(services, entry, unpacked.parts, source);
