@@ -71,15 +71,7 @@ export class AppDriver {
       language,
       timeZone = 'UTC',
     } = options;
-    if (user && language) {
-      await getDocumentRef(this.backend.firestore, PREFERENCES, user.id).set({
-        ...DEFAULT_PREFERENCES,
-        language,
-      });
-    }
-    const localStorage = user
-      ? [await createStoredSession(this.backend, user.id)]
-      : [];
+    const localStorage = await this.prepareSession(user, language);
     const context = await this.browser.newContext({
       baseURL: this.url,
       viewport: VIEWPORTS[device],
@@ -100,6 +92,36 @@ export class AppDriver {
 
     const page = await context.newPage();
     await options.preparePage?.(page);
+    await page.goto(path);
+    return page;
+  }
+
+  /**
+   * As `openAs`, but in the page opened last, with its localStorage, routes and permissions reset. It is faster, because
+   * Chromium keeps the compiled bundle. The page keeps its locale, time zone and `contextOptions`.
+   */
+  async reopenAs(
+    user: User | null,
+    options: Omit<OpenOptions, 'preparePage'> = {},
+  ): Promise<Page> {
+    const page = this.contexts.at(-1)?.pages()[0];
+    if (!page) {
+      return this.openAs(user, options);
+    }
+    const { path = '/', device = 'tablet', theme = 'light' } = options;
+    // A document of the same origin in which the app doesn't run.
+    await page.goto('/dev-config.json');
+    const [sessionEntries] = await Promise.all([
+      this.prepareSession(user, options.language),
+      page.unrouteAll(),
+      page.context().clearPermissions(),
+      page.setViewportSize(VIEWPORTS[device]),
+      page.emulateMedia({ colorScheme: theme }),
+    ]);
+    await page.evaluate(entries => {
+      localStorage.clear();
+      entries.forEach(({ name, value }) => localStorage.setItem(name, value));
+    }, sessionEntries);
     await page.goto(path);
     return page;
   }
@@ -134,6 +156,20 @@ export class AppDriver {
 
   async closePages(): Promise<void> {
     await Promise.all(this.contexts.splice(0).map(context => context.close()));
+  }
+
+  /** Saves the user's `language`, and returns the localStorage entries of their session. */
+  private async prepareSession(user: User | null, language?: Language) {
+    if (!user) {
+      return [];
+    }
+    if (language) {
+      await getDocumentRef(this.backend.firestore, PREFERENCES, user.id).set({
+        ...DEFAULT_PREFERENCES,
+        language,
+      });
+    }
+    return [await createStoredSession(this.backend, user.id)];
   }
 
   /** Chromium itself logs each refused or unreachable backend request, even one that the app handles. */

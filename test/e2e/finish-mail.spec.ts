@@ -7,6 +7,7 @@ import { expect, test } from '../support/e2e';
 import {
   chooseMenuAction,
   confirmMove,
+  fillRegistration,
   getButton,
   getRow,
   getSheet,
@@ -188,6 +189,25 @@ test('the inbox scrolls past its first page', async ({
     await page.mouse.wheel(0, 2_000);
     expect(await getRow(page, `Letter number ${itemCount}`).count()).toBe(1);
   }).toPass({ intervals: [100] });
+});
+
+test('a clerk goes from a registered item to the next in one tap', async ({
+  app,
+  users,
+  units,
+}) => {
+  const page = await app.openAs(users.clerk, {
+    path: '/register-mail',
+    device: 'phone',
+  });
+  await fillRegistration(
+    page,
+    'Tender for street lighting',
+    units.finance.name,
+  );
+  await getButton(page, 'Save').click();
+  await getButton(page, 'Register another').click();
+  await expect(page.getByLabel('Subject', { exact: true })).toHaveValue('');
 });
 
 test('Enter moves to the next text field', async ({ app, users }) => {

@@ -4,7 +4,11 @@ import {
   MAIL_ITEMS,
   type MailItem,
 } from '../../domain/mail/MailItem';
-import { getButton, getSheet, getVisibleText } from '../../dev/driver/mailSteps';
+import {
+  getButton,
+  getSheet,
+  getVisibleText,
+} from '../../dev/driver/mailSteps';
 import type { Scene, SceneData } from './runner/Scene';
 
 const REFERENCE_PATTERN = /-\d{4}-\d{6}/;
@@ -92,6 +96,19 @@ export const scenes: Scene[] = [
     user: 'clerk',
     state: 'empty',
     prepare: waitForText('mail:inbox.ToProcess.emptyTitle'),
+  },
+  {
+    name: 'inbox-loading',
+    user: 'clerk',
+    state: 'loading',
+    prepare: async (page, { translate, stallRequests }) => {
+      await getRows(page).first().waitFor();
+      await stallRequests('firestore');
+      await page
+        .getByRole('tab', { name: translate('mail:inbox.Closed.label') })
+        .click();
+      await page.getByLabel(translate('common:state.loading')).waitFor();
+    },
   },
   {
     name: 'inbox-filters',

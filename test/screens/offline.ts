@@ -65,7 +65,7 @@ function openWithQueue(path: string): Scene['prepare'] {
         record,
       );
     }
-    await page.addInitScript(
+    const offlineScript = await page.addInitScript(
       pairs => {
         Object.defineProperty(navigator, 'onLine', { value: false });
         pairs.forEach(([key, value]) => localStorage.setItem(key, value));
@@ -73,6 +73,7 @@ function openWithQueue(path: string): Scene['prepare'] {
       [...values],
     );
     await page.goto(path);
+    await offlineScript.dispose();
     await page
       .getByText(translate('offline:statuses.waiting'))
       .filter({ visible: true })

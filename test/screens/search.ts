@@ -15,7 +15,7 @@ async function openDashboard(
   { translate }: SceneContext,
 ): Promise<void> {
   await page
-    .getByRole('tab', { name: translate('search:dashboard.title') })
+    .getByRole('tab', { name: translate('shell:destinations.Dashboard') })
     .click();
 }
 

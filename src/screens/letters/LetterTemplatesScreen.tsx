@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import {
+  fillMergeFields,
+  MERGE_FIELDS,
+} from '../../../domain/letters/mergeFields';
+import {
   FloatingButton,
   Chip,
   Row,
@@ -19,6 +23,13 @@ export function LetterTemplatesScreen({
 }: ScreenProps<'LetterTemplates'>) {
   const { t } = useTranslation(['letters', 'common']);
   const list = usePagedQuery(buildLetterTemplateSearch('').listQuery);
+  const fieldLabels = Object.fromEntries(
+    MERGE_FIELDS.map(field => [field, `[${t(`mergeFields.${field}`)}]`]),
+  );
+  const getExcerpt = (body: string) =>
+    fillMergeFields(body, fieldLabels)
+      .slice(0, EXCERPT_LENGTH)
+      .replace(/\s+/g, ' ');
   return (
     <Screen
       title={t('templates.title')}
@@ -26,6 +37,7 @@ export function LetterTemplatesScreen({
       onBack={navigation.goBack}
     >
       <PagedList
+        readable
         hasFloatingButton
         list={{ ...list, items: list.rows }}
         getKey={template => template.id}
@@ -40,7 +52,7 @@ export function LetterTemplatesScreen({
               <Chip label={t(`common:languages.${language}`)} />
             </Row>
             <Text variant="bodySmall" color="muted" numberOfLines={2}>
-              {body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')}
+              {getExcerpt(body)}
             </Text>
           </RowCard>
         )}

@@ -14,6 +14,7 @@ export function MailDetailScreen({
       variant="text"
       icon="plus"
       label={t('register.next')}
+      accessibilityLabel={t('receipt.registerAnother')}
       onPress={() => navigation.replace('RegisterMail')}
     />
   );

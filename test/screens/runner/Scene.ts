@@ -35,8 +35,6 @@ export interface Scene {
   path?: string | ((data: SceneData) => Promise<string>);
   /** Limits the scene to one device. Otherwise it is opened on a tablet, then resized. */
   device?: Device;
-  /** Matches the console errors that the scene causes on purpose. */
-  expectedConsoleError?: RegExp;
-  /** Goes on from `path` and waits for the scene's content. Scenes share data, so it must save nothing. */
+  /** Goes on from `path` and waits for the scene's content. Scenes share data and a page, so it must save nothing and leave no init script. */
   prepare(page: Page, context: SceneContext): Promise<unknown>;
 }

@@ -43,16 +43,12 @@ export async function checkScenes(
     const sceneFaults = await checkScene(app, data, scene).catch(error => [
       String(error),
     ]);
-    const consoleErrors = app.errors.filter(
-      error => !scene.expectedConsoleError?.test(error),
-    );
+    const consoleErrors = app.errors.splice(0);
     faults.push(
       ...[...sceneFaults, ...consoleErrors].map(
         fault => `${scene.name}: ${fault}`,
       ),
     );
-    await app.closePages();
-    app.errors.length = 0;
   }
   return faults;
 }

@@ -67,7 +67,7 @@ async function waitUntilSettled(page: Page, scene: Scene): Promise<void> {
   }
 }
 
-/** Opens `scene` in a new page of `app`, whose backend holds `data`. */
+/** Opens `scene` in place of the last one. The backend of `app` holds `data`. */
 export async function openScene(
   app: AppDriver,
   data: SceneData,
@@ -79,7 +79,7 @@ export async function openScene(
     typeof scene.user === 'function'
       ? await scene.user(data)
       : scene.user && data.users[scene.user];
-  const page = await app.openAs(user, {
+  const page = await app.reopenAs(user, {
     contextOptions: { reducedMotion: 'reduce' },
     ...options,
     language,

@@ -113,11 +113,11 @@ async function captureScenes(
       console.error(`Scene failed: name=${scene.name}\n${error}`);
       process.exitCode = 1;
     }
-    await app.closePages();
     app.errors
       .splice(0)
       .forEach(error => console.error(`  Console error: ${error}`));
   }
+  await app.closePages();
 }
 
 runMain(async () => {

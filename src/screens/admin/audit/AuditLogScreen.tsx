@@ -15,6 +15,7 @@ export function AuditLogPane({ onBack }: PaneProps) {
       scroll={false}
     >
       <PagedList
+        readable
         list={useAuditEntries()}
         getKey={entry => entry.id}
         renderItem={entry => <AuditCard entry={entry} />}
