@@ -25,7 +25,7 @@ export const REGISTRY_KEY = 'registry';
 /** The roles that can read restricted mail assigned to them. */
 const RESTRICTED_ASSIGNEE_ROLES = ['admin', 'manager', 'processor'] as const;
 
-export function getMembersKey(unitId: string): string {
+function getMembersKey(unitId: string): string {
   return `members:${unitId}`;
 }
 

@@ -9,7 +9,7 @@ export type MailTermKey = {
   [Group in keyof MailTerms]: `${Group}.${keyof MailTerms[Group] & string}`;
 }[keyof MailTerms];
 
-export type TranslateMailTerm = (
+type TranslateMailTerm = (
   key: MailTermKey,
   params?: Record<string, string>,
 ) => string;
@@ -35,7 +35,7 @@ export function describeEvent(
   return translate(`events.${event.action}`, { actor, recipient });
 }
 
-export function describeFieldValue(
+function describeFieldValue(
   translate: TranslateMailTerm,
   field: FieldChange['field'],
   value: FieldChange['after'],

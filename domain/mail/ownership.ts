@@ -11,7 +11,7 @@ import {
 } from './MailItem';
 import { managesAnyUnit } from './permissions';
 
-export const MAX_PARTICIPANT_COUNT = 1_000;
+const MAX_PARTICIPANT_COUNT = 1_000;
 
 export async function resolveOwnership(
   directory: Directory,

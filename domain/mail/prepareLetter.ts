@@ -40,7 +40,7 @@ export interface NewLetterTarget {
   original: MailItem | null;
 }
 
-export interface PreparedLetter {
+interface PreparedLetter {
   series: ReferenceSeries;
   buildChanges(issued: IssuedReference): MailChanges;
 }

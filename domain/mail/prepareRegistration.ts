@@ -16,7 +16,7 @@ import { getToUnitFields } from './moves/routingMoves';
 import { addRouter, resolveActiveOwnership } from './ownership';
 import type { Registration } from './schemas';
 
-export interface RegistrationRequest {
+interface RegistrationRequest {
   mailId: string;
   registration: Registration;
   /** The item named by `registration.linkedMailId`. */
@@ -25,7 +25,7 @@ export interface RegistrationRequest {
   emailThread: EmailThread | null;
 }
 
-export interface PreparedRegistration {
+interface PreparedRegistration {
   series: ReferenceSeries;
   buildChange(issued: IssuedReference): MailChange;
 }

@@ -6,7 +6,9 @@ import {
   addCalendarDays,
   getDateInTimeZone,
 } from '../../domain/common/calendar';
-import { readDeviceStorage } from '../support/deviceStorage';
+import { TEMPORARY_DIRECTORY_URI } from '../../src/services/fileUris';
+import { listDeviceFiles, readDeviceStorage } from '../support/deviceStorage';
+import { createPdf } from '../support/documentFixtures';
 import { expect, test } from '../support/e2e';
 import {
   assignTo,
@@ -18,6 +20,7 @@ import {
   getSheet,
   getVisibleText,
 } from '../../dev/driver/mailSteps';
+import { pickFiles } from '../support/pickFiles';
 import { submitReplyForApproval } from '../support/submitReplyForApproval';
 
 const CONFLICT_MESSAGE = 'This item was changed by someone else';
@@ -121,6 +124,38 @@ test('an item that becomes restricted leaves the screen and the cache of a forme
 
   await expect(getVisibleText(page, 'You can’t open this item')).toBeVisible();
   await expect.poll(() => readDeviceStorage(page)).not.toContain(subject);
+});
+
+test('a clerk who restricts an item is told that it was saved, and keeps no temporary file', async ({
+  app,
+  backend,
+  users,
+  units,
+}) => {
+  const { mailId } = await createMailClient(backend).registerMail(
+    users.clerk,
+    units.finance.id,
+    { externalRef: 'HR-4471' },
+  );
+  const page = await app.openAs(users.clerk, {
+    path: `/mail/${mailId}/correct`,
+  });
+  await pickFiles(page, { 'statement.pdf': await createPdf() });
+  await getButton(page, 'Open statement.pdf').waitFor();
+  // The response arrives after the clerk has lost access.
+  await page.route('**/moveMail', async route => {
+    const response = await route.fetch();
+    await expect.poll(() => readDeviceStorage(page)).not.toContain('HR-4471');
+    await route.fulfill({ response });
+  });
+
+  await page.getByRole('radio', { name: 'Restricted' }).click();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('Correction saved')).toBeVisible();
+  await expect
+    .poll(() => listDeviceFiles(page))
+    .not.toContainEqual(expect.stringContaining(TEMPORARY_DIRECTORY_URI));
 });
 
 test('a deputy decides on behalf of an absent manager', async ({

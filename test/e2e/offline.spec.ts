@@ -182,7 +182,7 @@ test('a cached item that became restricted is erased with its pages', async ({
     details: { ...(await mail.getItem(mailId)), confidentiality: 'restricted' },
   });
 
-  await page.goto(`/mail/${mailId}`);
+  await page.goto('/inbox');
 
   await expect.poll(() => listDeviceFiles(page)).toEqual([]);
   await expect

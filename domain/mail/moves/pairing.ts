@@ -8,7 +8,7 @@ import { isPairedReply, type MailItem, type MailStatus } from '../MailItem';
 import { addParticipants } from '../ownership';
 import type { MailChanges, MailPair } from './MoveContext';
 
-export function getRelatedFields(related: MailItem) {
+function getRelatedFields(related: MailItem) {
   return { relatedMailId: related.id, relatedReference: related.reference };
 }
 

@@ -18,7 +18,7 @@ import { DIRECTION_ICONS } from './mailAppearance';
 import { MailStatusChip, useStatusAppearance } from './MailStatusChip';
 import { ReferenceLine } from './ReferenceLine';
 
-export type MailRowData = Pick<
+type MailRowData = Pick<
   MailSummary,
   | 'reference'
   | 'direction'

@@ -3,7 +3,7 @@ import { ButtonField, type ButtonFieldProps } from './ButtonField';
 import { PickerList, type PickerListProps } from './PickerList';
 import { Sheet } from './Sheet';
 
-export type PickerFieldProps<Item> = PickerListProps<Item> &
+type PickerFieldProps<Item> = PickerListProps<Item> &
   Omit<ButtonFieldProps, 'onPress'>;
 
 /** A field for one item of a long, searchable list. Nothing loads until it is opened. */

@@ -6,7 +6,7 @@ import { Overlay, type OverlayProps } from './Overlay';
 import { SheetHeader } from './SheetHeader';
 import { SheetPanel } from './SheetPanel';
 
-export interface SheetProps extends OverlayProps {
+interface SheetProps extends OverlayProps {
   subtitle?: string;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;

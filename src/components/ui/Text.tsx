@@ -6,7 +6,7 @@ import type { TextVariant } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getForegroundColor, type ForegroundProps } from './foregroundColor';
 
-export interface TextProps extends NativeTextProps, ForegroundProps {
+interface TextProps extends NativeTextProps, ForegroundProps {
   variant?: TextVariant;
   align?: 'auto' | 'center';
 }

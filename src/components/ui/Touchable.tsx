@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   /** `highlight` fills a transparent target while it is pressed; `fade` dims a filled one. */
   feedback?: 'highlight' | 'fade';

@@ -1,5 +1,4 @@
 import type { FieldValues } from 'react-hook-form';
-import { Checkbox } from './Checkbox';
 import { ChoiceField, type ChoiceFieldProps } from './ChoiceField';
 import { DateField, type DateFieldProps } from './DateField';
 import {
@@ -99,13 +98,4 @@ export function FormSwitchRow<Values extends FieldValues, Output>({
 }: BoundProps<SwitchRowProps, Values, Output>) {
   const { value, onChange } = useFormField({ control, name });
   return <SwitchRow value={Boolean(value)} onChange={onChange} {...props} />;
-}
-
-export function FormCheckbox<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<SwitchRowProps, Values, Output>) {
-  const { value, onChange } = useFormField({ control, name });
-  return <Checkbox value={Boolean(value)} onChange={onChange} {...props} />;
 }

@@ -1,16 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
 /** `text`, trimmed, once typing has paused. */
 export function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedText(text.trim()),
-      SEARCH_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [text]);
+  const [debouncedText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
   return debouncedText;
 }

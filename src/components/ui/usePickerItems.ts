@@ -11,7 +11,7 @@ export interface PickerRow {
   icon?: IconName;
 }
 
-export interface PickerPage<Item, Cursor> {
+interface PickerPage<Item, Cursor> {
   items: Item[];
   /** Null on the last page. */
   nextCursor: Cursor | null;

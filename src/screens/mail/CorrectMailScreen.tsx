@@ -1,26 +1,20 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_ATTACHMENT_COUNT } from '../../../domain/files/StagedUpload';
 import type { MailRecord } from '../../../domain/mail/contracts';
 import { MissedEvents } from '../../components/mail/MissedEvents';
-import {
-  Button,
-  ErrorNotice,
-  ErrorState,
-  Screen,
-  showToast,
-  SkeletonList,
-} from '../../components/ui';
+import { Button, ErrorNotice, Screen, showToast } from '../../components/ui';
 import {
   useAppNavigation,
   type ScreenProps,
 } from '../../hooks/useAppNavigation';
+import { useLocalFiles } from '../../hooks/useLocalFiles';
 import { useMailMove } from '../../hooks/useMailMove';
 import { useMailRecord } from '../../hooks/useMailRecord';
 import { useRegistrationForm } from '../../hooks/useRegistrationForm';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { LocalFile } from '../../services/LocalFile';
 import { AttachmentField } from '../files/AttachmentField';
+import { PendingScreen } from '../PendingScreen';
 import { InvalidFieldsNotice } from './registration/InvalidFieldsNotice';
 import { RegistrationFields } from './registration/RegistrationFields';
 
@@ -29,7 +23,7 @@ function CorrectionForm({ record }: { record: MailRecord }) {
   const navigation = useAppNavigation();
   const { item } = record;
   const form = useRegistrationForm(item);
-  const [files, setFiles] = useState<LocalFile[]>([]);
+  const [files, setFiles] = useLocalFiles();
   const { allowLeaving } = useUnsavedChangesGuard(
     form.hasInput || files.length > 0,
   );
@@ -78,18 +72,14 @@ function CorrectionForm({ record }: { record: MailRecord }) {
   );
 }
 
-export function CorrectMailScreen({
-  navigation,
-  route,
-}: ScreenProps<'CorrectMail'>) {
+export function CorrectMailScreen({ route }: ScreenProps<'CorrectMail'>) {
   const { t } = useTranslation('mail');
-  const { record, error, retry } = useMailRecord(route.params.mailId);
-  if (record) {
-    return <CorrectionForm record={record} />;
-  }
-  return (
-    <Screen title={t('actions.correct.label')} onBack={navigation.goBack}>
-      {error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonList />}
-    </Screen>
+  const source = useMailRecord(route.params.mailId);
+  // Restricting the item can end the user's access before the response arrives.
+  const record = useRetainedValue(source.record);
+  return record ? (
+    <CorrectionForm record={record} />
+  ) : (
+    <PendingScreen title={t('actions.correct.label')} source={source} />
   );
 }

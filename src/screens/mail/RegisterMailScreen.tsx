@@ -11,10 +11,10 @@ import {
   SplitView,
 } from '../../components/ui';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+import { useLocalFiles } from '../../hooks/useLocalFiles';
 import { useRegistrationForm } from '../../hooks/useRegistrationForm';
 import { useRegistrationQueue } from '../../hooks/useRegistrationQueue';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { LocalFile } from '../../services/LocalFile';
 import type { RegistrationOutcome } from '../../usecases/queue/saveRegistration';
 import { AttachmentField } from '../files/AttachmentField';
 import { LocalFilesPreview } from '../files/LocalFilesPreview';
@@ -32,7 +32,7 @@ export function RegisterMailScreen({
   // A copy, because the queue withdraws its draft while that is being sent again.
   const [draft] = useState(queue.draft);
   const form = useRegistrationForm(draft?.registration);
-  const [files, setFiles] = useState<LocalFile[]>(draft?.files ?? []);
+  const [files, setFiles] = useLocalFiles(draft?.files);
   const { allowLeaving } = useUnsavedChangesGuard(
     form.hasInput || (files.length > 0 && files !== draft?.files),
   );

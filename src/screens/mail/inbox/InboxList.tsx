@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isPendingCopy } from '../../../../domain/mail/access';
+import { isRestricted } from '../../../../domain/mail/MailItem';
 import type { MailSummary } from '../../../../domain/mail/MailSummary';
 import { hasRole } from '../../../../domain/organisation/User';
 import { MailRow } from '../../../components/mail/MailRow';
@@ -12,6 +13,7 @@ import {
   type IconName,
 } from '../../../components/ui';
 import { useSession } from '../../../context/SessionContext';
+import { useEvictMail } from '../../../hooks/useEvictMail';
 import { useNow } from '../../../hooks/useNow';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useQueueEntries } from '../../../hooks/useQueueState';
@@ -57,6 +59,7 @@ export function InboxList({
     isCached: true,
   });
   const { rows, cachedAt } = result;
+  useEvictMail(rows.filter(isRestricted).map(mail => mail.id));
   const { isSelecting, isSelected, selectRows, toggleRow } = selection;
 
   const empty: EmptyStateProps =
