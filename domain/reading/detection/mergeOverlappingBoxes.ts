@@ -1,4 +1,4 @@
-import { isVertical, rotatePoint, type Box } from '../image/Box';
+import { isVertical, rotatePoint, shiftBox, type Box } from '../image/Box';
 
 /** In line heights. */
 const MAX_VERTICAL_EXCESS = 0.2;
@@ -21,11 +21,8 @@ function extendBox(line: Box, part: Box): Box | null {
   }
   const left = Math.min(-line.width / 2, offset.x - part.width / 2);
   const right = Math.max(line.width / 2, offset.x + part.width / 2);
-  const shift = rotatePoint({ x: (left + right) / 2, y: 0 }, line.angle);
   return {
-    ...line,
-    centerX: line.centerX + shift.x,
-    centerY: line.centerY + shift.y,
+    ...shiftBox(line, { x: (left + right) / 2, y: 0 }),
     width: right - left,
   };
 }

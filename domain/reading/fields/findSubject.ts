@@ -14,7 +14,7 @@ import { LABEL_PATTERN, SALUTATION_PATTERN } from './vocabulary';
 const MAX_SUBJECT_LINE_COUNT = 3;
 /** In line heights. */
 const MAX_MISALIGNMENT = 1.5;
-const MAX_EXACT_MISALIGNMENT = 0.5;
+const MAX_EXACT_MISALIGNMENT = 0.7;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 const UNFINISHED_PATTERN =
   /(?:[,&-]|\s(?:of|for|and|the|to|on|in|de|du|des|et|pour|la|le|les|au|sur|à))$/i;
@@ -78,7 +78,11 @@ function isContinuation(
       isWrapped(lines, value, next)
     );
   }
-  return isAligned(value, next);
+  // The left edge of a value is exact if it has its own box, and estimated if it shares the label's.
+  const isOutdented =
+    value.left > labelLine.right &&
+    value.left - next.left > value.height * MAX_EXACT_MISALIGNMENT;
+  return isAligned(value, next) && !isOutdented;
 }
 
 /** A label printed on two lines, such as "Project" over "Title", may have text beside both. */

@@ -40,16 +40,16 @@ export function flipBox(box: Box): Box {
   return { ...box, angle: box.angle + Math.PI };
 }
 
+/** `offset` is along the axes of `box`. */
+export function shiftBox(box: Box, offset: Point): Box {
+  const { x, y } = rotatePoint(offset, box.angle);
+  return { ...box, centerX: box.centerX + x, centerY: box.centerY + y };
+}
+
 /** The leading part of `box`, at most `maxAspectRatio` times as wide as it is high. */
 export function truncateBox(box: Box, maxAspectRatio: number): Box {
   const width = Math.min(box.width, box.height * maxAspectRatio);
-  const shift = rotatePoint({ x: (width - box.width) / 2, y: 0 }, box.angle);
-  return {
-    ...box,
-    centerX: box.centerX + shift.x,
-    centerY: box.centerY + shift.y,
-    width,
-  };
+  return { ...shiftBox(box, { x: (width - box.width) / 2, y: 0 }), width };
 }
 
 export function scaleBox(box: Box, factor: number): Box {

@@ -149,6 +149,15 @@ describe('subject', () => {
     expect(suggestFields(lines).subject).toBe('Road works');
   });
 
+  test('stops at a heading that starts further left', () => {
+    const lines = [
+      buildLine('Subject:', 0, 50),
+      buildLine('Road works', 120, 50),
+      buildLine('Background', 107, 64),
+    ];
+    expect(suggestFields(lines).subject).toBe('Road works');
+  });
+
   test('stops at a related label that has no colon', () => {
     expect(
       suggestFromRows('Project title Road works,', 'Project leader Ann Lee')
