@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   buildRegistration,
   createMailClient,
@@ -36,19 +36,15 @@ const INSTANCE_MEGABYTES = { '2GiB': 2_048 }[memory];
 
 const { backend, users, units } = await setUpBackend({ triggersJobs: false });
 
-/** A new functions process, so that its peak memory is that of one test. */
-async function startInstance() {
-  const { server, client } = await startFunctionsProcess(backend);
-  onTestFinished(() => server.stop());
-  return {
-    ...backend,
-    ...client,
-    getPeakMegabytes: async () =>
-      (await server.getResourceUsage()).maxRSS / 1024,
-  };
+const { server, client } = await startFunctionsProcess(backend);
+const instance = { ...backend, ...client };
+
+/** The peak since the process started, so the tests run from the lowest limit to the highest. */
+async function getPeakMegabytes(): Promise<number> {
+  return (await server.getResourceUsage()).maxRSS / 1024;
 }
 
-async function renderThumbnail(instance: typeof backend, content: Buffer) {
+async function renderThumbnail(content: Buffer) {
   const { uploadId } = await stageUpload(instance, users.clerk, {
     fileName: 'plan.pdf',
     content,
@@ -75,7 +71,6 @@ test(
   'files past the pixel and page limits are refused without being decoded',
   { timeout: TIMEOUT_MS },
   async () => {
-    const instance = await startInstance();
     const registerFile = (content: Buffer) =>
       getOutcome(
         createMailClient(instance).registerMail(
@@ -105,9 +100,7 @@ test(
       imageInPdf: 'files.tooManyPixels',
       longPdf: 'files.tooManyPages',
     });
-    expect(await instance.getPeakMegabytes()).toBeLessThan(
-      MAX_REFUSAL_MEGABYTES,
-    );
+    expect(await getPeakMegabytes()).toBeLessThan(MAX_REFUSAL_MEGABYTES);
   },
 );
 
@@ -115,35 +108,32 @@ test(
   'an oversized PDF image that passes the header check gets no preview',
   { timeout: TIMEOUT_MS },
   async () => {
-    const instance = await startInstance();
     const content = await createImagePdf(EXTREME_EDGE_PIXELS, {
       hasIndirectSize: true,
       encoding: JBIG2_ENCODING,
     });
 
-    expect(await renderThumbnail(instance, content)).toEqual({
+    expect(await renderThumbnail(content)).toEqual({
       pageIndex: 0,
       url: null,
     });
-    expect(await instance.getPeakMegabytes()).toBeLessThan(
-      MAX_REFUSAL_MEGABYTES,
-    );
+    expect(await getPeakMegabytes()).toBeLessThan(MAX_REFUSAL_MEGABYTES);
   },
 );
 
 test('a PDF image at the pixel limit gets a preview', async () => {
   const edgePixels = Math.floor(Math.sqrt(MAX_IMAGE_MEGAPIXELS * 1_000_000));
 
-  expect(
-    await renderThumbnail(backend, await createImagePdf(edgePixels)),
-  ).toEqual({ pageIndex: 0, url: expect.any(String) });
+  expect(await renderThumbnail(await createImagePdf(edgePixels))).toEqual({
+    pageIndex: 0,
+    url: expect.any(String),
+  });
 });
 
 test(
   'an instance at full concurrency registers the largest files within its memory',
   { timeout: TIMEOUT_MS },
   async () => {
-    const instance = await startInstance();
     const input = {
       registration: buildRegistration(units.finance.id),
       uploads: [await stageLargestFile()],
@@ -155,7 +145,7 @@ test(
       ),
     );
 
-    expect(await instance.getPeakMegabytes()).toBeLessThan(INSTANCE_MEGABYTES);
+    expect(await getPeakMegabytes()).toBeLessThan(INSTANCE_MEGABYTES);
   },
 );
 

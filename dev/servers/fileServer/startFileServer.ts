@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import { rm } from 'node:fs/promises';
-import { buffer } from 'node:stream/consumers';
 import cors from 'cors';
 import express, { type ErrorRequestHandler } from 'express';
 import { createCacheDirectory } from '../../createCacheDirectory';
@@ -53,7 +52,7 @@ export async function startFileServer({
   const app = express()
     .use(cors({ exposedHeaders: '*', maxAge: 600 }))
     .use(async (request, _response, next) => {
-      request.body = await buffer(request);
+      request.body = Buffer.concat(await request.toArray());
       verifySignature(request, request.body, credentials, getNow());
       next();
     })
