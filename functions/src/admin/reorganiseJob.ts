@@ -1,10 +1,11 @@
 import { FieldPath, type Query } from 'firebase-admin/firestore';
-import pLimit from 'p-limit';
+import pMap from 'p-map';
 import {
   REORGANISE_JOB_KIND,
   type WorkScope,
 } from '../../../domain/admin/workScopes';
 import { PENDING_APPROVALS } from '../../../domain/approvals/PendingApproval';
+import { sumBy } from '../../../domain/common/arrays';
 import type { Job } from '../../../domain/common/Job';
 import { FORM_REQUESTS } from '../../../domain/forms/FormRequest';
 import { isOpen, MAIL_ITEMS } from '../../../domain/mail/MailItem';
@@ -87,7 +88,7 @@ async function countScopes(
   const counts = await Promise.all(
     scopes.map(scope => countDocuments(getScopeQuery(context, scope))),
   );
-  return counts.reduce((sum, count) => sum + count, 0);
+  return sumBy(counts, count => count);
 }
 
 /** Brings mail and approvals in line with the organisation, one page of one scope at each step. */
@@ -109,12 +110,9 @@ export const reorganiseJob = defineJob(
       .select()
       .limit(PAGE_SIZE);
     const { docs } = await (lastId ? query.startAfter(lastId) : query).get();
-    const limit = pLimit(MAX_CONCURRENT_ITEM_COUNT);
-    await Promise.all(
-      docs.map(document =>
-        limit(() => reorganiseDocument(context, job.input, document.id)),
-      ),
-    );
+    await pMap(docs, ({ id }) => reorganiseDocument(context, job.input, id), {
+      concurrency: MAX_CONCURRENT_ITEM_COUNT,
+    });
     const lastOfFullPage = docs[PAGE_SIZE - 1];
     return {
       isDone: false,

@@ -1,5 +1,5 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
-import pLimit from 'p-limit';
+import pMap from 'p-map';
 import {
   DomainError,
   toErrorDetails,
@@ -127,16 +127,13 @@ export const moveManyMail = defineCallable(
   moveManyMailContract,
   { roles: MAIL_ROLES },
   (context, { commandId, items, move }) => {
-    const limitConcurrency = pLimit(BULK_CONCURRENCY);
     const commands = items.map(item => ({
       ...item,
       move,
       commandId: deriveId(context, commandId, item.mailId),
     }));
-    return Promise.all(
-      commands.map(command =>
-        limitConcurrency(executeBulkItem, context, command),
-      ),
-    );
+    return pMap(commands, command => executeBulkItem(context, command), {
+      concurrency: BULK_CONCURRENCY,
+    });
   },
 );

@@ -1,5 +1,6 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
 import type { z } from 'zod';
+import { sumBy } from '../../../domain/common/arrays';
 import { DomainError } from '../../../domain/common/DomainError';
 import type { Attachment } from '../../../domain/files/Attachment';
 import {
@@ -46,10 +47,7 @@ function buildSubmission(
   documents: Attachment[],
 ): LetterSubmission {
   assertAttachmentCount(documents.length);
-  const totalBytes = documents.reduce(
-    (sum, { sizeBytes }) => sum + sizeBytes,
-    0,
-  );
+  const totalBytes = sumBy(documents, ({ sizeBytes }) => sizeBytes);
   if (
     content.channel === 'email' &&
     totalBytes > MAX_EMAIL_MEGABYTES * 1024 * 1024
