@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path, Rect, Svg } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** An envelope whose outline opens into a C, with a seal in the opening. */

@@ -1,20 +1,20 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, type DimensionValue } from 'react-native';
+import { Animated, View, type DimensionValue } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { Stack } from './Stack';
 
 const PULSE_DURATION_MS = 800;
 const PULSE_MIN_OPACITY = 0.45;
+const LINE_HEIGHT = 14;
+const LINE_WIDTHS = ['35%', '85%', '55%'] as const;
 
 interface SkeletonProps {
   width?: DimensionValue;
   height?: DimensionValue;
 }
 
-export function Skeleton({ width = '100%', height = 14 }: SkeletonProps) {
-  const styles = useStyles();
+function usePulsingOpacity(): Animated.Value {
   const isMotionReduced = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(1));
 
@@ -35,6 +35,15 @@ export function Skeleton({ width = '100%', height = 14 }: SkeletonProps) {
     return () => pulse.stop();
   }, [isMotionReduced, opacity]);
 
+  return opacity;
+}
+
+export function Skeleton({
+  width = '100%',
+  height = LINE_HEIGHT,
+}: SkeletonProps) {
+  const styles = useStyles();
+  const opacity = usePulsingOpacity();
   return <Animated.View style={[styles.block, { width, height, opacity }]} />;
 }
 
@@ -42,27 +51,34 @@ export function Skeleton({ width = '100%', height = 14 }: SkeletonProps) {
 export function SkeletonList({ rowCount = 5 }: { rowCount?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const opacity = usePulsingOpacity();
   return (
-    <Stack
+    <Animated.View
       accessible
       role="progressbar"
       aria-label={t('state.loading')}
-      gap="sm"
+      style={[styles.list, { opacity }]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
-        <Stack key={index} gap="smd" style={styles.card}>
-          <Skeleton width="35%" />
-          <Skeleton width="85%" />
-          <Skeleton width="55%" />
-        </Stack>
+        <View key={index} style={styles.card}>
+          {LINE_WIDTHS.map(width => (
+            <View key={width} style={[styles.block, { width }]} />
+          ))}
+        </View>
       ))}
-    </Stack>
+    </Animated.View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
-  block: { borderRadius: radii.sm, backgroundColor: colors.border },
+  list: { gap: spacing.sm },
+  block: {
+    height: LINE_HEIGHT,
+    borderRadius: radii.sm,
+    backgroundColor: colors.border,
+  },
   card: {
+    gap: spacing.smd,
     padding: spacing.md,
     borderRadius: radii.lg,
     borderWidth: sizes.border,

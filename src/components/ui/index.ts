@@ -1,3 +1,4 @@
+// Every module here runs at start-up, so FilterSheet, which loads @gorhom/bottom-sheet, is left out.
 export * from './ActionMenu';
 export * from './Avatar';
 export * from './Badge';
@@ -16,7 +17,6 @@ export * from './EmptyState';
 export * from './ErrorState';
 export * from './Field';
 export * from './FilterPill';
-export * from './FilterSheet';
 export * from './FloatingButton';
 export * from './formFields';
 export * from './Icon';

@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { createLazyComponent } from '../../components/createLazyComponent';
 import { EmptyState } from '../../components/ui';
 import type { useDetailPane } from '../../hooks/useDetailPane';
-import { MailDetailPane } from './MailDetailPane';
+
+const MailDetailPane = createLazyComponent(() =>
+  import('./MailDetailPane').then(module => module.MailDetailPane),
+);
 
 interface SelectedMailPaneProps {
   /** Its selected item is a mail id. */

@@ -9,8 +9,8 @@ import {
   Columns,
   DateField,
   FilterPill,
-  FilterSheet,
 } from '../../components/ui';
+import { FilterSheet } from '../../components/ui/FilterSheet';
 import { useSession } from '../../context/SessionContext';
 import { UnitField } from '../organisation/UnitPicker';
 

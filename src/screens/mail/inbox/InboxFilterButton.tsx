@@ -1,14 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMailOptions } from '../../../components/mail/useMailOptions';
-import { ChoiceField, FilterSheet, IconButton } from '../../../components/ui';
-import { useSession } from '../../../context/SessionContext';
+import { createLazyComponent } from '../../../components/createLazyComponent';
+import { IconButton } from '../../../components/ui';
 import {
   countActiveFilters,
-  NO_INBOX_FILTERS,
   type InboxFilters,
 } from '../../../repositories/mailRepository';
-import { SiteField } from '../../organisation/SitePicker';
+
+const InboxFilterSheet = createLazyComponent(() =>
+  import('./InboxFilterSheet').then(module => module.InboxFilterSheet),
+);
 
 interface InboxFilterButtonProps {
   filters: InboxFilters;
@@ -19,55 +20,27 @@ export function InboxFilterButton({
   filters,
   onChange,
 }: InboxFilterButtonProps) {
-  const { t } = useTranslation(['mail', 'common']);
-  const { siteIds } = useSession().user;
-  const { directions, channels, priorities } = useMailOptions();
-  const [isOpen, setIsOpen] = useState(false);
-  const anyOption = { value: null, label: t('common:filters.any') };
-  const updateFilters = (patch: Partial<InboxFilters>) =>
-    onChange({ ...filters, ...patch });
+  const { t } = useTranslation();
+  // A closed sheet stays mounted, so that it can fade out.
+  const [sheetState, setSheetState] = useState<'unused' | 'open' | 'closed'>(
+    'unused',
+  );
   return (
     <>
       <IconButton
         icon="filter-variant"
-        label={t('common:filters.title')}
+        label={t('filters.title')}
         badgeCount={countActiveFilters(filters)}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setSheetState('open')}
       />
-      <FilterSheet
-        visible={isOpen}
-        onClose={() => setIsOpen(false)}
-        onReset={() => onChange(NO_INBOX_FILTERS)}
-      >
-        <ChoiceField
-          label={t('fields.direction')}
-          options={[anyOption, ...directions]}
-          value={filters.direction}
-          onChange={direction => updateFilters({ direction })}
+      {sheetState !== 'unused' && (
+        <InboxFilterSheet
+          visible={sheetState === 'open'}
+          filters={filters}
+          onChange={onChange}
+          onClose={() => setSheetState('closed')}
         />
-        <ChoiceField
-          label={t('fields.channel')}
-          options={[anyOption, ...channels]}
-          value={filters.channel}
-          onChange={channel => updateFilters({ channel })}
-        />
-        <ChoiceField
-          label={t('fields.priority')}
-          options={[anyOption, ...priorities]}
-          value={filters.priority}
-          onChange={priority => updateFilters({ priority })}
-        />
-        {siteIds.length > 1 && (
-          <SiteField
-            clearable
-            label={t('fields.site')}
-            placeholder={anyOption.label}
-            siteIds={siteIds}
-            value={filters.siteId}
-            onChange={siteId => updateFilters({ siteId })}
-          />
-        )}
-      </FilterSheet>
+      )}
     </>
   );
 }

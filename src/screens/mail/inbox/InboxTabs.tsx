@@ -2,7 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useCallback } from 'react';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SegmentedControl } from '../../../components/ui';
@@ -16,6 +16,8 @@ import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { InboxList, type InboxListProps } from './InboxList';
 
 const Tabs = createBottomTabNavigator<Record<InboxTab, undefined>>();
+// The navigator calls a screen's render callback on each of its own renders.
+const MemoizedInboxList = memo(InboxList);
 
 function InboxTabBar({
   state,
@@ -59,7 +61,7 @@ export function InboxTabs(listProps: Omit<InboxListProps, 'tab'>) {
     >
       {INBOX_TABS.map(tab => (
         <Tabs.Screen key={tab} name={tab}>
-          {() => <InboxList tab={tab} {...listProps} />}
+          {() => <MemoizedInboxList tab={tab} {...listProps} />}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
