@@ -7,25 +7,12 @@ import {
   type TemplateDefinition,
 } from '../../../domain/forms/FormTemplate';
 import { buildSearchable } from '../../../domain/organisation/Searchable';
-import { SITES } from '../../../domain/organisation/Site';
+import { assertAdminOfEverySite } from '../admin/assertAdminOfEverySite';
 import { countDocuments } from '../admin/createOrganisationDraft';
 import { getCollection, getDocumentRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runTransactionalCommand } from '../runtime/runCommand';
-import type { CallContext, WorkContext } from '../runtime/Services';
-
-/** Every site shares the templates, and a template decides who reads its forms. */
-async function assertAdminOfEverySite({
-  caller,
-  firestore,
-}: CallContext): Promise<void> {
-  if (
-    caller.siteIds.length <
-    (await countDocuments(getCollection(firestore, SITES)))
-  ) {
-    throw new DomainError('admin.needsEverySite');
-  }
-}
+import type { WorkContext } from '../runtime/Services';
 
 async function assertUnitsExist(
   { directory }: WorkContext,

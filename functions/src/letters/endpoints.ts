@@ -9,6 +9,7 @@ import {
   type LetterTemplate,
 } from '../../../domain/letters/LetterTemplate';
 import { buildSearchable } from '../../../domain/organisation/Searchable';
+import { assertAdminOfEverySite } from '../admin/assertAdminOfEverySite';
 import { getDocumentRef } from '../runtime/collections';
 import { defineCallable, type Endpoint } from '../runtime/Endpoint';
 import { deriveId, runCommand } from '../runtime/runCommand';
@@ -31,6 +32,7 @@ const saveLetterTemplate = defineCallable(
   { roles: ['admin'] },
   (callContext, { commandId, target, fields }) =>
     runCommand(callContext, commandId, async context => {
+      await assertAdminOfEverySite(context);
       const precondition = target && (await checkVersion(context, target));
       const id = target?.id ?? deriveId(context, commandId, 'letterTemplate');
       const template = {
@@ -62,6 +64,7 @@ const deleteLetterTemplate = defineCallable(
   { roles: ['admin'] },
   (callContext, { commandId, target }) =>
     runCommand(callContext, commandId, async context => {
+      await assertAdminOfEverySite(context);
       const precondition = await checkVersion(context, target);
       return {
         stage(batch: WriteBatch) {

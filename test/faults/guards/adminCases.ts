@@ -25,6 +25,10 @@ const SITE_ADMINS = {
   roles: ADMINS,
   otherSite: 'admin.outsideOwnSites',
 } as const;
+const ADMIN_OF_EVERY_SITE = {
+  roles: ADMINS,
+  otherSite: 'admin.needsEverySite',
+} as const;
 const ANY_ADMIN = { roles: ADMINS, otherSite: NO_SITE_RECORD };
 const PUBLIC = { roles: null, otherSite: NO_SITE_RECORD };
 const SITES_CSV = 'code,name,timeZone\nHQ1,Headquarters,UTC\n';
@@ -83,11 +87,9 @@ export async function createOrganisationCases({
         siteIds: [sites.branch.id],
       },
     }),
-    defineCase(
-      contracts.saveSettingsContract,
-      { roles: ADMINS, otherSite: 'admin.needsEverySite' },
-      { settings: DEFAULT_ORGANISATION_SETTINGS },
-    ),
+    defineCase(contracts.saveSettingsContract, ADMIN_OF_EVERY_SITE, {
+      settings: DEFAULT_ORGANISATION_SETTINGS,
+    }),
     defineCase(contracts.countOpenWorkContract, SITE_ADMINS, {
       userId: users.processor.id,
     }),
@@ -152,8 +154,8 @@ export async function createLetterTemplateCases({
     input,
   );
   return [
-    defineCase(saveLetterTemplateContract, ANY_ADMIN, input),
-    defineCase(deleteLetterTemplateContract, ANY_ADMIN, {
+    defineCase(saveLetterTemplateContract, ADMIN_OF_EVERY_SITE, input),
+    defineCase(deleteLetterTemplateContract, ADMIN_OF_EVERY_SITE, {
       target: { id: templateId, version: 1 },
     }),
   ];

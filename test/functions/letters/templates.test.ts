@@ -1,13 +1,15 @@
 import { expect, test } from 'vitest';
+import { buildUser } from '../../../dev/backend/builders';
 import {
   deleteLetterTemplateContract,
   saveLetterTemplateContract,
 } from '../../../domain/letters/contracts';
 import { LETTER_TEMPLATES } from '../../../domain/letters/LetterTemplate';
+import { USERS } from '../../../domain/organisation/User';
 import { getOutcome } from '../../support/getOutcome';
 import { setUpBackend } from '../../support/setUpBackend';
 
-const { backend, users } = await setUpBackend();
+const { backend, units, users } = await setUpBackend();
 
 function saveTemplate(
   target: { id: string; version: number } | null,
@@ -51,6 +53,14 @@ test('an unknown merge field is refused', async () => {
 test('a manager cannot save a template', async () => {
   expect(await getOutcome(saveTemplate(null, 'Madam,', users.manager))).toBe(
     'common.forbidden',
+  );
+});
+
+test('an admin of only some sites cannot save a template', async () => {
+  const siteAdmin = buildUser(units.branch, { role: 'admin' });
+  await backend.putDocuments(USERS, [siteAdmin]);
+  expect(await getOutcome(saveTemplate(null, 'Madam,', siteAdmin))).toBe(
+    'admin.needsEverySite',
   );
 });
 

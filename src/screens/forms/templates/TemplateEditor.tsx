@@ -25,11 +25,9 @@ import {
   SplitView,
   TextField,
 } from '../../../components/ui';
-import { useSession } from '../../../context/SessionContext';
+import { useTemplateLockMessage } from '../../../hooks/admin/useTemplateLockMessage';
 import { useIssueResolver } from '../../../hooks/forms/useIssueResolver';
-import { useCappedCount } from '../../../hooks/useCappedCount';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { buildSiteSearch } from '../../../repositories/organisation/siteRepository';
 import { useLayout } from '../../../theme/useLayout';
 import { EditorFrame } from '../../admin/EditorFrame';
 import type { EditorProps } from '../../admin/EditorLoader';
@@ -47,16 +45,6 @@ interface TemplateEditorProps extends EditorProps<FormTemplate> {
   startingKind: FormKind;
 }
 
-/** Tells an admin of only some sites, before they type, that the server will refuse the save. */
-function useLockMessage(): string | false {
-  const { t } = useTranslation('admin');
-  const { siteIds } = useSession().user;
-  const siteCount = useCappedCount(
-    buildSiteSearch({ includesInactive: true }, '').listQuery,
-  );
-  return siteIds.length < (siteCount ?? 0) && t('errors.needsEverySite');
-}
-
 export function TemplateEditor({
   title,
   stored,
@@ -67,7 +55,7 @@ export function TemplateEditor({
   const { t } = useTranslation('forms');
   const language = useLanguage();
   const { isWide } = useLayout();
-  const lockMessage = useLockMessage();
+  const lockMessage = useTemplateLockMessage();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const [target] = useState(
     stored && { id: stored.id, version: stored.version },

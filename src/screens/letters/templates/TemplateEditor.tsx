@@ -17,10 +17,12 @@ import {
   FormChoiceField,
   FormTextField,
   IconButton,
+  Notice,
   Screen,
   showToast,
   useConfirm,
 } from '../../../components/ui';
+import { useTemplateLockMessage } from '../../../hooks/admin/useTemplateLockMessage';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useCommand } from '../../../hooks/useCommand';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
@@ -40,6 +42,7 @@ export function TemplateEditor({ template, onConflict }: TemplateEditorProps) {
   const confirm = useConfirm();
   const language = useLanguage();
   const languages = useLanguageOptions();
+  const lockMessage = useTemplateLockMessage();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: template ?? { name: '', language, subject: '', body: '' },
     resolver: zodResolver(letterTemplateSchema),
@@ -85,7 +88,8 @@ export function TemplateEditor({ template, onConflict }: TemplateEditorProps) {
       title={t(template ? 'templates.edit' : 'templates.new')}
       onBack={navigation.goBack}
       actions={
-        template && (
+        template &&
+        !lockMessage && (
           <IconButton
             icon="trash-can-outline"
             label={t('common:actions.delete')}
@@ -95,14 +99,20 @@ export function TemplateEditor({ template, onConflict }: TemplateEditorProps) {
         )
       }
       footer={
-        <>
-          <ErrorNotice error={saving.error ?? deletion.error} />
-          <Button
-            label={t('common:actions.save')}
-            busy={saving.isPending}
-            onPress={handleSubmit(fields => saving.mutate({ target, fields }))}
-          />
-        </>
+        lockMessage ? (
+          <Notice icon="lock-outline" message={lockMessage} />
+        ) : (
+          <>
+            <ErrorNotice error={saving.error ?? deletion.error} />
+            <Button
+              label={t('common:actions.save')}
+              busy={saving.isPending}
+              onPress={handleSubmit(fields =>
+                saving.mutate({ target, fields }),
+              )}
+            />
+          </>
+        )
       }
     >
       <Columns>
