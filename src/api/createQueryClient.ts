@@ -1,7 +1,5 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
-
-/** The first element of the query key of every count. */
-export const COUNT_QUERY_KEY = 'count';
+import { scheduleRecount } from './scheduleRecount';
 
 /** Nothing retries or pauses by itself: a failure reaches the screen, which offers Retry. */
 export function createQueryClient(): QueryClient {
@@ -15,9 +13,7 @@ export function createQueryClient(): QueryClient {
       mutations: { retry: false, networkMode: 'always' },
     },
     mutationCache: new MutationCache({
-      onSuccess: () => {
-        queryClient.invalidateQueries({ queryKey: [COUNT_QUERY_KEY] });
-      },
+      onSuccess: () => scheduleRecount(queryClient),
     }),
   });
   return queryClient;

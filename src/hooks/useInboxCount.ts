@@ -9,6 +9,10 @@ import { useCappedCount } from './useCappedCount';
 export function useInboxCount(
   tab: InboxTab = 'ToProcess',
   filters?: InboxFilters,
+  options?: { isVisible: boolean },
 ): number | undefined {
-  return useCappedCount(buildInboxQuery(useSession().user, tab, filters));
+  return useCappedCount(
+    buildInboxQuery(useSession().user, tab, filters),
+    options,
+  );
 }

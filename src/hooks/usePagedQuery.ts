@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { COUNT_QUERY_KEY } from '../api/createQueryClient';
+import { scheduleRecount } from '../api/scheduleRecount';
 import { useFirestore } from '../context/FirebaseContext';
 import { getListKey } from '../repositories/cacheKeys';
 import type { ListQuery } from '../repositories/ListQuery';
@@ -48,9 +48,7 @@ export function usePagedQuery<Row>(
           const list = watchRows(firestore, stableQuery, pageSize, {
             ...observer,
             onChange: () =>
-              queryClient.invalidateQueries({
-                queryKey: [COUNT_QUERY_KEY, stableQuery.collection.name],
-              }),
+              scheduleRecount(queryClient, stableQuery.collection.name),
           });
           listRef.current = list;
           return () => list.close();

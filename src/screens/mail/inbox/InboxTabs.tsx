@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,10 +27,11 @@ function InboxTabBar({
 }: BottomTabBarProps & { filters: InboxFilters }) {
   const { t } = useTranslation('mail');
   const styles = useStyles();
+  const isVisible = useIsFocused();
   const counts = {
-    ToProcess: useInboxCount('ToProcess', filters),
-    AssignedByMe: useInboxCount('AssignedByMe', filters),
-    Closed: useInboxCount('Closed', filters),
+    ToProcess: useInboxCount('ToProcess', filters, { isVisible }),
+    AssignedByMe: useInboxCount('AssignedByMe', filters, { isVisible }),
+    Closed: useInboxCount('Closed', filters, { isVisible }),
   };
   return (
     <View style={styles.tabBar}>
