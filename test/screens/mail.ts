@@ -210,6 +210,22 @@ export const scenes: Scene[] = [
     prepare: openFirstRow,
   },
   {
+    name: 'approve-form',
+    user: 'manager',
+    path: '/approvals',
+    prepare: async (page, { translate }) => {
+      const label = translate('approvals:decision.approved.label');
+      await page
+        .getByRole('button', { name: `${label} FRM` })
+        .first()
+        .click();
+      // The year of the leave's dates, as a word of its own.
+      await getSheet(page, label)
+        .getByText(/ \d{4} /)
+        .waitFor();
+    },
+  },
+  {
     name: 'deputy',
     user: 'manager',
     path: '/deputy',

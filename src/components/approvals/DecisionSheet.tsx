@@ -4,7 +4,13 @@ import { CommentSheet, type CommentSheetProps } from '../mail/CommentSheet';
 
 interface DecisionSheetProps extends Pick<
   CommentSheetProps,
-  'subtitle' | 'description' | 'busy' | 'error' | 'onSubmit' | 'onClose'
+  | 'subtitle'
+  | 'children'
+  | 'description'
+  | 'busy'
+  | 'error'
+  | 'onSubmit'
+  | 'onClose'
 > {
   outcome: DecisionOutcome;
 }

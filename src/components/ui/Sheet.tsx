@@ -30,6 +30,7 @@ export function Sheet({
         <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />
         {scroll ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}

@@ -13,6 +13,7 @@ export function TextField({
   error,
   hint,
   optional,
+  onSubmitEditing,
   ...inputProps
 }: TextFieldProps) {
   const inputRef = useRef<TextInput>(null);
@@ -30,7 +31,9 @@ export function TextField({
         accessibilityHint={error ?? hint}
         invalid={Boolean(error)}
         submitBehavior={inputProps.multiline ? 'newline' : 'submit'}
-        onSubmitEditing={inputProps.multiline ? undefined : focusNext}
+        onSubmitEditing={
+          onSubmitEditing ?? (inputProps.multiline ? undefined : focusNext)
+        }
         {...inputProps}
       />
     </Field>

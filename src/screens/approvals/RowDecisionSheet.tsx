@@ -3,6 +3,9 @@ import type { DecisionOutcome } from '../../../domain/approvals/Approval';
 import type { PendingApproval } from '../../../domain/approvals/PendingApproval';
 import type { MailState } from '../../../domain/mail/contracts';
 import { DecisionSheet } from '../../components/approvals/DecisionSheet';
+import { useFormText } from '../../components/forms/useFormText';
+import { LabelValue } from '../../components/ui';
+import { useFormRequest } from '../../hooks/forms/useFormRequest';
 import { useDecideApproval } from '../../hooks/useDecideApproval';
 import type { DecideApproval } from '../../usecases/approvals/DecideApproval';
 import { useApprovalToast } from '../mail/moves/useApprovalToast';
@@ -15,6 +18,16 @@ export interface RowDecision {
 interface RowDecisionSheetProps extends RowDecision {
   decide: DecideApproval;
   onClose: () => void;
+}
+
+/** The dates or the amount, so that a form can be decided without opening it. */
+function FormSummary({ approval }: Pick<RowDecision, 'approval'>) {
+  const { summarizeForm } = useFormText();
+  const form = useFormRequest(approval.id).data;
+  const summary = form && summarizeForm(form);
+  return summary ? (
+    <LabelValue label={approval.requesterName} value={summary} />
+  ) : null;
 }
 
 export function RowDecisionSheet({
@@ -50,6 +63,8 @@ export function RowDecisionSheet({
         mutate({ approval, outcome, comment }, { onSuccess: handleDecided })
       }
       onClose={onClose}
-    />
+    >
+      {approval.subjectType === 'form' && <FormSummary approval={approval} />}
+    </DecisionSheet>
   );
 }

@@ -68,15 +68,17 @@ export function EditContactSheet({ entry, onSaved, onClose }: EntrySheetProps) {
     }
   }
 
+  const saveContact = handleSubmit(contact =>
+    editing.mutate({ correspondentId: entry.id, contact }),
+  );
+
   const footer = (
     <>
       <ErrorNotice error={editing.error} />
       <Button
         label={t('common:actions.save')}
         busy={editing.isPending}
-        onPress={handleSubmit(contact =>
-          editing.mutate({ correspondentId: entry.id, contact }),
-        )}
+        onPress={saveContact}
       />
     </>
   );
@@ -98,6 +100,9 @@ export function EditContactSheet({ entry, onSaved, onClose }: EntrySheetProps) {
           name={field}
           label={t(`mail:fields.${field}`)}
           autoCorrect={false}
+          onSubmitEditing={
+            field === CONTACT_FIELDS.at(-1) ? () => saveContact() : undefined
+          }
           {...INPUT_PROPS[field]}
         />
       ))}
