@@ -103,6 +103,14 @@ export function useMailRecord(mailId: string | null): MailRecordResult {
     normal.error !== null && normal.error.kind !== 'unavailable';
   useEvictMail(mailId && (envelope || isRefused) ? [mailId] : []);
 
+  // When an open item becomes restricted, its refusal can arrive without the summary's update.
+  const reloadSummary = summary.retry;
+  useEffect(() => {
+    if (isRefused) {
+      reloadSummary();
+    }
+  }, [isRefused, reloadSummary]);
+
   if (envelope) {
     return {
       ...restricted,

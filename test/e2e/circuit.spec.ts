@@ -319,3 +319,23 @@ test('from an open item, approving takes at most 2 taps', async ({
   expect(tapCount).toBeLessThanOrEqual(2);
   expect((await mail.getItem(reply.mailId)).status).toBe('dispatched');
 });
+
+test('a manager keeps reading an item that is corrected to restricted', async ({
+  app,
+  backend,
+  users,
+  units,
+}) => {
+  const mail = createMailClient(backend);
+  const { mailId } = await mail.registerMail(users.clerk, units.finance.id);
+  const page = await app.openAs(users.manager, { path: `/mail/${mailId}` });
+  await expect(getButton(page, 'Assign')).toBeEnabled();
+
+  await mail.moveMail(users.clerk, mailId, {
+    action: 'correct',
+    details: { ...(await mail.getItem(mailId)), confidentiality: 'restricted' },
+  });
+
+  await expect(getVisibleText(page, 'Restricted')).toBeVisible();
+  await expect(getButton(page, 'Assign')).toBeEnabled();
+});
