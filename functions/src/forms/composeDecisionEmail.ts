@@ -19,12 +19,12 @@ const translate = createTranslator({
       'There you can also name a deputy for the days that you are away.',
   },
   fr: {
-    approvedSubject: 'Demande validée : {{templateName}} {{reference}}',
+    approvedSubject: 'Demande approuvée : {{templateName}} {{reference}}',
     rejectedSubject: 'Demande refusée : {{templateName}} {{reference}}',
     greeting: 'Bonjour {{name}},',
     introduction:
       'Votre demande {{reference}} ({{templateName}}) a reçu une décision.',
-    approved: 'Validée par {{name}}',
+    approved: 'Approuvée par {{name}}',
     rejected: 'Refusée par {{name}}',
     onBehalfOf: '{{name}} pour le compte de {{principal}}',
     approvedHint:

@@ -1,8 +1,11 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** From this font scale on, three labels no longer fit across a phone. */
+const WRAPPING_FONT_SCALE = 1.3;
 
 interface SegmentedControlProps<Value extends string> {
   /** Read by screen readers. */
@@ -20,8 +23,13 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const canWrap = useWindowDimensions().fontScale >= WRAPPING_FONT_SCALE;
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, canWrap && styles.wrapping]}
+    >
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -59,6 +67,7 @@ const useStyles = createThemedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceAlt,
   },
+  wrapping: { flexWrap: 'wrap' },
   segment: {
     flexGrow: 1,
     flexShrink: 1,
