@@ -13,6 +13,7 @@ export interface Attachment extends StoredFile, AttachmentParent {
   purpose: AttachmentPurpose;
   ocrText: string | null;
   uploadedBy: string;
+  /** Files added together are one millisecond apart, so that this field gives their order. */
   uploadedAt: number;
 }
 

@@ -51,14 +51,14 @@ export function acceptUploads(
   purpose: AttachmentPurpose = 'document',
 ): Promise<Attachment[]> {
   return Promise.all(
-    uploads.map(async upload => ({
+    uploads.map(async (upload, index) => ({
       ...(await limitTransfers(storeUpload, context, parent, upload)),
       parentType: parent.parentType,
       parentId: parent.parentId,
       purpose,
       ocrText: upload.ocrText,
       uploadedBy: context.caller.id,
-      uploadedAt: context.now,
+      uploadedAt: context.now + index,
     })),
   );
 }

@@ -2,7 +2,7 @@ import { isPresent } from '../../../../domain/common/arrays';
 import type { Attachment } from '../../../../domain/files/Attachment';
 import type { IntakeEntry } from '../../../../domain/intake/IntakeEntry';
 
-/** The item shares the entry's stored files. `uploadedAt` rises by one, so that they list in the message's order. */
+/** The item shares the entry's stored files. */
 export function buildAttachments(
   { files, originalMessage }: Pick<IntakeEntry, 'files' | 'originalMessage'>,
   { mailId, userId, now }: { mailId: string; userId: string; now: number },
