@@ -14,6 +14,9 @@ const PROJECTS = [
     name: 'integration',
     include: ['test/**/*.test.{ts,tsx}'],
     exclude: [SEPARATE_DIRECTORIES],
+    // Each file has its own backend, so files can share a worker and load the server's modules once.
+    isolate: false,
+    restoreMocks: true,
     ...BACKEND_OPTIONS,
   },
   { name: 'peers', include: ['test/peers/**/*.test.ts'], ...BACKEND_OPTIONS },

@@ -66,6 +66,8 @@ runMain(async () => {
   if (suite.needsBrowser) {
     findChromium();
   }
+  // In a short run on few cores, Java's optimising compiler and parallel collector take processor time from the tests.
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   await ensureEmulators();
 
   const checkIndexes = startIndexCheck();

@@ -24,6 +24,7 @@ import {
   JBIG2_ENCODING,
 } from './oversizedFiles';
 import { startFunctionsProcess } from './processes/startFunctionsProcess';
+import { addRetries } from './crashes/startKillableBackend';
 
 const TIMEOUT_MS = 400_000;
 /** Decoding an image of this size takes 1.2 GB or more. */
@@ -37,7 +38,7 @@ const INSTANCE_MEGABYTES = { '2GiB': 2_048 }[memory];
 const { backend, users, units } = await setUpBackend({ triggersJobs: false });
 
 const { server, client } = await startFunctionsProcess(backend);
-const instance = { ...backend, ...client };
+const instance = { ...backend, ...addRetries(client) };
 
 /** The peak since the process started, so the tests run from the lowest limit to the highest. */
 async function getPeakMegabytes(): Promise<number> {

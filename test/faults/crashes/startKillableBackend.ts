@@ -36,7 +36,7 @@ export function retryUntilAnswered<Result>(
 }
 
 /** Every attempt of a call carries the same command id. */
-function addRetries(client: FunctionsClient): FunctionsClient {
+export function addRetries(client: FunctionsClient): FunctionsClient {
   return {
     ...client,
     call(caller, contract, input) {
