@@ -1,3 +1,4 @@
+import { ATTACHMENTS } from '../../domain/files/Attachment';
 import {
   moveMailContract,
   registerMailContract,
@@ -9,6 +10,7 @@ import type {
   LetterContentInput,
   RegistrationInput,
 } from '../../domain/mail/schemas';
+import { toMailTarget } from '../../domain/mail/MailTarget';
 import type { DocumentAccess } from './createDocumentAccess';
 import type {
   Caller,
@@ -55,10 +57,8 @@ export function buildLetterContent(
 /** Shorthands for the mail functions. Each command is sent with the item's current version. */
 export function createMailClient(backend: FunctionsClient & DocumentAccess) {
   const getItem = (mailId: string) => backend.getDocument(MAIL_ITEMS, mailId);
-  const getTarget = async (mailId: string) => ({
-    mailId,
-    version: (await getItem(mailId)).version,
-  });
+  const getTarget = async (mailId: string) =>
+    toMailTarget(await getItem(mailId));
   const stageFiles = (caller: Caller, files: FileContent[]) =>
     Promise.all(files.map(file => stageUpload(backend, caller, file)));
 
@@ -79,6 +79,12 @@ export function createMailClient(backend: FunctionsClient & DocumentAccess) {
   return {
     getItem,
     getTarget,
+    async listAttachments(mailId: string) {
+      const { attachmentIds } = await getItem(mailId);
+      return Promise.all(
+        attachmentIds.map(id => backend.getDocument(ATTACHMENTS, id)),
+      );
+    },
     async registerMail(
       caller: Caller,
       ownerUnitId: string,

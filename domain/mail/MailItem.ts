@@ -105,6 +105,8 @@ export interface MailItem extends IssuedReference, MailOwnership, MailDetails {
   emailThread: EmailThread | null;
   /** Attachments whose purpose is `document`. */
   attachmentCount: number;
+  /** Of every purpose, in the order in which they were added. */
+  attachmentIds: string[];
 
   status: MailStatus;
   assigneeId: string | null;

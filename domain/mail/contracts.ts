@@ -8,17 +8,14 @@ import {
   stagedUploadsSchema,
 } from '../files/StagedUpload';
 import type { Channel, DispatchState, MailItem, MailStatus } from './MailItem';
+import { mailTargetSchema } from './MailTarget';
 import { bulkMoveSchema, moveSchema } from './Move';
 import type { RoutingEvent } from './RoutingEvent';
 import { letterContentSchema, registrationSchema } from './schemas';
 
 export const MAX_BULK_ITEM_COUNT = 200;
 
-const versionedMailSchema = z.object({
-  mailId: idSchema,
-  version: z.int().positive(),
-});
-const mailCommandSchema = versionedMailSchema.extend({
+const mailCommandSchema = mailTargetSchema.extend({
   commandId: commandIdSchema,
 });
 
@@ -88,7 +85,7 @@ export const moveManyMailContract = defineContract<BulkMoveResult[]>()(
   'moveManyMail',
   z.object({
     commandId: commandIdSchema,
-    items: z.array(versionedMailSchema).min(1).max(MAX_BULK_ITEM_COUNT),
+    items: z.array(mailTargetSchema).min(1).max(MAX_BULK_ITEM_COUNT),
     move: bulkMoveSchema,
   }),
 );
@@ -99,8 +96,8 @@ export const submitLetterContract = defineContract<MailState>()(
   z.object({
     commandId: commandIdSchema,
     target: z.discriminatedUnion('kind', [
-      versionedMailSchema.extend({ kind: z.literal('reply') }),
-      versionedMailSchema.extend({
+      mailTargetSchema.extend({ kind: z.literal('reply') }),
+      mailTargetSchema.extend({
         kind: z.literal('revision'),
         removedAttachmentIds: z
           .array(idSchema)

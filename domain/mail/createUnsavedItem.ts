@@ -20,6 +20,7 @@ export function createUnsavedItem(
     paperLabel: null,
     emailThread: null,
     attachmentCount: 0,
+    attachmentIds: [],
     status: 'registered',
     assigneeId: null,
     assigneeName: null,

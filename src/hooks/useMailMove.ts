@@ -7,6 +7,7 @@ import {
   type MailState,
 } from '../../domain/mail/contracts';
 import type { MoveInput } from '../../domain/mail/Move';
+import { toMailTarget } from '../../domain/mail/MailTarget';
 import { TRANSFER_TIMEOUT_MS } from '../api/timeouts';
 import type { LocalFile } from '../services/LocalFile';
 import { useCommand } from './useCommand';
@@ -30,7 +31,7 @@ export function useMailMove(
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   const submitWithUploads = useSubmitWithUploads();
-  const [initialVersion] = useState(item.version);
+  const [{ version: initialVersion, readHints }] = useState(toMailTarget(item));
   const seenVersion = useRef<number | null>(initialVersion);
 
   const mutation = useMutation<MailState, DomainError, MoveRequest>({
@@ -41,6 +42,7 @@ export function useMailMove(
         command.mutateAsync({
           mailId: item.id,
           version,
+          readHints,
           move: move.action === 'correct' ? { ...move, uploads } : move,
         }),
       );

@@ -17,7 +17,6 @@ import { JOBS } from '../../domain/common/Job';
 import { submitLetterContract } from '../../domain/mail/contracts';
 import indexConfig from '../../firestore.indexes.json';
 import { MAX_JOB_ATTEMPT_COUNT } from '../../functions/src/jobs/runJob';
-import { listMailAttachments } from '../../functions/src/mail/mailAttachments';
 import { runCommand } from '../../functions/src/runtime/runCommand';
 import { createWorkContext } from '../../functions/src/runtime/Services';
 import { indexMailItem } from '../../functions/src/search/indexMailItem';
@@ -104,7 +103,7 @@ test('the sweep deletes the file that a revision removed, and keeps the other', 
     units.finance.id,
     { files },
   );
-  const [removed, kept] = await listMailAttachments(backend.services, mailId);
+  const [removed, kept] = await mail.listAttachments(mailId);
   const { version } = await mail.moveMail(users.processor, mailId, {
     action: 'recall',
   });

@@ -2,7 +2,7 @@ import { composeEmail } from '../../../domain/letters/composeEmail';
 import type { MailItem } from '../../../domain/mail/MailItem';
 import type { Email } from '../email/Mailer';
 import { readStoredFile } from '../files/storedFiles';
-import type { Services } from '../runtime/Services';
+import type { Services, WorkContext } from '../runtime/Services';
 import { listMailAttachments } from './mailAttachments';
 
 /** The same for every attempt, so that a bounce or an answer can be traced to the item. */
@@ -14,7 +14,7 @@ export function getLetterMessageId(
 }
 
 export async function buildLetterEmail(
-  services: Services,
+  context: WorkContext,
   item: MailItem,
 ): Promise<Email> {
   if (!item.letter || !item.correspondentEmail) {
@@ -22,19 +22,16 @@ export async function buildLetterEmail(
       `letter or correspondentEmail is null for mailId=${item.id}`,
     );
   }
-  const attachments =
-    item.attachmentCount > 0
-      ? await listMailAttachments(services, item.id)
-      : [];
+  const attachments = await listMailAttachments(context, item);
   const documents = attachments.filter(({ purpose }) => purpose === 'document');
   return {
     ...composeEmail(item, item.letter),
     to: { name: item.correspondentName, address: item.correspondentEmail },
     fromName: item.letter.letterhead.organisationName,
     attachments: await Promise.all(
-      documents.map(document => readStoredFile(services, document)),
+      documents.map(document => readStoredFile(context, document)),
     ),
-    messageId: getLetterMessageId(services, item.id),
+    messageId: getLetterMessageId(context, item.id),
     references: item.emailThread?.references,
     isAutomatic: false,
   };

@@ -10,6 +10,7 @@ import {
 import { authorizeMove } from '../../../domain/mail/permissions';
 import { markUnconfirmed } from '../files/markUnconfirmed';
 import { removeAttachmentFiles } from '../files/removeAttachmentFiles';
+import { REGISTERED_ENTRIES } from '../intake/tray/entryStore';
 import { planReturnToTray } from '../intake/tray/planReturnToTray';
 import { getDocumentRef } from '../runtime/collections';
 import { defineCallable } from '../runtime/Endpoint';
@@ -17,9 +18,9 @@ import { runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
 import {
   listMailAttachments,
+  prefetchAttachments,
   stageRemovedAttachments,
 } from './mailAttachments';
-import { prefetchMailItem } from './mailStore';
 import { stageMailDeletion } from './stageMailChanges';
 
 function buildCancelledReference(
@@ -52,7 +53,14 @@ function buildCancelledReference(
 /** The item's events stay: they hold no content, and they include the log of restricted views. */
 export const deleteMail = defineCallable(
   deleteMailContract,
-  { roles: ['clerk'], prefetch: prefetchMailItem },
+  {
+    roles: ['clerk'],
+    prefetch(reader, target) {
+      reader.prefetch(MAIL_ITEMS, target.mailId);
+      reader.prefetch(REGISTERED_ENTRIES, target.mailId);
+      prefetchAttachments(reader, target);
+    },
+  },
   async (callContext, { commandId, mailId, version }) => {
     let orphanedFiles: Attachment[] = [];
     await runCommand(callContext, commandId, async context => {
@@ -65,7 +73,7 @@ export const deleteMail = defineCallable(
         context.now,
       );
       const [attachments, stageReturnToTray] = await Promise.all([
-        listMailAttachments(context, mailId),
+        listMailAttachments(context, item),
         planReturnToTray(context, item),
       ]);
       // A tray entry shares its stored files with the item.

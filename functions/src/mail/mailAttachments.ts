@@ -1,26 +1,43 @@
 import type { WriteBatch } from 'firebase-admin/firestore';
+import { isPresent } from '../../../domain/common/arrays';
 import { ATTACHMENTS, type Attachment } from '../../../domain/files/Attachment';
+import type { MailChange } from '../../../domain/mail/MailChange';
+import type { MailItem } from '../../../domain/mail/MailItem';
+import type { MailTarget } from '../../../domain/mail/MailTarget';
+import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { stageReadAttachmentsJob } from '../reading/readAttachmentsJob';
-import {
-  getCollection,
-  getDocumentRef,
-  listDocuments,
-} from '../runtime/collections';
-import type { Services, WorkContext } from '../runtime/Services';
+import { getDocumentRef } from '../runtime/collections';
+import type { DocumentReader } from '../runtime/DocumentReader';
+import type { WorkContext } from '../runtime/Services';
 
-/** In the order in which they were added. */
+export function prefetchAttachments(
+  reader: DocumentReader,
+  { readHints }: MailTarget,
+): void {
+  readHints?.attachmentIds.forEach(id => reader.prefetch(ATTACHMENTS, id));
+}
+
+/** In the order in which they were added. One removed since `item` was read is left out. */
 export async function listMailAttachments(
-  { firestore }: Services,
-  mailId: string,
+  { reader }: WorkContext,
+  item: MailItem,
 ): Promise<Attachment[]> {
-  const attachments = await listDocuments(
-    getCollection(firestore, ATTACHMENTS)
-      .where('parentType', '==', 'mail')
-      .where('parentId', '==', mailId),
+  const attachments = await Promise.all(
+    item.attachmentIds.map(id => reader.find(ATTACHMENTS, id)),
   );
-  return attachments.sort(
-    (first, second) => first.uploadedAt - second.uploadedAt,
-  );
+  return attachments.filter(isPresent);
+}
+
+/** Makes `attachments` the item's complete list, and indexes their text. */
+export function setAttachments(
+  change: MailChange,
+  attachments: Attachment[],
+): MailChange {
+  const after = {
+    ...change.after,
+    attachmentIds: attachments.map(({ id }) => id),
+  };
+  return indexMailChange({ ...change, after }, attachments);
 }
 
 export function stageNewAttachments(

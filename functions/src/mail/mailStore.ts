@@ -2,6 +2,7 @@ import type { MailState } from '../../../domain/mail/contracts';
 import type { MailChange } from '../../../domain/mail/MailChange';
 import { MAIL_ITEMS, type MailItem } from '../../../domain/mail/MailItem';
 import type { MailPair } from '../../../domain/mail/moves/MoveContext';
+import type { MailTarget } from '../../../domain/mail/MailTarget';
 import { retryOnContention } from '../runtime/contention';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import type { WorkContext } from '../runtime/Services';
@@ -9,9 +10,10 @@ import { stageMailChanges } from './stageMailChanges';
 
 export function prefetchMailItem(
   reader: DocumentReader,
-  input: { mailId: string },
+  target: Omit<MailTarget, 'version'>,
 ): void {
-  reader.prefetch(MAIL_ITEMS, input.mailId);
+  reader.prefetch(MAIL_ITEMS, target.mailId);
+  reader.prefetch(MAIL_ITEMS, target.readHints?.pairedMailId);
 }
 
 export async function loadMailPair(

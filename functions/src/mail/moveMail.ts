@@ -14,26 +14,29 @@ import {
 import type { Move } from '../../../domain/mail/Move';
 import { applyMove } from '../../../domain/mail/moves/applyMove';
 import { authorizeMove } from '../../../domain/mail/permissions';
-import { UNITS } from '../../../domain/organisation/Unit';
 import { MAIL_ROLES, USERS } from '../../../domain/organisation/User';
-import { indexMailChange } from '../../../domain/search/SearchEntry';
+import type { MailTarget } from '../../../domain/mail/MailTarget';
 import { acceptUploads } from '../files/acceptUploads';
+import { prefetchUnit } from '../runtime/createDirectory';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { logFailure } from '../runtime/logFailure';
 import { deriveId, runCommand } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
-import { listMailAttachments, stageNewAttachments } from './mailAttachments';
+import {
+  listMailAttachments,
+  prefetchAttachments,
+  setAttachments,
+  stageNewAttachments,
+} from './mailAttachments';
 import { loadMailPair, prefetchMailItem, toMailState } from './mailStore';
 import { sendIfReady } from './sendMail';
 import { stageMailChanges } from './stageMailChanges';
 
 const BULK_CONCURRENCY = 10;
 
-interface MoveCommand {
+interface MoveCommand extends MailTarget {
   commandId: string;
-  mailId: string;
-  version: number;
   move: Move;
 }
 
@@ -70,9 +73,9 @@ function executeMove(
       rule,
     );
     const indexedChange =
-      move.action === 'correct'
-        ? indexMailChange(change, [
-            ...(await listMailAttachments(context, mailId)),
+      move.action === 'correct' || newAttachments.length > 0
+        ? setAttachments(change, [
+            ...(await listMailAttachments(context, pair.item)),
             ...newAttachments,
           ])
         : change;
@@ -87,12 +90,23 @@ function executeMove(
 }
 
 function prefetchMove(reader: DocumentReader, command: MoveCommand): void {
+  const { move, readHints } = command;
   prefetchMailItem(reader, command);
-  if ('userId' in command.move) {
-    reader.prefetch(USERS, command.move.userId);
+  if ('userId' in move) {
+    reader.prefetch(USERS, move.userId);
   }
-  if ('unitId' in command.move) {
-    reader.prefetch(UNITS, command.move.unitId);
+  if (move.action === 'correct') {
+    prefetchAttachments(reader, command);
+  }
+  if (move.action === 'forwardToUnit') {
+    prefetchUnit(reader, move.unitId);
+  }
+  if (move.action === 'sendBack' && readHints?.returnTarget) {
+    prefetchUnit(reader, readHints.returnTarget.unitId);
+    reader.prefetch(USERS, readHints.returnTarget.userId);
+  }
+  if (['requestApproval', 'reopen'].includes(move.action) && readHints) {
+    prefetchUnit(reader, readHints.ownerUnitId);
   }
 }
 

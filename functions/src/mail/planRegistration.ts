@@ -11,9 +11,8 @@ import { MAIL_ITEMS, type EmailThread } from '../../../domain/mail/MailItem';
 import { assertAttachmentCount } from '../../../domain/mail/moves/correctMail';
 import { prepareRegistration } from '../../../domain/mail/prepareRegistration';
 import type { Registration } from '../../../domain/mail/schemas';
-import { indexMailChange } from '../../../domain/search/SearchEntry';
 import type { CallContext } from '../runtime/Services';
-import { stageNewAttachments } from './mailAttachments';
+import { setAttachments, stageNewAttachments } from './mailAttachments';
 import { stageMailChanges } from './stageMailChanges';
 
 export interface RegistrationSource {
@@ -50,7 +49,7 @@ export async function planRegistration(
   return {
     series,
     stage(batch, issued) {
-      const change = indexMailChange(buildChange(issued), attachments);
+      const change = setAttachments(buildChange(issued), attachments);
       const item = change.after;
       stageMailChanges(context, batch, [change]);
       stageNewAttachments(context, batch, attachments);

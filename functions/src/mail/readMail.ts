@@ -50,7 +50,7 @@ async function readMailRecord(
   const item = await loadReadableMail(context, mailId);
   const [events, attachments] = await Promise.all([
     listTimelineEvents(context, mailId),
-    listMailAttachments(context, mailId),
+    listMailAttachments(context, item),
   ]);
   return { item, events, attachments };
 }

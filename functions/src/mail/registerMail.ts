@@ -4,8 +4,8 @@ import {
   ORGANISATION_SETTINGS_ID,
   SETTINGS,
 } from '../../../domain/organisation/OrganisationSettings';
-import { UNITS } from '../../../domain/organisation/Unit';
 import { acceptUploads } from '../files/acceptUploads';
+import { prefetchUnit } from '../runtime/createDirectory';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runCommand } from '../runtime/runCommand';
@@ -15,7 +15,7 @@ export function prefetchRegistration(
   reader: DocumentReader,
   { registration }: { registration: Registration },
 ): void {
-  reader.prefetch(UNITS, registration.ownerUnitId);
+  prefetchUnit(reader, registration.ownerUnitId);
   reader.prefetch(SETTINGS, ORGANISATION_SETTINGS_ID);
 }
 

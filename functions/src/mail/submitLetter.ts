@@ -17,22 +17,26 @@ import {
   type LetterSubmission,
   type NewLetterTarget,
 } from '../../../domain/mail/prepareLetter';
-import { UNITS } from '../../../domain/organisation/Unit';
+import {
+  ORGANISATION_SETTINGS_ID,
+  SETTINGS,
+} from '../../../domain/organisation/OrganisationSettings';
 import { MAIL_ROLES } from '../../../domain/organisation/User';
-import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { acceptUploads } from '../files/acceptUploads';
 import { markUnconfirmed } from '../files/markUnconfirmed';
+import { prefetchUnit } from '../runtime/createDirectory';
 import type { DocumentReader } from '../runtime/DocumentReader';
 import { defineCallable } from '../runtime/Endpoint';
 import { deriveId, runCommand, type CommandPlan } from '../runtime/runCommand';
 import type { CallContext } from '../runtime/Services';
 import {
   listMailAttachments,
+  prefetchAttachments,
+  setAttachments,
   stageNewAttachments,
   stageRemovedAttachments,
 } from './mailAttachments';
 import { loadMailPair, prefetchMailItem, toMailState } from './mailStore';
-import { prefetchUnitContext } from './prefetchUnitContext';
 import { sendIfReady } from './sendMail';
 import { stageMailChanges } from './stageMailChanges';
 
@@ -71,7 +75,6 @@ async function loadAuthorizedItem(
     { action, version: target.version },
     context.now,
   );
-  prefetchUnitContext(context.reader, item);
   return item;
 }
 
@@ -96,7 +99,7 @@ async function planNewLetter(
     stage(batch, issued) {
       const [change, ...pairedChanges] = buildChanges(issued);
       stageMailChanges(context, batch, [
-        indexMailChange(change, attachments),
+        setAttachments(change, attachments),
         ...pairedChanges,
       ]);
       stageNewAttachments(context, batch, attachments);
@@ -110,14 +113,11 @@ async function planRevision(
   command: SubmitCommand,
   target: RevisionTarget,
 ): Promise<CommandPlan<MailState>> {
-  const { id: mailId } = await loadAuthorizedItem(
-    context,
-    target,
-    'reviseLetter',
-  );
+  const item = await loadAuthorizedItem(context, target, 'reviseLetter');
+  const mailId = item.id;
   const [pair, existing, added] = await Promise.all([
     loadMailPair(context, mailId),
-    listMailAttachments(context, mailId),
+    listMailAttachments(context, item),
     acceptUploads(
       context,
       { parentType: 'mail', parentId: mailId },
@@ -139,7 +139,7 @@ async function planRevision(
   return {
     stage(batch: WriteBatch) {
       stageMailChanges(context, batch, [
-        indexMailChange(change, documents),
+        setAttachments(change, documents),
         ...pairedChanges,
       ]);
       stageRemovedAttachments(context, batch, removed);
@@ -176,10 +176,18 @@ function prefetchTarget(
   reader: DocumentReader,
   { target }: SubmitCommand,
 ): void {
-  if (target.kind === 'new') {
-    reader.prefetch(UNITS, target.ownerUnitId);
+  if (target.kind === 'revision') {
+    prefetchAttachments(reader, target);
   } else {
+    reader.prefetch(SETTINGS, ORGANISATION_SETTINGS_ID);
+  }
+  if (target.kind !== 'new') {
     prefetchMailItem(reader, target);
+  }
+  const unitId =
+    target.kind === 'new' ? target.ownerUnitId : target.readHints?.ownerUnitId;
+  if (unitId) {
+    prefetchUnit(reader, unitId);
   }
 }
 

@@ -40,9 +40,14 @@ export class DocumentReader {
     return document;
   }
 
-  /** Adds a document to the next request. A failure surfaces in the later `find` or `get`. */
-  prefetch(collection: Collection<unknown>, id: string): void {
-    this.find(collection, id).catch(() => undefined);
+  /** Adds a document, if `id` names one, to the next request. A failure surfaces in the later `find` or `get`. */
+  prefetch(
+    collection: Collection<unknown>,
+    id: string | null | undefined,
+  ): void {
+    if (id) {
+      this.find(collection, id).catch(() => undefined);
+    }
   }
 
   /** Makes a write fail if the document changed after this reader read it. */

@@ -6,10 +6,29 @@ import {
   SETTINGS,
 } from '../../../domain/organisation/OrganisationSettings';
 import { SITES } from '../../../domain/organisation/Site';
-import { UNITS } from '../../../domain/organisation/Unit';
+import { UNITS, type Unit } from '../../../domain/organisation/Unit';
 import { USERS, type User } from '../../../domain/organisation/User';
 import { getCollection, listDocuments } from './collections';
 import type { DocumentReader } from './DocumentReader';
+
+/** Only tells `prefetchUnit` which documents to read. No decision uses it, so it may be stale. */
+const lastSeenUnits = new Map<string, Pick<Unit, 'siteId' | 'managerUserId'>>();
+
+async function readUnit(reader: DocumentReader, unitId: string): Promise<Unit> {
+  const unit = await reader.get(UNITS, unitId);
+  lastSeenUnits.set(unitId, {
+    siteId: unit.siteId,
+    managerUserId: unit.managerUserId,
+  });
+  return unit;
+}
+
+/** Prefetches a unit and, if this process has read it before, its site and manager. */
+export function prefetchUnit(reader: DocumentReader, unitId: string): void {
+  reader.prefetch(UNITS, unitId);
+  reader.prefetch(SITES, lastSeenUnits.get(unitId)?.siteId);
+  reader.prefetch(USERS, lastSeenUnits.get(unitId)?.managerUserId);
+}
 
 export function getActiveAdminsQuery(firestore: Firestore) {
   return getCollection(firestore, USERS)
@@ -29,7 +48,7 @@ export function createDirectory(
   let activeAdmins: Promise<User[]> | undefined;
   return {
     getUser: userId => reader.get(USERS, userId),
-    getUnit: unitId => reader.get(UNITS, unitId),
+    getUnit: unitId => readUnit(reader, unitId),
     getSite: siteId => reader.get(SITES, siteId),
     getSettings: async () =>
       (await reader.find(SETTINGS, ORGANISATION_SETTINGS_ID)) ??

@@ -1,17 +1,21 @@
 import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { listMailAttachments } from '../mail/mailAttachments';
 import { updateMailItem } from '../mail/mailStore';
-import type { WorkContext } from '../runtime/Services';
+import { createWorkContext, type Services } from '../runtime/Services';
 
 /** Makes the committed `ocrText` of an item's attachments searchable. The item's version stays. */
 export async function indexMailItem(
-  workContext: WorkContext,
+  services: Services,
   mailId: string,
 ): Promise<void> {
-  await updateMailItem(workContext, mailId, async ({ item }, context) => [
-    indexMailChange(
-      { before: item, after: item, events: [] },
-      await listMailAttachments(context, mailId),
-    ),
-  ]);
+  await updateMailItem(
+    createWorkContext(services),
+    mailId,
+    async ({ item }, context) => [
+      indexMailChange(
+        { before: item, after: item, events: [] },
+        await listMailAttachments(context, item),
+      ),
+    ],
+  );
 }

@@ -6,6 +6,7 @@ import {
   readMailContract,
 } from '../../../domain/mail/contracts';
 import { MAIL_ITEMS, type MailItem } from '../../../domain/mail/MailItem';
+import { toMailTarget } from '../../../domain/mail/MailTarget';
 import { TRANSFER_TIMEOUT_MS } from '../../api/timeouts';
 import { findDocument } from '../../repositories/firestore';
 import type { DecideApproval } from './DecideApproval';
@@ -36,7 +37,7 @@ export const decideMailApproval: DecideApproval = async (
   } as const;
   return api.call(
     moveMailContract,
-    { commandId, mailId, version: item.version, move },
+    { commandId, ...toMailTarget(item), move },
     { timeoutMs: TRANSFER_TIMEOUT_MS },
   );
 };

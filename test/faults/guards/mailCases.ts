@@ -15,7 +15,6 @@ import * as contracts from '../../../domain/mail/contracts';
 import { MAIL_STATUSES } from '../../../domain/mail/MailItem';
 import { readUploadTextContract } from '../../../domain/reading/contracts';
 import { searchMailContract } from '../../../domain/search/contracts';
-import { listMailAttachments } from '../../../functions/src/mail/mailAttachments';
 import { createPdf } from '../../support/documentFixtures';
 import { createUniquePdf } from '../createUniquePdf';
 import {
@@ -164,7 +163,7 @@ export async function createFileCases(
 ): Promise<CallableCase[]> {
   const { backend, users } = fixture;
   const { mailId } = await registerItem(fixture);
-  const [attachment] = await listMailAttachments(backend.services, mailId);
+  const [attachment] = await createMailClient(backend).listAttachments(mailId);
   const locator = {
     parentType: 'mail',
     parentId: mailId,

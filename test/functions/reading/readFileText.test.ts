@@ -4,7 +4,6 @@ import { createMailClient } from '../../../dev/backend/createMailClient';
 import type { FileContent } from '../../../dev/backend/stageUpload';
 import { drawLetterPdf } from '../../../dev/sample/drawLetterPdf';
 import { LEASE_LETTER, scanLetter } from '../../../dev/sample/scanLetter';
-import { listMailAttachments } from '../../../functions/src/mail/mailAttachments';
 import { readFileText } from '../../../functions/src/reading/readFileText';
 import { setUpBackend } from '../../support/setUpBackend';
 
@@ -37,7 +36,7 @@ async function registerAndReadText(file: FileContent) {
     [file],
   );
   await backend.waitForJobs();
-  const [attachment] = await listMailAttachments(backend.services, mailId);
+  const [attachment] = await createMailClient(backend).listAttachments(mailId);
   return attachment?.ocrText;
 }
 

@@ -34,7 +34,7 @@ async function loadMailExport(
         mailId,
       ),
     ),
-    listMailAttachments(context, mailId),
+    listMailAttachments(context, item),
   ]);
   return {
     item,

@@ -6,6 +6,7 @@ import {
   submitLetterContract,
   type MailState,
 } from '../../../../domain/mail/contracts';
+import { toMailTarget } from '../../../../domain/mail/MailTarget';
 import { TRANSFER_TIMEOUT_MS } from '../../../api/timeouts';
 import { showToast } from '../../../components/ui';
 import { useApi } from '../../../context/ApiContext';
@@ -24,10 +25,10 @@ function toCommandTarget(
   if (target.kind === 'new') {
     return { kind: 'new', ownerUnitId: form.ownerUnitId };
   }
-  const { id: mailId, version } = target.record.item;
+  const mailTarget = toMailTarget(target.record.item);
   return target.kind === 'reply'
-    ? { kind: 'reply', mailId, version }
-    : { kind: 'revision', mailId, version, removedAttachmentIds };
+    ? { kind: 'reply', ...mailTarget }
+    : { kind: 'revision', ...mailTarget, removedAttachmentIds };
 }
 
 /**

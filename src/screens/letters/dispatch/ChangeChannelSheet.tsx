@@ -1,6 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { MailItem } from '../../../../domain/mail/MailItem';
+import { toMailTarget } from '../../../../domain/mail/MailTarget';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_FAX_LENGTH,
@@ -23,7 +24,10 @@ export function ChangeChannelSheet({
   onClose(): void;
 }) {
   const { t } = useTranslation('letters');
-  const { submitMove, isPending, error } = useDispatchMove(item, onClose);
+  const { submitMove, isPending, error } = useDispatchMove(
+    toMailTarget(item),
+    onClose,
+  );
   const options = useMailOptions().channels.filter(
     ({ value }) => value !== 'email' || item.correspondentEmail !== null,
   );

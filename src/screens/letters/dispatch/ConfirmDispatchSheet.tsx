@@ -30,10 +30,13 @@ export function ConfirmDispatchSheet({
   const { control, getValues, formState } = useForm({
     defaultValues: { sentDate: today, trackingNumber: '' },
   });
-  const { submitMove, isPending, error } = useDispatchMove(item, () => {
-    onClose();
-    showToast(t('result.dispatched', { reference: item.reference }));
-  });
+  const { submitMove, isPending, error } = useDispatchMove(
+    { mailId: item.id, version: item.version },
+    () => {
+      onClose();
+      showToast(t('result.dispatched', { reference: item.reference }));
+    },
+  );
   const channelLines = [
     t(`mail:channel.${item.channel}`),
     item.channel === 'fax' && item.correspondentFax,

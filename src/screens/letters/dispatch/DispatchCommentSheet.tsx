@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { MailItem } from '../../../../domain/mail/MailItem';
+import { toMailTarget } from '../../../../domain/mail/MailTarget';
 import { CommentSheet } from '../../../components/mail/CommentSheet';
 import { useDispatchMove } from './useDispatchMove';
 
@@ -15,7 +16,10 @@ export function DispatchCommentSheet({
   onClose,
 }: DispatchCommentSheetProps) {
   const { t } = useTranslation('letters');
-  const { submitMove, isPending, error } = useDispatchMove(item, onClose);
+  const { submitMove, isPending, error } = useDispatchMove(
+    toMailTarget(item),
+    onClose,
+  );
   const isWithdrawal = action === 'cancelDispatch';
   return (
     <CommentSheet
