@@ -81,7 +81,7 @@ service imap-login {
 `;
 }
 
-/** Starts the installed Dovecot 2.3 with a private configuration. A folder other than INBOX must be created before delivery. */
+/** Starts the installed Dovecot 2.3 with a private configuration. A mailbox other than INBOX must be created before delivery. */
 export async function startDovecot(): Promise<Dovecot> {
   // Outside the project, because the mail account must reach it and socket paths are short.
   const directory = await mkdtemp(path.join(tmpdir(), 'dovecot-'));

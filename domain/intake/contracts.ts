@@ -40,7 +40,7 @@ export const saveMailSourceContract = defineContract<{ sourceId: string }>()(
   commandSchema.extend(mailSourceInputSchema.shape),
 );
 
-/** Signs in and opens the folder, without saving or importing anything. */
+/** Signs in and opens the mailbox, without saving or importing anything. */
 export const testMailSourceContract = defineContract<{
   messageCount: number;
 }>()('testMailSource', mailSourceInputSchema);

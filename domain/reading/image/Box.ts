@@ -26,7 +26,7 @@ export function isVertical(box: Box): boolean {
 }
 
 /** The same area, read in a direction a quarter turn clockwise. */
-export function turnBox(box: Box): Box {
+export function rotateBox(box: Box): Box {
   return {
     ...box,
     width: box.height,

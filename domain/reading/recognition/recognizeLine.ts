@@ -1,4 +1,4 @@
-import { flipBox, isVertical, turnBox, type Box } from '../image/Box';
+import { flipBox, isVertical, rotateBox, type Box } from '../image/Box';
 import type { GrayImage } from '../image/GrayImage';
 import { sampleBox } from '../image/sampleBox';
 import type { OcrEngine } from '../OcrEngine';
@@ -8,7 +8,7 @@ import { chooseText } from './chooseText';
 import { decodeFrames } from './decodeFrames';
 import { findGlyphs, type Glyph } from './findGlyphs';
 import { restoreAccents } from './restoreAccents';
-import { tidyText } from './tidyText';
+import { normalizeRecognizedText } from './normalizeRecognizedText';
 
 export interface Recognition {
   text: string;
@@ -45,7 +45,7 @@ async function recognizeBox(
   );
   const glyphs = findGlyphs(decodeFrames(output, engine.alphabet));
   const confidence = getConfidence(glyphs);
-  const text = tidyText(
+  const text = normalizeRecognizedText(
     chooseText(addSimilarLetters(glyphs, confidence), engine.lexicon),
   );
   return { text: restoreAccents(text, engine.lexicon), confidence };
@@ -65,8 +65,8 @@ export async function recognizeLine(
   if (!isVertical(box)) {
     return recognizeBox(engine, image, box);
   }
-  const downward = await recognizeBox(engine, image, turnBox(box));
-  const upward = await recognizeBox(engine, image, flipBox(turnBox(box)));
+  const downward = await recognizeBox(engine, image, rotateBox(box));
+  const upward = await recognizeBox(engine, image, flipBox(rotateBox(box)));
   return scoreRecognition(upward) > scoreRecognition(downward)
     ? upward
     : downward;

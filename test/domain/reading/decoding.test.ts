@@ -5,7 +5,7 @@ import type { Frame } from '../../../domain/reading/recognition/decodeFrames';
 import { findGlyphs } from '../../../domain/reading/recognition/findGlyphs';
 import { buildLexicon } from '../../../domain/reading/recognition/Lexicon';
 import { restoreAccents } from '../../../domain/reading/recognition/restoreAccents';
-import { tidyText } from '../../../domain/reading/recognition/tidyText';
+import { normalizeRecognizedText } from '../../../domain/reading/recognition/normalizeRecognizedText';
 
 const lexicon = await buildLexicon(
   [['the', 'full', 'report', 'reference']],
@@ -31,11 +31,11 @@ function buildGlyphs(...parts: LinePart[]) {
 }
 
 function decodeLine(...parts: LinePart[]): string {
-  return tidyText(chooseText(buildGlyphs(...parts), lexicon));
+  return normalizeRecognizedText(chooseText(buildGlyphs(...parts), lexicon));
 }
 
 function decodeWithConfidence(text: string, lineConfidence: number): string {
-  return tidyText(
+  return normalizeRecognizedText(
     chooseText(addSimilarLetters(buildGlyphs(text), lineConfidence), lexicon),
   );
 }
@@ -84,7 +84,7 @@ test.each([
 });
 
 test('an underline is removed, but not the underscore of an address', () => {
-  expect(tidyText('__Write _ to ann_lee@post.example_')).toBe(
+  expect(normalizeRecognizedText('__Write _ to ann_lee@post.example_')).toBe(
     'Write to ann_lee@post.example',
   );
 });

@@ -1,17 +1,17 @@
 /** What a server tells about a message without sending it. */
-export interface MessageStub {
+export interface MessageSummary {
   uid: number;
   sizeBytes: number;
   /** When the mailbox received it. Null if the server's date can't be read. */
   arrivedAt: number | null;
 }
 
-export interface FetchedMessage extends MessageStub {
+export interface FetchedMessage extends MessageSummary {
   /** Null if the server refuses to send this message. */
   source: Buffer | null;
 }
 
-/** A folder that is open read-only. Failures are DomainErrors. */
+/** A mailbox that is open read-only. Failures are DomainErrors. */
 export interface Mailbox {
   uidValidity: string;
   uidNext: number;
@@ -19,10 +19,10 @@ export interface Mailbox {
   /** In ascending order. */
   listUidsAfter(uid: number): Promise<number[]>;
   /** In ascending order, without the messages that have since been deleted. */
-  listStubs(uids: number[]): Promise<MessageStub[]>;
+  listSummaries(uids: number[]): Promise<MessageSummary[]>;
   /** Fetches at most `maxBytes` of each message, and leaves out those that have since been deleted. */
   fetchMessages(
-    stubs: MessageStub[],
+    summaries: MessageSummary[],
     maxBytes?: number,
   ): Promise<FetchedMessage[]>;
   close(): Promise<void>;

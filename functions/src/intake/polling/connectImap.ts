@@ -32,7 +32,7 @@ export function buildImapOptions(
   };
 }
 
-/** Opens the folder with EXAMINE, so that no flag changes and nothing can be deleted. */
+/** Opens the mailbox with EXAMINE, so that no flag changes and nothing can be deleted. */
 async function openSession(settings: MailSourceSettings, password: string) {
   const client = new ImapFlow(buildImapOptions(settings, password));
   // An unhandled error event would end the process. The pending or next command fails too.

@@ -14,10 +14,10 @@ import { getDocumentRef } from '../../runtime/collections';
 import type { WorkContext } from '../../runtime/Services';
 import { SOURCE_STATES, type MailboxCursor } from '../sources/SourceState';
 import { commitArrivals, findImportedIds } from './commitArrivals';
-import type { FetchedMessage, Mailbox, MessageStub } from './Mailbox';
+import type { FetchedMessage, Mailbox, MessageSummary } from './Mailbox';
 import { isOversized, prepareArrival } from './prepareArrival';
 
-const STUBS_PER_REQUEST = 500;
+const SUMMARIES_PER_REQUEST = 500;
 /** 25 entries with the longest bodies stay under the 10 MiB of a Firestore commit. */
 const MAX_CHUNK_MESSAGE_COUNT = 25;
 const MAX_CHUNK_BYTES = 16 * BYTES_PER_MEGABYTE;
@@ -35,16 +35,16 @@ interface ImportSession {
   timeZone: string;
 }
 
-function getFolderKey({ source, mailbox }: ImportSession): string {
+function getMailboxKey({ source, mailbox }: ImportSession): string {
   const { host, username, mailboxPath } = source;
   return JSON.stringify([host, username, mailboxPath, mailbox.uidValidity]);
 }
 
 function getCursorScope(session: ImportSession): string {
-  return `${getFolderKey(session)}${session.source.startDate ?? ''}`;
+  return `${getMailboxKey(session)}${session.source.startDate ?? ''}`;
 }
 
-/** Zero if the folder was recreated. Some servers then reuse UIDs without changing UIDVALIDITY. */
+/** Zero if the mailbox was recreated. Some servers then reuse UIDs without changing UIDVALIDITY. */
 async function findLastImportedUid(
   session: ImportSession,
   cursor: MailboxCursor | null,
@@ -53,7 +53,7 @@ async function findLastImportedUid(
     return 0;
   }
   const { uid, sizeBytes, arrivedAt } = cursor.lastMessage;
-  const [current] = await session.mailbox.listStubs([uid]);
+  const [current] = await session.mailbox.listSummaries([uid]);
   const isReused = current
     ? current.sizeBytes !== sizeBytes || current.arrivedAt !== arrivedAt
     : session.mailbox.uidNext <= uid;
@@ -62,20 +62,20 @@ async function findLastImportedUid(
 
 /** A message over MAX_CHUNK_BYTES is alone in its chunk. */
 async function* listChunks(mailbox: Mailbox, uids: number[]) {
-  for (const requestUids of splitIntoChunks(uids, STUBS_PER_REQUEST)) {
-    let chunk: MessageStub[] = [];
+  for (const requestUids of splitIntoChunks(uids, SUMMARIES_PER_REQUEST)) {
+    let chunk: MessageSummary[] = [];
     let chunkBytes = 0;
-    for (const stub of await mailbox.listStubs(requestUids)) {
+    for (const summary of await mailbox.listSummaries(requestUids)) {
       const isFull =
         chunk.length === MAX_CHUNK_MESSAGE_COUNT ||
-        chunkBytes + stub.sizeBytes > MAX_CHUNK_BYTES;
+        chunkBytes + summary.sizeBytes > MAX_CHUNK_BYTES;
       if (isFull && chunk.length > 0) {
         yield chunk;
         chunk = [];
         chunkBytes = 0;
       }
-      chunk.push(stub);
-      chunkBytes += stub.sizeBytes;
+      chunk.push(summary);
+      chunkBytes += summary.sizeBytes;
     }
     yield chunk;
   }
@@ -86,30 +86,30 @@ function getEntryId(session: ImportSession, message: FetchedMessage): string {
   const identity =
     message.source?.length && !isOversized(message)
       ? computeSha256(message.source)
-      : `${getFolderKey(session)}/${message.uid}/${message.sizeBytes}`;
+      : `${getMailboxKey(session)}/${message.uid}/${message.sizeBytes}`;
   const seed = Buffer.from(`${session.source.siteId}/${identity}`);
   return computeSha256(seed).slice(0, ENTRY_ID_LENGTH);
 }
 
 async function fetchChunk(
   { source, mailbox, timeZone }: ImportSession,
-  chunk: MessageStub[],
+  chunk: MessageSummary[],
 ): Promise<FetchedMessage[]> {
-  const stubs = chunk.filter(
+  const summaries = chunk.filter(
     ({ arrivedAt }) =>
       source.startDate === null ||
       arrivedAt === null ||
       getDateInTimeZone(arrivedAt, timeZone) >= source.startDate,
   );
   // Of an oversized message, only enough is fetched to read its headers.
-  const maxBytes = stubs.some(isOversized) ? BYTES_PER_MEGABYTE : undefined;
-  return stubs.length > 0 ? mailbox.fetchMessages(stubs, maxBytes) : [];
+  const maxBytes = summaries.some(isOversized) ? BYTES_PER_MEGABYTE : undefined;
+  return summaries.length > 0 ? mailbox.fetchMessages(summaries, maxBytes) : [];
 }
 
 /** Returns the number of messages that were new. */
 async function importChunk(
   session: ImportSession,
-  chunk: MessageStub[],
+  chunk: MessageSummary[],
 ): Promise<number> {
   const { context, source, timeZone } = session;
   const messages = await fetchChunk(session, chunk);
@@ -155,7 +155,9 @@ export async function* importMailbox(
   const results = pMapIterable(
     listChunks(mailbox, uids),
     async chunk => {
-      const chunkImport = chunk.some(stub => stub.sizeBytes > MAX_CHUNK_BYTES)
+      const chunkImport = chunk.some(
+        summary => summary.sizeBytes > MAX_CHUNK_BYTES,
+      )
         ? limitLargeMessages(importChunk, session, chunk)
         : importChunk(session, chunk);
       startedImports.push(chunkImport);

@@ -3,7 +3,7 @@ import { instantSchema } from '../../../../domain/common/schemas';
 import type { MailSourceSettings } from '../../../../domain/intake/MailSource';
 import { connectImap, type ImapConnection } from './connectImap';
 import { throwMailboxError } from './imapErrors';
-import type { FetchedMessage, Mailbox, MessageStub } from './Mailbox';
+import type { FetchedMessage, Mailbox, MessageSummary } from './Mailbox';
 
 /**
  * Maps each UID that still exists to its response, or to null if the server
@@ -37,10 +37,10 @@ async function fetchByUid(
   return responsesByUid;
 }
 
-async function listStubs(
+async function listSummaries(
   connection: ImapConnection,
   uids: number[],
-): Promise<MessageStub[]> {
+): Promise<MessageSummary[]> {
   const responses = await fetchByUid(connection, uids, {
     size: true,
     internalDate: true,
@@ -56,19 +56,19 @@ async function listStubs(
 
 async function fetchMessages(
   connection: ImapConnection,
-  stubs: MessageStub[],
+  summaries: MessageSummary[],
   maxBytes?: number,
 ): Promise<FetchedMessage[]> {
   const responses = await fetchByUid(
     connection,
-    stubs.map(stub => stub.uid),
+    summaries.map(summary => summary.uid),
     { source: maxBytes ? { start: 0, maxLength: maxBytes } : true },
   );
-  return stubs
+  return summaries
     .filter(({ uid }) => responses.has(uid))
-    .map(stub => ({
-      ...stub,
-      source: responses.get(stub.uid)?.source || null,
+    .map(summary => ({
+      ...summary,
+      source: responses.get(summary.uid)?.source || null,
     }));
 }
 
@@ -91,9 +91,10 @@ export async function openImapMailbox(
       // The range n:* always includes the last message, even if its UID is below n.
       return uids.filter(uid => uid > lastUid);
     },
-    listStubs: uids => listStubs(connection, uids).catch(throwMailboxError),
-    fetchMessages: (stubs, maxBytes) =>
-      fetchMessages(connection, stubs, maxBytes).catch(throwMailboxError),
+    listSummaries: uids =>
+      listSummaries(connection, uids).catch(throwMailboxError),
+    fetchMessages: (summaries, maxBytes) =>
+      fetchMessages(connection, summaries, maxBytes).catch(throwMailboxError),
     close: connection.close,
   };
 }

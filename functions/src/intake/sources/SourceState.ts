@@ -2,14 +2,14 @@ import { defineCollection } from '../../../../domain/common/collection';
 import { DomainError } from '../../../../domain/common/DomainError';
 import { decryptText, encryptText } from '../../runtime/encryption';
 import type { Settings } from '../../runtime/settings';
-import type { MessageStub } from '../polling/Mailbox';
+import type { MessageSummary } from '../polling/Mailbox';
 
 /** Where polling resumes. It only saves work: entry ids are what prevent duplicates. */
 export interface MailboxCursor {
-  /** Names the account, folder, UIDVALIDITY and start date for which the cursor holds. */
+  /** Names the account, mailbox, UIDVALIDITY and start date for which the cursor holds. */
   scope: string;
   /** This message and all before it are in the tray. */
-  lastMessage: MessageStub;
+  lastMessage: MessageSummary;
 }
 
 /** The server-only half of a mail source, under the same id. */

@@ -31,7 +31,7 @@ function createEmptyRule(): RoutingRule {
 }
 
 /** Puts `rule` at `index`, in place of any rule with the same id. */
-function placeRule(
+function upsertRuleAtIndex(
   rules: RoutingRule[],
   rule: RoutingRule,
   index: number,
@@ -103,7 +103,9 @@ export function RuleList({
           sourceName={sources.find(({ id }) => id === rule.sourceId)?.name}
           canMoveUp={index > 0 && !command.isPending}
           canMoveDown={index < rules.length - 1 && !command.isPending}
-          onMove={offset => saveRules(placeRule(rules, rule, index + offset))}
+          onMove={offset =>
+            saveRules(upsertRuleAtIndex(rules, rule, index + offset))
+          }
           onEdit={() => setEdited({ rule, index })}
           onDelete={() => deleteRule(rule)}
         />
@@ -115,7 +117,9 @@ export function RuleList({
           sources={sources}
           busy={command.isPending}
           error={command.error}
-          onSubmit={rule => saveRules(placeRule(rules, rule, edited.index))}
+          onSubmit={rule =>
+            saveRules(upsertRuleAtIndex(rules, rule, edited.index))
+          }
           onClose={closeSheet}
         />
       )}

@@ -2,7 +2,7 @@
 const RULED_LINE_PATTERN = /(?<![a-z\d])_+|_+(?![a-z\d])/g;
 
 /** Removes what underlines and typewriter spacing add to a recognised line. */
-export function tidyText(text: string): string {
+export function normalizeRecognizedText(text: string): string {
   return text
     .replace(RULED_LINE_PATTERN, ' ')
     .replace(/ +/g, ' ')
