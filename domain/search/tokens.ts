@@ -24,6 +24,36 @@ export function buildReferenceTokens(reference: string): string[] {
   );
 }
 
+const ALEF_LAM = '\u0627\u0644';
+const LAM_ALEF = '\u0644\u0627';
+
+/** PDFium extracts the Arabic lam-alef ligature as alef-lam. Returns `token` with each such pair in turn, then all inner ones, swapped back. */
+function listLigatureVariants(token: string): string[] {
+  const singleSwaps = [...token.matchAll(new RegExp(ALEF_LAM, 'g'))].map(
+    ({ index }) =>
+      token.slice(0, index) + LAM_ALEF + token.slice(index + ALEF_LAM.length),
+  );
+  return [
+    ...singleSwaps,
+    token.slice(0, 1) + token.slice(1).replaceAll(ALEF_LAM, LAM_ALEF),
+  ];
+}
+
+function buildTextTokens(
+  body: string | null,
+  attachmentText: string,
+): string[] {
+  const attachmentTokens = buildWordTokens(attachmentText);
+  const variants = attachmentTokens
+    .filter(token => token.includes(ALEF_LAM))
+    .flatMap(listLigatureVariants);
+  return removeDuplicates([
+    ...buildWordTokens(body ?? ''),
+    ...attachmentTokens,
+    ...variants,
+  ]).slice(0, MAX_TEXT_TOKEN_COUNT);
+}
+
 /** Word prefixes of the references, subject and names, then whole words of the body and of `attachmentText`. */
 export function buildSearchTokens(
   item: MailItem,
@@ -41,9 +71,6 @@ export function buildSearchTokens(
   return removeDuplicates([
     ...buildReferenceTokens(item.reference),
     ...buildPrefixTokens(headings.filter(isPresent).join(' ')),
-    ...buildWordTokens(`${item.body ?? ''} ${attachmentText}`).slice(
-      0,
-      MAX_TEXT_TOKEN_COUNT,
-    ),
+    ...buildTextTokens(item.body, attachmentText),
   ]);
 }

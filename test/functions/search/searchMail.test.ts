@@ -160,3 +160,10 @@ test('a match on a restricted reference alone logs no view', async () => {
   expect(await findIds(reference, users.processor)).toEqual([id]);
   expect((await listEvents(id)).some(event => event.isView)).toBe(false);
 });
+
+test('an Arabic word is found although its lam-alef ligature was extracted reversed', async () => {
+  const mailId = await createRegisteredItem({}, [
+    { ...(await createPdfFile()), ocrText: 'اإلدارة والسالم' },
+  ]);
+  expect(await findIds('الإدارة والسلام')).toEqual([mailId]);
+});
