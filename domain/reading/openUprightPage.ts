@@ -1,3 +1,4 @@
+import { sumBy } from '../common/arrays';
 import { flipBox, isVertical, type Box } from './image/Box';
 import {
   rotateClockwise,
@@ -7,7 +8,6 @@ import {
 import type { OcrEngine } from './OcrEngine';
 import { PageReader } from './PageReader';
 import { scoreRecognition } from './recognition/recognizeLine';
-import { sumBy } from './statistics';
 
 const MIN_SAMPLE_BOX_COUNT = 4;
 const MAX_COMPARED_BOX_COUNT = 8;

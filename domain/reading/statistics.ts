@@ -1,9 +1,4 @@
-export function sumBy<Item>(
-  items: readonly Item[],
-  getValue: (item: Item) => number,
-): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
+import { sumBy } from '../common/arrays';
 
 /** Returns the first of the items with the highest score, or null if `items` is empty. */
 export function findMaxBy<Item>(

@@ -10,9 +10,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { z } from 'zod';
 import { ROOT_DIRECTORY } from '../../dev/paths';
-import { splitIntoChunks } from '../../domain/common/arrays';
+import { splitIntoChunks, sumBy } from '../../domain/common/arrays';
 import { splitWords } from '../../domain/common/text';
-import { sumBy } from '../../domain/reading/statistics';
 
 const TARGET_WORD_F1 = 0.92;
 const TARGET_SUBJECT_SHARE = 0.9;

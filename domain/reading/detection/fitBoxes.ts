@@ -1,5 +1,6 @@
+import { sumBy } from '../../common/arrays';
 import { rotatePoint, type Box } from '../image/Box';
-import { getWeightedMedian, sumBy } from '../statistics';
+import { getWeightedMedian } from '../statistics';
 import type { Region } from './RegionFinder';
 
 const MIN_REGION_PROBABILITY = 0.5;

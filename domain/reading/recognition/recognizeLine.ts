@@ -1,8 +1,8 @@
+import { sumBy } from '../../common/arrays';
 import { flipBox, isVertical, rotateBox, type Box } from '../image/Box';
 import type { GrayImage } from '../image/GrayImage';
 import { sampleBox } from '../image/sampleBox';
 import type { OcrEngine } from '../OcrEngine';
-import { sumBy } from '../statistics';
 import { addSimilarLetters } from './addSimilarLetters';
 import { chooseText } from './chooseText';
 import { decodeFrames } from './decodeFrames';

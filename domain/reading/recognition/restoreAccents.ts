@@ -1,4 +1,5 @@
-import { findMaxBy, sumBy } from '../statistics';
+import { sumBy } from '../../common/arrays';
+import { findMaxBy } from '../statistics';
 import { toLexiconKey, type Lexicon } from './Lexicon';
 
 const WORD_PATTERN = /[0-9A-Za-zÀ-ÿ]+/g;
