@@ -1,8 +1,8 @@
-import type { WriteBatch } from 'firebase-admin/firestore';
+import { FieldValue, type WriteBatch } from 'firebase-admin/firestore';
 import { isPresent } from '../../../domain/common/arrays';
 import { ATTACHMENTS, type Attachment } from '../../../domain/files/Attachment';
 import type { MailChange } from '../../../domain/mail/MailChange';
-import type { MailItem } from '../../../domain/mail/MailItem';
+import { MAIL_ITEMS, type MailItem } from '../../../domain/mail/MailItem';
 import type { MailTarget } from '../../../domain/mail/MailTarget';
 import { indexMailChange } from '../../../domain/search/SearchEntry';
 import { stageReadAttachmentsJob } from '../reading/readAttachmentsJob';
@@ -40,6 +40,7 @@ export function setAttachments(
   return indexMailChange({ ...change, after }, attachments);
 }
 
+/** The same batch must list them on their item, through `setAttachments`. */
 export function stageNewAttachments(
   context: WorkContext,
   batch: WriteBatch,
@@ -52,6 +53,20 @@ export function stageNewAttachments(
     );
   }
   stageReadAttachmentsJob(context, batch, attachments);
+}
+
+/** Adds attachments that have no text to index to an existing item. Its version stays. */
+export function stageAppendedAttachments(
+  context: WorkContext,
+  batch: WriteBatch,
+  attachments: Attachment[],
+): void {
+  stageNewAttachments(context, batch, attachments);
+  for (const { id, parentId } of attachments) {
+    batch.update(getDocumentRef(context.firestore, MAIL_ITEMS, parentId), {
+      attachmentIds: FieldValue.arrayUnion(id),
+    });
+  }
 }
 
 export function stageRemovedAttachments(

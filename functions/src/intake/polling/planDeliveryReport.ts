@@ -15,7 +15,7 @@ import {
   findAcknowledgedItem,
   stageAcknowledgementBounce,
 } from '../../correspondents/acknowledgementBounces';
-import { stageNewAttachments } from '../../mail/mailAttachments';
+import { stageAppendedAttachments } from '../../mail/mailAttachments';
 import { stageMailChanges } from '../../mail/stageMailChanges';
 import type { WorkContext } from '../../runtime/Services';
 import { findLetterByMessageIds, toMailLink } from '../proposals/findMail';
@@ -84,7 +84,7 @@ export async function planDeliveryReport(
           { files: [], originalMessage: entry.originalMessage },
           { mailId: letter.id, userId: letter.createdBy, now: context.now },
         );
-        stageNewAttachments(context, batch, attachments);
+        stageAppendedAttachments(context, batch, attachments);
       }
     },
   };
