@@ -8,9 +8,10 @@ import type { FirebaseClients } from './src/api/FirebaseClients';
 import { UiProvider } from './src/components/ui';
 import { FirebaseProvider } from './src/context/FirebaseProvider';
 import { PreferencesProvider } from './src/context/PreferencesProvider';
+import { useSessionState } from './src/hooks/useSessionState';
 import { SessionGate } from './src/navigation/SessionGate';
 import type { Adapters } from './src/services/Adapters';
-import { AdaptersProvider } from './src/services/AdaptersContext';
+import { AdaptersProvider, useAdapters } from './src/services/AdaptersContext';
 import { StoreProvider } from './src/store/StoreProvider';
 import { useTheme } from './src/theme/ThemeProvider';
 
@@ -27,6 +28,20 @@ function ThemedStatusBar() {
   );
 }
 
+/** Starts the session above PreferencesProvider, so that the cached profile and the preferences are read concurrently. */
+function AppContent() {
+  const { DatePicker } = useAdapters();
+  const session = useSessionState();
+  return (
+    <PreferencesProvider>
+      <ThemedStatusBar />
+      <UiProvider DatePicker={DatePicker}>
+        <SessionGate {...session} />
+      </UiProvider>
+    </PreferencesProvider>
+  );
+}
+
 export function App({ adapters, firebase }: AppProps) {
   return (
     <GestureHandlerRootView>
@@ -34,12 +49,7 @@ export function App({ adapters, firebase }: AppProps) {
         <AdaptersProvider adapters={adapters}>
           <FirebaseProvider firebase={firebase}>
             <StoreProvider>
-              <PreferencesProvider>
-                <ThemedStatusBar />
-                <UiProvider DatePicker={adapters.DatePicker}>
-                  <SessionGate />
-                </UiProvider>
-              </PreferencesProvider>
+              <AppContent />
             </StoreProvider>
           </FirebaseProvider>
         </AdaptersProvider>

@@ -1,11 +1,21 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { DEFAULT_PREFERENCES } from '../../domain/common/Preferences';
+import {
+  DEFAULT_PREFERENCES,
+  type Language,
+} from '../../domain/common/Preferences';
 import { i18n, resolveLanguage } from '../i18n/i18n';
 import { readDevicePreferences } from '../repositories/preferencesRepository';
 import { useAdapters } from '../services/AdaptersContext';
 import { usePreferencesState } from '../store/preferencesState';
 import { ThemeProvider } from '../theme/ThemeProvider';
+
+/** `changeLanguage` re-renders every translated component, even if `language` is unchanged. */
+function applyLanguage(language: Language): void {
+  if (i18n.language !== language) {
+    i18n.changeLanguage(language);
+  }
+}
 
 /** Applies the language and theme. It renders nothing until the device's preferences are read. */
 export function PreferencesProvider({ children }: PropsWithChildren) {
@@ -15,18 +25,19 @@ export function PreferencesProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     readDevicePreferences(keyValueStore).then(storedPreferences => {
-      setPreferences(
-        storedPreferences ?? {
-          ...DEFAULT_PREFERENCES,
-          language: resolveLanguage(deviceLanguage.getLanguageTag()),
-        },
-      );
+      const preferences = storedPreferences ?? {
+        ...DEFAULT_PREFERENCES,
+        language: resolveLanguage(deviceLanguage.getLanguageTag()),
+      };
+      // The effect below would run only after the first render of `children`.
+      applyLanguage(preferences.language);
+      setPreferences(preferences);
       setIsRestored(true);
     });
   }, [keyValueStore, deviceLanguage, setPreferences]);
 
   useEffect(() => {
-    i18n.changeLanguage(language);
+    applyLanguage(language);
   }, [language]);
 
   return (

@@ -5,15 +5,26 @@ import {
 import type { PropsWithChildren } from 'react';
 import { ConsumedInsets } from '../components/ui';
 import { useSession } from '../context/SessionContext';
+import { InboxScreen } from '../screens/mail/InboxScreen';
 import { useLayout } from '../theme/useLayout';
 import { createLazyScreens } from './createLazyScreen';
 import { listDestinations } from './destinations';
 import { MoreScreen } from './MoreScreen';
 import { NavigationBar } from './NavigationBar';
 import { DESTINATION_ROUTES, type HomeParams } from './routeTable';
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Tabs = createBottomTabNavigator<HomeParams>();
 const DESTINATION_SCREENS = createLazyScreens(DESTINATION_ROUTES);
+
+/** Most sessions start on the inbox, so it renders with the navigator, without a loading screen. */
+function EagerInboxScreen() {
+  return (
+    <ScreenErrorBoundary>
+      <InboxScreen />
+    </ScreenErrorBoundary>
+  );
+}
 
 function DestinationFrame({ children }: PropsWithChildren) {
   const { isWide } = useLayout();
@@ -47,7 +58,8 @@ export function HomeNavigator() {
       }}
     >
       {names.map(name => {
-        const screen = DESTINATION_SCREENS.get(name);
+        const screen =
+          name === 'Inbox' ? EagerInboxScreen : DESTINATION_SCREENS.get(name);
         return (
           screen && <Tabs.Screen key={name} name={name} component={screen} />
         );

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { usePreferencesSync } from '../hooks/usePreferences';
 import { SyncStatusFrame } from '../screens/offline/SyncStatusFrame';
 import { useTheme } from '../theme/ThemeProvider';
 import { BackgroundQueries } from './BackgroundQueries';
@@ -33,7 +32,6 @@ export function RootNavigator({
 }: {
   opensLaunchLink: boolean;
 }) {
-  usePreferencesSync();
   const theme = useNavigationTheme();
   return (
     <ScreenErrorBoundary>

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { QueueProvider } from '../context/QueueContext';
 import { SessionProvider } from '../context/SessionProvider';
-import { useSessionState } from '../hooks/useSessionState';
+import type { useSessionState } from '../hooks/useSessionState';
 import { LoadingScreen } from '../screens/auth/LoadingScreen';
 import { NotEnabledScreen } from '../screens/auth/NotEnabledScreen';
 import { ProfileUnavailableScreen } from '../screens/auth/ProfileUnavailableScreen';
@@ -12,8 +12,11 @@ const SignInScreen = createLazyScreen(() =>
   import('../screens/auth/SignInScreen').then(module => module.SignInScreen),
 );
 
-export function SessionGate() {
-  const { state, retry, signOut } = useSessionState();
+export function SessionGate({
+  state,
+  retry,
+  signOut,
+}: ReturnType<typeof useSessionState>) {
   const [hasSignedOut, setHasSignedOut] = useState(false);
   const handleSignOut = useCallback(() => {
     setHasSignedOut(true);

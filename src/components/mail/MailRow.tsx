@@ -15,7 +15,7 @@ import {
 import { DueLabel } from './DueLabel';
 import { HighlightedText } from './HighlightedText';
 import { DIRECTION_ICONS } from './mailAppearance';
-import { MailStatusChip, useStatusAppearance } from './MailStatusChip';
+import { useStatusAppearance } from './MailStatusChip';
 import { ReferenceLine } from './ReferenceLine';
 
 type MailRowData = Pick<
@@ -60,7 +60,7 @@ export function MailRow({
   ...cardProps
 }: MailRowProps) {
   const { t } = useTranslation('mail');
-  const { tone } = useStatusAppearance(mail);
+  const { label, tone } = useStatusAppearance(mail);
   const isOverdue = !isCopy && countOverdueDays(mail, now) > 0;
   return (
     <RowCard
@@ -116,10 +116,7 @@ export function MailRow({
       </Stack>
       {children}
       <Row wrap gap="xs" justify="space-between">
-        <MailStatusChip
-          status={mail.status}
-          dispatchState={mail.dispatchState}
-        />
+        <Chip label={label} tone={tone} />
         {isCopy ? (
           <Chip icon="content-copy" label={t('copy.label')} />
         ) : (
