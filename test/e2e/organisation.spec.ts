@@ -13,7 +13,9 @@ function getButton(page: Page, name: string | RegExp) {
 async function pickValue(page: Page, fieldLabel: string, name: string) {
   await getButton(page, new RegExp(`^${fieldLabel}:`)).click();
   await page.getByRole('dialog').getByRole('button', { name }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(
+    page.getByRole('dialog', { name: fieldLabel, exact: true }),
+  ).toBeHidden();
 }
 
 test('an import previews its bad rows and applies the others', async ({
