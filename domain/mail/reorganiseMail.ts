@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { getPendingStep } from '../approvals/Approval';
 import { refreshApprovers, type Handover } from '../approvals/resolveApprovers';
 import type { Directory } from '../organisation/Directory';
@@ -111,9 +112,7 @@ function listRefreshChanges(
   item: MailItem,
   refreshed: MailItem,
 ): MailChange[] {
-  // `refreshed` is built by spreading `item`, so equal items have the same key order.
-  const isUnchanged = JSON.stringify(item) === JSON.stringify(refreshed);
-  return isUnchanged
+  return isEqual(item, refreshed)
     ? []
     : [changeMail(origin, item, refreshed, describeRefresh(item, refreshed))];
 }
